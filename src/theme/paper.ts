@@ -1,0 +1,34 @@
+import type { TextStyle } from "react-native";
+import { configureFonts, MD3LightTheme, type MD3Theme } from "react-native-paper";
+
+import { scaledFontSize } from "./textScale";
+import { colors, fonts, fontSizeOf, radii, type FontWeight, type TextSize } from "./tokens";
+
+/** A text style for Paper's parts, which take no class names. */
+export function paperText(size: TextSize, weight: FontWeight): TextStyle {
+  const fontSize = scaledFontSize(fontSizeOf(size));
+  return { fontFamily: fonts[weight], fontSize, lineHeight: Math.round(fontSize * 1.35) };
+}
+
+export const paperTheme: MD3Theme = {
+  ...MD3LightTheme,
+  roundness: radii.control,
+  fonts: configureFonts({
+    config: { fontFamily: fonts.regular, fontWeight: "400", letterSpacing: 0 },
+  }),
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.accent,
+    onPrimary: colors.canvas,
+    secondaryContainer: colors.accent,
+    onSecondaryContainer: colors.canvas,
+    error: colors["accent-deep"],
+    background: colors.canvas,
+    surface: colors.canvas,
+    onSurface: colors.ink,
+    onSurfaceVariant: colors.quiet,
+    outline: colors.hairline,
+    backdrop: colors.scrim,
+    elevation: { ...MD3LightTheme.colors.elevation, level1: colors.canvas, level3: colors.canvas },
+  },
+};
