@@ -1,0 +1,68 @@
+import * as z from "zod/mini";
+
+import type { Currency } from "@/src/types/settings";
+import { plainNumberText } from "@/src/utils/characters";
+import { t } from "@/src/utils/i18n";
+import { formatDecimal, formatMoney } from "@/src/utils/money";
+import { readTypedNumber } from "@/src/utils/typedNumber";
+
+import { optionalText, requiredName, textInput, wholeNumber, type Checked } from "./fields";
+
+export const MAX_QUANTITY = 9_999_999;
+const MAX_PRICE_MINOR = 99_999_999_999;
+
+export interface PriceFormat extends Currency {
+  deviceUsesComma: boolean;
+}
+
+export function readCount(typed: string): Checked<number> {
+  const read = readTypedNumber(typed, { decimals: 0, max: MAX_QUANTITY });
+  if ("value" in read) return read;
+  const problem = read.problem === "ambiguous" ? "notANumber" : read.problem;
+  return { message: t(`invalid.count.${problem}`, { max: MAX_QUANTITY }) };
+}
+
+export function readPrice(typed: string, format: PriceFormat): Checked<number> {
+  const { decimals, currencySymbol: symbol, deviceUsesComma } = format;
+  const read = readTypedNumber(typed, { decimals, symbol, deviceUsesComma, max: MAX_PRICE_MINOR });
+  if ("value" in read) return read;
+  const digits = read.problem === "ambiguous" ? plainNumberText(typed).replace(/\D/g, "") : "";
+  const message = t(`invalid.price.${read.problem}`, {
+    count: decimals,
+    max: formatMoney(MAX_PRICE_MINOR, format),
+    example: formatDecimal(Math.floor(12.5 * 10 ** decimals), decimals),
+    asThousands: digits,
+    asDecimals: `${digits.slice(0, -3)}.${digits.slice(-3).slice(0, decimals)}`,
+  });
+  return { message };
+}
+
+export const productSchema = z.object({
+  name: requiredName(80),
+  categoryId: textInput<string>((id) =>
+    id ? { value: id } : { message: t("invalid.categoryMissing") },
+  ),
+  sku: optionalText(40),
+  quantity: wholeNumber(MAX_QUANTITY),
+  unitPriceMinor: wholeNumber(MAX_PRICE_MINOR),
+  lowStockLevel: z.nullable(wholeNumber(MAX_QUANTITY)),
+  supplierId: z.nullable(z.string()),
+  description: optionalText(500),
+});
+
+export const productEditSchema = z.partial(productSchema, { quantity: true });
+
+export type ProductFormValues = Record<keyof z.input<typeof productSchema>, string | null>;
+
+/** The same rules for a form, where numbers are typed text. */
+export function productFormSchema(
+  format: PriceFormat,
+): z.ZodMiniType<z.output<typeof productSchema>, ProductFormValues> {
+  return z.extend(productSchema, {
+    quantity: textInput(readCount),
+    unitPriceMinor: textInput((typed) => readPrice(typed, format)),
+    lowStockLevel: textInput<number | null>((typed) =>
+      typed.trim() === "" ? { value: null } : readCount(typed),
+    ),
+  });
+}
