@@ -1,0 +1,36 @@
+export type SqlValue = string | number | null;
+
+/** What a repository task may do with the connection. */
+export interface Sql {
+  runAsync(source: string, params: SqlValue[]): Promise<unknown>;
+  getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
+  getFirstAsync<Row>(source: string, params: SqlValue[]): Promise<Row | null>;
+}
+
+/** The part of expo-sqlite's database that the app uses. */
+export interface Connection extends Sql {
+  execAsync(source: string): Promise<void>;
+  closeAsync(): Promise<void>;
+}
+
+export async function readPragma<Value>(sql: Sql, pragma: string): Promise<Value> {
+  const row = await sql.getFirstAsync<Record<string, Value>>(`PRAGMA ${pragma}`, []);
+  return Object.values(row ?? {})[0] as Value;
+}
+
+/** Only safe on the queue: SQLite has one transaction per connection. */
+export async function inTransaction<Result>(
+  connection: Connection,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  await connection.execAsync("BEGIN IMMEDIATE");
+  try {
+    const result = await task();
+    await connection.execAsync("COMMIT");
+    return result;
+  } catch (error) {
+    // After some errors, such as a full disk, SQLite has rolled back already and says so.
+    await connection.execAsync("ROLLBACK").catch(() => undefined);
+    throw error;
+  }
+}

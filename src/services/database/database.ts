@@ -1,0 +1,69 @@
+import { Mutex } from "async-mutex";
+
+import { Refusal, StorageError } from "@/src/utils/errors";
+
+import { inTransaction, type Connection, type Sql } from "./connection";
+import { isDamaged, toStorageError } from "./faults";
+import { prepareConnection } from "./prepare";
+
+type Task<Result> = (sql: Sql) => Promise<Result>;
+
+export interface Database {
+  /** No write runs between the statements of one read. */
+  read<Result>(task: Task<Result>): Promise<Result>;
+  /** All of the task's statements are stored, or none. */
+  write<Result>(task: Task<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+/**
+ * One connection behind one first-in, first-out queue. expo-sqlite's transaction helpers are not
+ * used: one has no lock, and the other opens a second connection with foreign keys off.
+ * The first task opens the file; if that fails, the next task tries again.
+ */
+export function createDatabase(connect: () => Promise<Connection>): Database {
+  const queue = new Mutex();
+  let current: Connection | null = null;
+  let damaged = false;
+
+  async function open(): Promise<Connection> {
+    let connection: Connection | undefined;
+    try {
+      connection = await connect();
+      await prepareConnection(connection);
+      return connection;
+    } catch (error) {
+      await connection?.closeAsync().catch(() => undefined);
+      throw toStorageError(error);
+    }
+  }
+
+  function enqueue<Result>(task: (connection: Connection) => Promise<Result>): Promise<Result> {
+    return queue.runExclusive(async () => {
+      current ??= await open();
+      try {
+        return await task(current);
+      } catch (error) {
+        if (error instanceof Refusal) throw error;
+        damaged ||= await isDamaged(current);
+        throw new StorageError(damaged ? "damaged" : "failed", error);
+      }
+    });
+  }
+
+  return {
+    read: enqueue,
+    write: (task) =>
+      enqueue((connection) => {
+        // Writing could spread the damage. Reading stays possible, so that stock can be exported.
+        if (damaged) throw new StorageError("damaged");
+        return inTransaction(connection, () => task(connection));
+      }),
+    close: () =>
+      queue.runExclusive(async () => {
+        await current?.closeAsync();
+        current = null;
+        damaged = false;
+      }),
+  };
+}
