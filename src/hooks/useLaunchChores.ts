@@ -1,0 +1,11 @@
+import { useEffect } from "react";
+
+import { clearOldExports } from "@/src/services/device/exportFile";
+import { requestLastingStorage } from "@/src/services/device/lastingStorage";
+
+/** Housekeeping once a launch. If it fails, the next launch tries again. */
+export function useLaunchChores(): void {
+  useEffect(() => {
+    void Promise.allSettled([clearOldExports(), requestLastingStorage()]);
+  }, []);
+}

@@ -1,0 +1,45 @@
+import { uuid } from "expo";
+import { Directory, File, Paths } from "expo-file-system";
+import { composeAsync, isAvailableAsync as isMailAvailable } from "expo-mail-composer";
+import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
+
+import type { ExportFile, ExportOutcome } from "@/src/types/export";
+
+const EXPORTS_FOLDER = "exports";
+
+async function writeToCache({ name, content }: ExportFile): Promise<string> {
+  // A folder of its own, since two exports in one minute have the same name.
+  const folder = new Directory(Paths.cache, EXPORTS_FOLDER, uuid.v4());
+  folder.create({ intermediates: true });
+  try {
+    const file = new File(folder, name);
+    file.create();
+    await file.write(content);
+    return file.uri;
+  } catch (error) {
+    folder.delete();
+    throw error;
+  }
+}
+
+export async function deliverExport(file: ExportFile, byEmail: boolean): Promise<ExportOutcome> {
+  const uri = await writeToCache(file);
+  if (byEmail && (await isMailAvailable())) {
+    const { status } = await composeAsync({ subject: file.subject, attachments: [uri] });
+    // Android answers "sent" whatever happened.
+    return Platform.OS === "ios" && status !== "undetermined" ? status : "mailOpened";
+  }
+  await shareAsync(uri, {
+    mimeType: "text/csv",
+    UTI: "public.comma-separated-values-text",
+    dialogTitle: file.subject,
+  });
+  return "shared";
+}
+
+/** For the next launch: the receiving app may read a file well after it was handed over. */
+export async function clearOldExports(): Promise<void> {
+  const folder = new Directory(Paths.cache, EXPORTS_FOLDER);
+  if (folder.exists) folder.delete();
+}

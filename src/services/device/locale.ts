@@ -1,0 +1,5 @@
+import { getLocales } from "expo-localization";
+
+export function deviceUsesDecimalComma(): boolean {
+  return getLocales()[0].decimalSeparator === ",";
+}
