@@ -1,0 +1,1 @@
+export { CategoryScreen as default } from "@/src/components/stock/CategoryScreen";

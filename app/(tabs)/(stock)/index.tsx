@@ -1,0 +1,29 @@
+import { useState, type ReactElement } from "react";
+
+import { CategoryList } from "@/src/components/stock/CategoryList";
+import { ProductList } from "@/src/components/stock/ProductList";
+import { NoMatches } from "@/src/components/ui/EmptyState";
+import { Screen } from "@/src/components/ui/Screen";
+import { SearchField } from "@/src/components/ui/SearchField";
+import { useOpen } from "@/src/hooks/navigation";
+import { t } from "@/src/utils/i18n";
+
+export default function StockTab(): ReactElement {
+  const [search, setSearch] = useState("");
+  const open = useOpen();
+  const create = (): void => open("/category-form");
+  return (
+    <Screen
+      isTabRoot
+      title={t("tabs.stock")}
+      controls={<SearchField hint={t("products.searchHint")} onSearch={setSearch} />}
+      add={{ label: t("categories.add"), onPress: create }}
+    >
+      {search ? (
+        <ProductList filter={{ kind: "search", search }} empty={<NoMatches />} />
+      ) : (
+        <CategoryList onCreate={create} />
+      )}
+    </Screen>
+  );
+}

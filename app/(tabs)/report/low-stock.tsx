@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+
+import { ProductList } from "@/src/components/stock/ProductList";
+import { SortControl, useProductSort } from "@/src/components/stock/SortControl";
+import { EmptyState } from "@/src/components/ui/EmptyState";
+import { Screen } from "@/src/components/ui/Screen";
+import { t } from "@/src/utils/i18n";
+
+export default function LowStock(): ReactElement {
+  return (
+    <Screen title={t("report.lowStock")} controls={<SortControl />}>
+      <ProductList
+        filter={{ kind: "low", sort: useProductSort() }}
+        empty={
+          <EmptyState
+            glyph="check"
+            title={t("products.lowEmpty")}
+            hint={t("products.lowEmptyHint")}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from "react";
+
+import { MissingScreen } from "@/src/components/ui/Loaded";
+import { t } from "@/src/utils/i18n";
+
+export default function NotFound(): ReactElement {
+  return <MissingScreen message={t("missing.page")} />;
+}

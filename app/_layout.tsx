@@ -1,0 +1,28 @@
+import "@/src/theme/global.css";
+
+import { Stack } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+
+import { AppFrame } from "@/src/components/shell/AppFrame";
+import { STACK_OPTIONS } from "@/src/components/shell/TabStack";
+import { AppProviders } from "@/src/providers/AppProviders";
+
+export { CrashScreen as ErrorBoundary } from "@/src/components/shell/CrashScreen";
+
+// A link straight to a form still has the tabs under it to go back to.
+export const unstable_settings = { anchor: "(tabs)" };
+
+void preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppProviders>
+      <StatusBar style="dark" />
+      <AppFrame>
+        <Stack screenOptions={STACK_OPTIONS} />
+      </AppFrame>
+    </AppProviders>
+  );
+}

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { CategoryForm } from "@/src/components/stock/CategoryForm";
+import { Loaded } from "@/src/components/ui/Loaded";
+import { useCategory } from "@/src/hooks/categories";
+import { t } from "@/src/utils/i18n";
+
+export default function RenameCategory(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Loaded query={useCategory(id)} missing={t("missing.category")}>
+      {(category) => <CategoryForm category={category} />}
+    </Loaded>
+  );
+}

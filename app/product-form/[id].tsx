@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { ProductForm } from "@/src/components/stock/ProductForm";
+import { Loaded } from "@/src/components/ui/Loaded";
+import { useProduct } from "@/src/hooks/products";
+import { t } from "@/src/utils/i18n";
+
+export default function EditProduct(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Loaded query={useProduct(id)} missing={t("missing.product")}>
+      {(product) => <ProductForm product={product} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { ProductForm } from "@/src/components/stock/ProductForm";
+import { Loaded } from "@/src/components/ui/Loaded";
+import { useCategory } from "@/src/hooks/categories";
+import { t } from "@/src/utils/i18n";
+
+export default function NewProduct(): ReactElement {
+  const { categoryId = "" } = useLocalSearchParams<{ categoryId?: string }>();
+  return (
+    <Loaded query={useCategory(categoryId)} missing={t("missing.category")}>
+      {(category) => <ProductForm category={category} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,155 @@
+import { memo, type ReactElement } from "react";
+import { FlatList, Pressable, View } from "react-native";
+
+import { AppText } from "@/src/components/ui/AppText";
+import { WINDOWING } from "@/src/components/ui/PagedList";
+import { useBarClearance } from "@/src/components/ui/useBarClearance";
+import { useOpenInTab } from "@/src/hooks/navigation";
+import type { Category, Report } from "@/src/types/category";
+import type { Currency } from "@/src/types/settings";
+import { t } from "@/src/utils/i18n";
+import { formatMoney, formatShare, groupDigits } from "@/src/utils/money";
+
+import { useReportWidths } from "./useReportWidths";
+
+const COLUMNS = ["products", "units", "value", "share"] as const;
+const GAP = 8;
+const NARROWEST_NAME = 80;
+// Lower-case letters are narrower than digits.
+const HEADING_EM_PER_LETTER = 0.57;
+
+interface TableLayout {
+  /** Null where the figures do not fit side by side, and each takes a labelled line. */
+  widths: number[] | null;
+  /** The name takes a line of its own. */
+  isStacked: boolean;
+}
+
+function figuresOf(category: Category, total: bigint, currency: Currency): string[] {
+  const { productCount, units, valueMinor } = category;
+  return [
+    groupDigits(productCount),
+    groupDigits(units),
+    formatMoney(valueMinor, currency),
+    formatShare(valueMinor, total),
+  ];
+}
+
+function useTableLayout({ categories, totals }: Report, currency: Currency): TableLayout {
+  const { page, scale, widthOf } = useReportWidths();
+  const most = (field: "productCount" | "units"): number =>
+    categories.reduce((max, category) => Math.max(max, category[field]), 0);
+  const widest = {
+    ...(categories[0] as Category),
+    productCount: most("productCount"),
+    units: most("units"),
+  };
+  const widths = figuresOf(widest, totals.valueMinor, currency).map((figure, index) => {
+    const heading =
+      t(`report.${COLUMNS[index] as "units"}`).length * HEADING_EM_PER_LETTER * 12 * scale;
+    return Math.max(widthOf([figure]), Math.ceil(heading));
+  });
+  const spare = page - widths.reduce((sum, width) => sum + width + GAP, 0);
+  return { widths: spare < -GAP ? null : widths, isStacked: spare < NARROWEST_NAME * scale };
+}
+
+function Cells({
+  name,
+  figures,
+  layout,
+  isHeading,
+}: {
+  name: string;
+  figures: string[];
+  layout: TableLayout;
+  isHeading?: boolean;
+}): ReactElement {
+  const { widths, isStacked } = layout;
+  const tone = isHeading ? "quiet" : "ink";
+  return (
+    <View className={isStacked ? "gap-1" : "flex-row items-center gap-2"}>
+      <AppText
+        size="small"
+        weight={isHeading ? "medium" : "semibold"}
+        tone={tone}
+        className={isStacked ? "" : "flex-1"}
+      >
+        {name}
+      </AppText>
+      <View className={widths ? "flex-row justify-end gap-2" : "gap-0.5"}>
+        {COLUMNS.map((column, index) =>
+          widths ? (
+            <AppText
+              key={column}
+              figures
+              size="small"
+              tone={tone}
+              className="text-right"
+              style={{ width: widths[index] }}
+            >
+              {figures[index]}
+            </AppText>
+          ) : (
+            <View key={column} className="flex-row flex-wrap justify-between gap-x-2">
+              <AppText size="small" tone="quiet">
+                {t(`report.${column}`)}
+              </AppText>
+              <AppText figures size="small" className="shrink">
+                {figures[index]}
+              </AppText>
+            </View>
+          ),
+        )}
+      </View>
+    </View>
+  );
+}
+
+interface CategoryTableProps {
+  report: Report;
+  currency: Currency;
+  /** Scrolls with the table, above it. */
+  children: ReactElement;
+}
+
+export const CategoryTable = memo(function CategoryTable({
+  report,
+  currency,
+  children,
+}: CategoryTableProps): ReactElement {
+  const layout = useTableLayout(report, currency);
+  const open = useOpenInTab("category");
+  const headings = COLUMNS.map((column) => t(`report.${column}`));
+  return (
+    <FlatList
+      {...WINDOWING}
+      initialNumToRender={4}
+      data={report.categories}
+      contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: useBarClearance() }}
+      ListHeaderComponent={
+        <>
+          {children}
+          {layout.widths && (
+            <View aria-hidden className="border-b border-hairline px-1 pb-2 pt-4">
+              <Cells isHeading name={t("report.category")} figures={headings} layout={layout} />
+            </View>
+          )}
+        </>
+      }
+      renderItem={({ item }) => {
+        const figures = figuresOf(item, report.totals.valueMinor, currency);
+        const spoken = figures.map((figure, index) => `${headings[index]} ${figure}`);
+        return (
+          <Pressable
+            role="button"
+            aria-label={[item.name, ...spoken].join(", ")}
+            onPress={() => open(item.id)}
+            className="min-h-12 justify-center border-b border-hairline px-1 py-2 active:bg-panel"
+          >
+            <Cells name={item.name} figures={figures} layout={layout} />
+          </Pressable>
+        );
+      }}
+    />
+  );
+});

@@ -1,0 +1,29 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm, type UseFormReturn } from "react-hook-form";
+
+import { FormScreen } from "@/src/components/ui/FormScreen";
+import { TextField } from "@/src/components/ui/TextField";
+import { addCategory, renameCategory } from "@/src/hooks/categories";
+import type { Category } from "@/src/types/category";
+import { t } from "@/src/utils/i18n";
+import { categorySchema } from "@/src/validations/category";
+
+export function useCategoryForm(
+  name: string,
+): UseFormReturn<{ name: string | null }, unknown, { name: string }> {
+  return useForm({ resolver: zodResolver(categorySchema), defaultValues: { name } });
+}
+
+export function CategoryForm({ category }: { category?: Category }): ReactElement {
+  const form = useCategoryForm(category?.name ?? "");
+  return (
+    <FormScreen
+      title={t(category ? "categories.renameTitle" : "categories.newTitle")}
+      form={form}
+      onSave={({ name }) => (category ? renameCategory(category.id, name) : addCategory(name))}
+    >
+      <TextField autoFocus control={form.control} name="name" label={t("common.name")} />
+    </FormScreen>
+  );
+}

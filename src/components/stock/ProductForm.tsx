@@ -1,0 +1,156 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useMemo, useState, type ComponentType, type ReactElement } from "react";
+import { useController, useForm, useWatch, type Control } from "react-hook-form";
+
+import { DetailPanel } from "@/src/components/ui/DetailPanel";
+import type { FieldLabel } from "@/src/components/ui/FieldFrame";
+import { FormScreen } from "@/src/components/ui/FormScreen";
+import type { Choice } from "@/src/components/ui/OptionList";
+import { PickerField } from "@/src/components/ui/PickerField";
+import { TextField } from "@/src/components/ui/TextField";
+import { addProduct, editProduct } from "@/src/hooks/products";
+import { usePriceFormat } from "@/src/hooks/settings";
+import type { Category } from "@/src/types/category";
+import type { Product, ProductInput } from "@/src/types/product";
+import { t } from "@/src/utils/i18n";
+import { formatDecimal, formatMoney } from "@/src/utils/money";
+import { lineValue } from "@/src/utils/stock";
+import {
+  productFormSchema,
+  readCount,
+  readPrice,
+  type ProductFormValues,
+} from "@/src/validations/product";
+
+import { CategoryPicker } from "./CategoryPicker";
+import { SupplierPicker } from "./SupplierPicker";
+
+type ProductControl = Control<ProductFormValues, unknown, ProductInput>;
+type PickerProps = Choice & { onClose(): void };
+
+/** A product to edit, or the category that a new one starts in. */
+type ProductFormProps =
+  { product: Product; category?: undefined } | { product?: undefined; category: Category };
+
+interface LinkFieldProps extends FieldLabel {
+  control: ProductControl;
+  name: "categoryId" | "supplierId";
+  initialName?: string | null;
+  Picker: ComponentType<PickerProps>;
+}
+
+function LinkField({ control, name, initialName, Picker, ...label }: LinkFieldProps): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const [chosen, setChosen] = useState(initialName);
+  return (
+    <PickerField {...label} chosen={chosen ?? t("common.none")} problem={fieldState.error?.message}>
+      {(close) => (
+        <Picker
+          chosenId={field.value}
+          onClose={close}
+          onChoose={(option) => {
+            field.onChange(option?.id ?? null);
+            setChosen(option?.name);
+            close();
+          }}
+        />
+      )}
+    </PickerField>
+  );
+}
+
+function CreatingCategoryPicker(props: PickerProps): ReactElement {
+  return <CategoryPicker canCreate {...props} />;
+}
+
+function ValuePreview({ control }: { control: ProductControl }): ReactElement {
+  const format = usePriceFormat();
+  const typed = useWatch({ control, name: ["quantity", "unitPriceMinor"] });
+  const [quantity, price] = [readCount(typed[0] ?? ""), readPrice(typed[1] ?? "", format)];
+  const value =
+    "value" in quantity && "value" in price
+      ? formatMoney(lineValue({ quantity: quantity.value, unitPriceMinor: price.value }), format)
+      : "–";
+  return <DetailPanel facts={[[t("products.stockValue"), value]]} />;
+}
+
+function startingValues(
+  { product, category }: ProductFormProps,
+  decimals: number,
+): ProductFormValues {
+  return {
+    name: product?.name ?? "",
+    categoryId: product ? product.categoryId : category.id,
+    sku: product?.sku ?? "",
+    quantity: String(product?.quantity ?? ""),
+    unitPriceMinor: product ? formatDecimal(product.unitPriceMinor, decimals) : "",
+    lowStockLevel: String(product?.lowStockLevel ?? ""),
+    supplierId: product?.supplierId ?? null,
+    description: product?.description ?? "",
+  };
+}
+
+export function ProductForm(props: ProductFormProps): ReactElement {
+  // As it was when the form opened, whatever happens to the stock meanwhile.
+  const [product] = useState(props.product);
+  const format = usePriceFormat();
+  const resolver = useMemo(() => zodResolver(productFormSchema(format)), [format]);
+  const form = useForm({ resolver, defaultValues: startingValues(props, format.decimals) });
+  const { control } = form;
+
+  function save({ quantity, ...details }: ProductInput): Promise<void> {
+    if (!product) return addProduct({ ...details, quantity });
+    return editProduct(
+      product.id,
+      quantity === product.quantity ? details : { ...details, quantity },
+    );
+  }
+
+  return (
+    <FormScreen
+      title={t(product ? "products.editTitle" : "products.newTitle")}
+      form={form}
+      onSave={save}
+    >
+      <TextField autoFocus={!product} control={control} name="name" label={t("common.name")} />
+      <LinkField
+        control={control}
+        name="categoryId"
+        label={t("products.category")}
+        initialName={product?.categoryName ?? props.category?.name}
+        Picker={CreatingCategoryPicker}
+      />
+      <TextField optional control={control} name="sku" kind="code" label={t("products.sku")} />
+      <TextField control={control} name="quantity" kind="count" label={t("products.quantity")} />
+      <TextField
+        control={control}
+        name="unitPriceMinor"
+        kind="price"
+        label={t("products.unitPrice")}
+      />
+      <ValuePreview control={control} />
+      <TextField
+        optional
+        control={control}
+        name="lowStockLevel"
+        kind="count"
+        label={t("products.lowStockLevel")}
+      />
+      <LinkField
+        optional
+        control={control}
+        name="supplierId"
+        label={t("products.supplier")}
+        initialName={product?.supplierName}
+        Picker={SupplierPicker}
+      />
+      <TextField
+        optional
+        control={control}
+        name="description"
+        kind="paragraph"
+        label={t("products.description")}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import { memo, useState, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppButton } from "@/src/components/ui/AppButton";
+import { AppText } from "@/src/components/ui/AppText";
+import { FitText } from "@/src/components/ui/FitText";
+import { adjustStock } from "@/src/hooks/products";
+import { showFailure } from "@/src/stores/toast";
+import type { Product } from "@/src/types/product";
+import { t } from "@/src/utils/i18n";
+import { groupDigits } from "@/src/utils/money";
+import { isLow } from "@/src/utils/stock";
+
+import { AdjustDialog } from "./AdjustDialog";
+import { LowPill } from "./LowPill";
+
+/** Never disabled or busy: every tap joins the queue, and the stored quantity decides. */
+const StepButton = memo(function StepButton({
+  id,
+  delta,
+}: {
+  id: string;
+  delta: 1 | -1;
+}): ReactElement {
+  return (
+    <AppButton
+      look="plain"
+      label={delta > 0 ? "+1" : "−1"}
+      accessibleName={t(delta > 0 ? "products.addOne" : "products.removeOne")}
+      onPress={() => adjustStock(id, delta).catch(showFailure)}
+    />
+  );
+});
+
+export function QuantityCard({ product }: { product: Product }): ReactElement {
+  const [isAdjusting, setAdjusting] = useState(false);
+  return (
+    <View className="gap-2 rounded-control border border-hairline px-4 py-3">
+      <View className="min-h-5 flex-row items-center justify-center gap-2">
+        <AppText size="caption" tone="quiet">
+          {t("products.inStock")}
+        </AppText>
+        {isLow(product) && <LowPill />}
+      </View>
+      <View className="flex-row items-center gap-2">
+        <StepButton id={product.id} delta={-1} />
+        <View testID="quantity" aria-live="polite" className="flex-1">
+          <FitText fontSize={44}>{groupDigits(product.quantity)}</FitText>
+        </View>
+        <StepButton id={product.id} delta={1} />
+      </View>
+      <AppButton label={t("movements.adjust")} onPress={() => setAdjusting(true)} />
+      {isAdjusting && <AdjustDialog product={product} onClose={() => setAdjusting(false)} />}
+    </View>
+  );
+}

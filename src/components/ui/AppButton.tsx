@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "react-native-paper";
+
+import { paperText } from "@/src/theme/paper";
+import { colors, radii, sizes } from "@/src/theme/tokens";
+
+const LOOKS = {
+  primary: { buttonColor: colors.accent, textColor: colors.canvas },
+  plain: { buttonColor: colors.panel, textColor: colors.ink },
+  danger: { buttonColor: colors["accent-tint"], textColor: colors["accent-deep"] },
+};
+
+interface AppButtonProps {
+  label: string;
+  /** For a label that is a sign rather than words. */
+  accessibleName?: string;
+  look?: keyof typeof LOOKS;
+  isBusy?: boolean;
+  /** Shares a row's width with its neighbours. */
+  grow?: boolean;
+  onPress(): void;
+}
+
+export function AppButton({
+  label,
+  accessibleName = label,
+  look = "primary",
+  isBusy,
+  grow,
+  onPress,
+}: AppButtonProps): ReactElement {
+  return (
+    <Button
+      mode="contained"
+      compact
+      {...LOOKS[look]}
+      accessibilityLabel={accessibleName}
+      loading={isBusy}
+      onPress={() => onPress()}
+      style={[styles.button, grow && styles.grow]}
+      contentStyle={styles.content}
+      labelStyle={[paperText("strong", "semibold"), styles.label]}
+    >
+      {label}
+    </Button>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radii.control, minWidth: 72 },
+  grow: { flexGrow: 1, minWidth: "48%" },
+  content: { minHeight: sizes.control },
+  label: { marginHorizontal: 16 },
+});

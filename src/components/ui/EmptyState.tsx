@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { faultOf } from "@/src/utils/errors";
+import { t } from "@/src/utils/i18n";
+
+import { AppButton } from "./AppButton";
+import { AppText } from "./AppText";
+import { Glyph, type GlyphName } from "./Glyph";
+
+interface EmptyStateProps {
+  glyph: GlyphName;
+  title: string;
+  hint?: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function EmptyState({ glyph, title, hint, action }: EmptyStateProps): ReactElement {
+  return (
+    <View className="grow items-center justify-center gap-2 px-4 py-6">
+      <Glyph name={glyph} size={60} color="faint" />
+      <AppText size="strong" weight="semibold" className="text-center">
+        {title}
+      </AppText>
+      {hint !== undefined && (
+        <AppText tone="quiet" className="text-center">
+          {hint}
+        </AppText>
+      )}
+      {action && (
+        <View className="mt-3 min-w-[220px] max-w-full">
+          <AppButton {...action} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function NoMatches(): ReactElement {
+  return (
+    <EmptyState glyph="magnify" title={t("common.noMatches")} hint={t("common.noMatchesHint")} />
+  );
+}
+
+export function StorageProblem({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry(): void;
+}): ReactElement {
+  const fault = faultOf(error);
+  return (
+    <EmptyState
+      glyph="alert-circle-outline"
+      title={t(`storage.${fault}.title`)}
+      hint={t(`storage.${fault}.hint`)}
+      action={{ label: t("common.retry"), onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { Pressable } from "react-native";
+
+import type { ColorName } from "@/src/theme/tokens";
+
+import { Glyph, type GlyphName } from "./Glyph";
+
+interface GlyphButtonProps {
+  glyph: GlyphName;
+  label: string;
+  color?: ColorName;
+  onPress(): void;
+}
+
+export function GlyphButton({ glyph, label, color, onPress }: GlyphButtonProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      className="h-target w-target items-center justify-center rounded-full active:bg-hairline"
+    >
+      <Glyph name={glyph} color={color} />
+    </Pressable>
+  );
+}

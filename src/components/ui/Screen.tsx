@@ -1,0 +1,82 @@
+import { useIsFocused } from "expo-router";
+import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useLeave } from "@/src/hooks/navigation";
+import { useChrome, type AddAction } from "@/src/stores/chrome";
+import { t } from "@/src/utils/i18n";
+
+import { AppText } from "./AppText";
+import { GlyphButton } from "./GlyphButton";
+import { raiseTapShield } from "./TapShield";
+
+interface ScreenProps {
+  title?: string;
+  /** A tab's first screen has a large title and no Back. */
+  isTabRoot?: boolean;
+  /** Buttons at the right of the header. */
+  actions?: ReactNode;
+  /** What stays in place under the header, such as a search field. */
+  controls?: ReactNode;
+  add?: AddAction;
+  children?: ReactNode;
+}
+
+/** Tells the chrome when this screen is in front. A component, so that nothing else redraws. */
+function InFront({ add }: Pick<ScreenProps, "add">): null {
+  const isFocused = useIsFocused();
+  useLayoutEffect(() => {
+    if (isFocused) useChrome.setState({ addAction: add ?? null });
+  }, [isFocused, add]);
+  useLayoutEffect(raiseTapShield, [isFocused]);
+  return null;
+}
+
+function BackHeader({ title, actions }: Pick<ScreenProps, "title" | "actions">): ReactElement {
+  const leave = useLeave();
+  return (
+    <View className="min-h-control flex-row items-center border-b border-hairline px-1">
+      <GlyphButton glyph="arrow-left" label={t("common.back")} onPress={leave} />
+      <View className="flex-1 px-1 py-1">
+        {title !== undefined && (
+          <AppText role="heading" size="heading" weight="semibold" numberOfLines={2}>
+            {title}
+          </AppText>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+export function Screen({
+  title,
+  isTabRoot,
+  actions,
+  controls,
+  add,
+  children,
+}: ScreenProps): ReactElement {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 items-center bg-canvas"
+      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+    >
+      <InFront add={add} />
+      <View className="w-full max-w-page flex-1">
+        {isTabRoot ? (
+          <AppText role="heading" size="display" weight="bold" tone="accent" className="px-4 pt-3">
+            {title}
+          </AppText>
+        ) : (
+          <BackHeader title={title} actions={actions} />
+        )}
+        <View className="gap-2 px-3 pt-3">{controls}</View>
+        {controls !== undefined && <View className="h-3" />}
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+
+import { useBarClearance } from "./useBarClearance";
+
+/** A tab screen's content, which scrolls clear of the tab bar. */
+export function ScrollingPage({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <View className="gap-2 px-3" style={{ paddingBottom: useBarClearance() }}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,10 @@
+// A browser moves the page for its keyboard by itself.
+import type { PropsWithChildren, ReactElement } from "react";
+import { View } from "react-native";
+
+export { Fragment as KeyboardProvider, Fragment as OnKeyboard } from "react";
+export { ScrollView as FieldScroller } from "react-native";
+
+export function AboveKeyboard({ children }: PropsWithChildren): ReactElement {
+  return <View className="flex-1">{children}</View>;
+}
