@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from "react";
+
+import { NoteList } from "@/src/components/notes/NoteList";
+import { Screen } from "@/src/components/ui/Screen";
+import { SearchField } from "@/src/components/ui/SearchField";
+import { Segments } from "@/src/components/ui/Segments";
+import { useOpen } from "@/src/hooks/navigation";
+import { newNoteId } from "@/src/hooks/notes";
+import { t } from "@/src/utils/i18n";
+
+const VIEWS = ["all", "pinned"] as const;
+
+export default function NotesTab(): ReactElement {
+  const [view, setView] = useState<(typeof VIEWS)[number]>("all");
+  const [search, setSearch] = useState("");
+  const open = useOpen();
+  return (
+    <Screen
+      isTabRoot
+      title={t("tabs.notes")}
+      controls={
+        <>
+          <SearchField hint={t("notes.searchHint")} onSearch={setSearch} />
+          <Segments
+            values={VIEWS}
+            labelOf={(value) => t(`notes.${value}`)}
+            selected={view}
+            onSelect={setView}
+          />
+        </>
+      }
+      // The id is in the route from the start, so a remount reopens this note and makes no second one.
+      add={{ label: t("notes.add"), onPress: () => open(`/note/${newNoteId()}?new=1`) }}
+    >
+      <NoteList filter={{ pinnedOnly: view === "pinned", search }} />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useCallback, useMemo, useState, type ReactElement } from "react";
+import type { ListRenderItem } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+import { EmptyState, NoMatches } from "@/src/components/ui/EmptyState";
+import { MenuDialog } from "@/src/components/ui/MenuDialog";
+import { PagedList } from "@/src/components/ui/PagedList";
+import { useOpen } from "@/src/hooks/navigation";
+import { useNoteList } from "@/src/hooks/notes";
+import type { NoteFilter, NoteSummary } from "@/src/types/note";
+import { t } from "@/src/utils/i18n";
+import { searchWords } from "@/src/utils/search";
+
+import { noteActions, NoteRow } from "./NoteRow";
+
+function NoNotes({ pinnedOnly, search }: NoteFilter): ReactElement {
+  if (search) return <NoMatches />;
+  if (pinnedOnly)
+    return (
+      <EmptyState glyph="pin-outline" title={t("notes.noPinned")} hint={t("notes.noPinnedHint")} />
+    );
+  return (
+    <EmptyState glyph="note-text-outline" title={t("notes.empty")} hint={t("notes.emptyHint")} />
+  );
+}
+
+export function NoteList({ filter }: { filter: NoteFilter }): ReactElement {
+  const list = useNoteList(filter);
+  const open = useOpen();
+  const [inMenu, showMenu] = useState<NoteSummary | null>(null);
+  const { search } = list.filter;
+  const words = useMemo(() => searchWords(search), [search]);
+  const openNote = useCallback((id: string) => open(`/note/${id}`), [open]);
+  const renderItem = useCallback<ListRenderItem<NoteSummary>>(
+    ({ item }) => <NoteRow note={item} words={words} onOpen={openNote} onMenu={showMenu} />,
+    [words, openNote],
+  );
+  return (
+    // Here and not at the root, so that the gesture library is not part of start-up.
+    <GestureHandlerRootView>
+      <PagedList list={list} renderItem={renderItem} empty={<NoNotes {...list.filter} />} />
+      {inMenu && (
+        <MenuDialog
+          title={inMenu.heading}
+          actions={noteActions(inMenu)}
+          onClose={() => showMenu(null)}
+        />
+      )}
+    </GestureHandlerRootView>
+  );
+}

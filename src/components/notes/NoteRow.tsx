@@ -1,0 +1,80 @@
+import { memo, useRef, type ReactElement, type ReactNode } from "react";
+import { Pressable, Text, View } from "react-native";
+
+import { AppText } from "@/src/components/ui/AppText";
+import { screenReaderActions, type RowAction } from "@/src/components/ui/RowCard";
+import { deleteNote, setNotePinned } from "@/src/hooks/notes";
+import { showFailure } from "@/src/stores/toast";
+import type { NoteSummary } from "@/src/types/note";
+import { formatDay } from "@/src/utils/dates";
+import { t } from "@/src/utils/i18n";
+import { markMatches } from "@/src/utils/search";
+
+import { PinButton, pinLabel } from "./PinButton";
+import { SwipeAway } from "./SwipeAway";
+
+export function noteActions({ id, pinned }: NoteSummary): [pin: RowAction, remove: RowAction] {
+  return [
+    { label: pinLabel(pinned), run: () => void setNotePinned(id, !pinned).catch(showFailure) },
+    { label: t("common.delete"), run: () => void deleteNote(id).catch(showFailure) },
+  ];
+}
+
+function highlighted(text: string, words: string[]): ReactNode {
+  return markMatches(text, words).map((run, index) =>
+    run.matched ? (
+      <Text key={index} testID="match" className="bg-caution-edge text-ink">
+        {run.text}
+      </Text>
+    ) : (
+      run.text
+    ),
+  );
+}
+
+interface NoteRowProps {
+  note: NoteSummary;
+  words: string[];
+  onOpen(id: string): void;
+  onMenu(note: NoteSummary): void;
+}
+
+export const NoteRow = memo(function NoteRow({
+  note,
+  words,
+  onOpen,
+  onMenu,
+}: NoteRowProps): ReactElement {
+  const [pin, remove] = noteActions(note);
+  // A browser ends a swipe with a click, and the press timer runs on through a slow one.
+  const isSwipe = useRef(false);
+  return (
+    <SwipeAway onStart={() => (isSwipe.current = true)} onSwipe={remove.run}>
+      <View className="justify-center rounded-control border border-hairline bg-canvas">
+        <Pressable
+          role="button"
+          onPressIn={() => (isSwipe.current = false)}
+          onPress={() => isSwipe.current || onOpen(note.id)}
+          onLongPress={() => isSwipe.current || onMenu(note)}
+          {...screenReaderActions([pin, remove])}
+          className="gap-0.5 rounded-control py-3 pl-4 pr-12 active:bg-panel"
+        >
+          <AppText size="strong" weight="semibold" numberOfLines={words.length > 0 ? undefined : 2}>
+            {highlighted(note.heading, words)}
+          </AppText>
+          {note.preview !== "" && (
+            <AppText size="caption" tone="quiet" numberOfLines={words.length > 0 ? 2 : 1}>
+              {highlighted(note.preview, words)}
+            </AppText>
+          )}
+          <AppText size="small" tone="quiet">
+            {formatDay(note.updatedAt)}
+          </AppText>
+        </Pressable>
+        <View className="absolute right-1">
+          <PinButton pinned={note.pinned} onPress={pin.run} />
+        </View>
+      </View>
+    </SwipeAway>
+  );
+});
