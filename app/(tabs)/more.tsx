@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AboutData } from "@/src/components/more/AboutData";
+import { CurrencySettings } from "@/src/components/more/CurrencySettings";
+import { ExportSection } from "@/src/components/more/ExportSection";
+import { Screen } from "@/src/components/ui/Screen";
+import { ScrollingPage } from "@/src/components/ui/ScrollingPage";
+import { t } from "@/src/utils/i18n";
+
+export default function MoreTab(): ReactElement {
+  return (
+    <Screen isTabRoot title={t("tabs.more")}>
+      <ScrollingPage>
+        <View className="gap-4 px-1">
+          <CurrencySettings />
+          <ExportSection />
+          <AboutData />
+        </View>
+      </ScrollingPage>
+    </Screen>
+  );
+}

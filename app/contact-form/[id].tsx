@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { ContactForm } from "@/src/components/contacts/ContactForm";
+import { Loaded } from "@/src/components/ui/Loaded";
+import { useContact } from "@/src/hooks/contacts";
+import { t } from "@/src/utils/i18n";
+
+export default function EditContact(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Loaded query={useContact(id)} missing={t("missing.contact")}>
+      {(contact) => <ContactForm kind={contact.kind} contact={contact} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { ProductList } from "@/src/components/stock/ProductList";
+import { AppButton } from "@/src/components/ui/AppButton";
+import { ButtonRow } from "@/src/components/ui/AppDialog";
+import { AppText } from "@/src/components/ui/AppText";
+import { DetailPanel } from "@/src/components/ui/DetailPanel";
+import { Heading } from "@/src/components/ui/Heading";
+import { RecordActions } from "@/src/components/ui/RecordActions";
+import { Screen } from "@/src/components/ui/Screen";
+import { ScrollingPage } from "@/src/components/ui/ScrollingPage";
+import { deleteContact, reachContact } from "@/src/hooks/contacts";
+import { useOpen } from "@/src/hooks/navigation";
+import type { Contact } from "@/src/types/contact";
+import { t } from "@/src/utils/i18n";
+
+function ContactFacts({ contact }: { contact: Contact }): ReactElement {
+  const { phone, email } = contact;
+  const none = t("common.none");
+  return (
+    <View className="gap-2">
+      <DetailPanel
+        facts={[
+          [t("contacts.company"), contact.company ?? none],
+          [t("contacts.phone"), phone ?? none],
+          [t("contacts.email"), email ?? none],
+          [t("contacts.address"), contact.address],
+          [t("contacts.notes"), contact.notes],
+        ]}
+      />
+      <ButtonRow>
+        {phone !== null && (
+          <AppButton grow label={t("contacts.call")} onPress={() => reachContact("phone", phone)} />
+        )}
+        {email !== null && (
+          <AppButton
+            grow
+            label={t("contacts.email")}
+            onPress={() => reachContact("email", email)}
+          />
+        )}
+      </ButtonRow>
+    </View>
+  );
+}
+
+export function ContactDetail({ contact }: { contact: Contact }): ReactElement {
+  const open = useOpen();
+  const { id, name, productCount: count } = contact;
+  const isSupplier = contact.kind === "supplier";
+  const actions = (
+    <RecordActions
+      name={name}
+      consequence={isSupplier ? t("contacts.linked", { count }) : t("contacts.deleteMessage")}
+      deletedMessage={t("contacts.deleted")}
+      onEdit={() => open(`/contact-form/${id}`)}
+      onDelete={() => deleteContact(id)}
+    />
+  );
+  return (
+    <Screen title={name} actions={actions}>
+      {isSupplier ? (
+        <ProductList
+          filter={{ kind: "supplier", supplierId: id }}
+          header={
+            <View className="gap-2 pb-2">
+              <ContactFacts contact={contact} />
+              <Heading>{t("contacts.products")}</Heading>
+            </View>
+          }
+          empty={<AppText tone="quiet">{t("contacts.noProducts")}</AppText>}
+        />
+      ) : (
+        <ScrollingPage>
+          <ContactFacts contact={contact} />
+        </ScrollingPage>
+      )}
+    </Screen>
+  );
+}

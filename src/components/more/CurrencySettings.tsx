@@ -1,0 +1,88 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState, type ReactElement } from "react";
+import { useController, useForm } from "react-hook-form";
+import { Keyboard, View } from "react-native";
+
+import { AppButton } from "@/src/components/ui/AppButton";
+import { AppText } from "@/src/components/ui/AppText";
+import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
+import { FieldFrame, Problem } from "@/src/components/ui/FieldFrame";
+import { Heading } from "@/src/components/ui/Heading";
+import { Segments } from "@/src/components/ui/Segments";
+import { TextField } from "@/src/components/ui/TextField";
+import { decimalsWarning, saveCurrency, useSettings } from "@/src/hooks/settings";
+import { useAction } from "@/src/hooks/useAction";
+import { showToast } from "@/src/stores/toast";
+import type { Currency } from "@/src/types/settings";
+import { t } from "@/src/utils/i18n";
+import { currencySchema, MAX_DECIMALS } from "@/src/validations/settings";
+
+const PLACES = Array.from({ length: MAX_DECIMALS + 1 }, (_, places) => String(places));
+
+export function CurrencySettings(): ReactElement {
+  const { currencySymbol, decimals } = useSettings();
+  const stored = { currencySymbol, decimals };
+  const form = useForm({ resolver: zodResolver(currencySchema), values: stored });
+  const { field } = useController({ control: form.control, name: "decimals" });
+  const [pending, setPending] = useState<{ currency: Currency; warning: string } | null>(null);
+
+  async function apply(currency: Currency): Promise<void> {
+    await saveCurrency(currency);
+    setPending(null);
+    showToast(t("settings.saved"));
+  }
+
+  const { run: save, failure } = useAction(
+    form.handleSubmit(async (currency) => {
+      Keyboard.dismiss();
+      const warning = await decimalsWarning(stored, currency);
+      if (warning) setPending({ currency, warning });
+      else await apply(currency);
+    }),
+  );
+
+  function cancel(): void {
+    setPending(null);
+    field.onChange(decimals);
+  }
+
+  return (
+    <View className="gap-3">
+      <Heading>{t("settings.title")}</Heading>
+      <TextField
+        control={form.control}
+        name="currencySymbol"
+        kind="code"
+        label={t("settings.currencySymbol")}
+      />
+      <FieldFrame label={t("settings.decimals")}>
+        <View role="group" aria-label={t("settings.decimals")}>
+          <Segments
+            values={PLACES}
+            labelOf={String}
+            selected={String(field.value)}
+            onSelect={(places) => field.onChange(Number(places))}
+          />
+        </View>
+        <AppText size="caption" tone="quiet">
+          {t("settings.decimalsHint")}
+        </AppText>
+      </FieldFrame>
+      <Problem message={failure} />
+      <AppButton
+        look={form.formState.isDirty ? "primary" : "plain"}
+        label={t("common.save")}
+        onPress={save}
+      />
+      {pending && (
+        <ConfirmDialog
+          title={t("settings.decimalsTitle")}
+          message={pending.warning}
+          confirmLabel={t("settings.change")}
+          onConfirm={() => apply(pending.currency)}
+          onCancel={cancel}
+        />
+      )}
+    </View>
+  );
+}

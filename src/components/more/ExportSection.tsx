@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { CategoryPicker } from "@/src/components/stock/CategoryPicker";
+import { AppButton } from "@/src/components/ui/AppButton";
+import { AppText } from "@/src/components/ui/AppText";
+import { Heading } from "@/src/components/ui/Heading";
+import { PickerField } from "@/src/components/ui/PickerField";
+import { SwitchRow } from "@/src/components/ui/SwitchRow";
+import { useCategory } from "@/src/hooks/categories";
+import { exportStock } from "@/src/hooks/export";
+import { useSettings } from "@/src/hooks/settings";
+import { useAction } from "@/src/hooks/useAction";
+import { showToast } from "@/src/stores/toast";
+import { formatMoment } from "@/src/utils/dates";
+import { describeFailure } from "@/src/utils/errors";
+import { t } from "@/src/utils/i18n";
+
+export function ExportSection(): ReactElement {
+  const { decimals, lastExportAt } = useSettings();
+  const [chosenId, setChosenId] = useState("");
+  const [byEmail, setByEmail] = useState(true);
+  // Read, not remembered: the category can be renamed or deleted while this tab waits.
+  const category = useCategory(chosenId).data;
+  const categoryId = category === null || chosenId === "" ? null : chosenId;
+
+  const { run, isBusy } = useAction(async () => {
+    try {
+      showToast(t(`export.outcome.${await exportStock({ categoryId, byEmail, decimals })}`));
+    } catch (error) {
+      showToast(describeFailure(error, t("export.failed")));
+    }
+  });
+
+  return (
+    <View className="gap-3">
+      <Heading>{t("export.title")}</Heading>
+      <PickerField
+        label={t("products.category")}
+        chosen={categoryId ? (category?.name ?? "") : t("export.allCategories")}
+      >
+        {(close) => (
+          <CategoryPicker
+            chosenId={categoryId}
+            noneLabel={t("export.allCategories")}
+            onClose={close}
+            onChoose={(option) => {
+              setChosenId(option?.id ?? "");
+              close();
+            }}
+          />
+        )}
+      </PickerField>
+      <SwitchRow label={t("export.byEmail")} isOn={byEmail} onChange={setByEmail} />
+      <AppButton label={t("export.action")} isBusy={isBusy} onPress={run} />
+      {lastExportAt !== null && (
+        <AppText size="caption" tone="quiet">
+          {t("export.last", { when: formatMoment(lastExportAt) })}
+        </AppText>
+      )}
+    </View>
+  );
+}
