@@ -1,0 +1,122 @@
+import { randomUUID } from "node:crypto";
+
+import { createRepository, type Repository } from "../src/services/repository/repository";
+import { accept } from "../src/validations/fields";
+import { productFormSchema } from "../src/validations/product";
+
+import type { CatalogueRow } from "./catalogue";
+import { connectTo, openMemoryFile } from "./memoryConnection";
+import { CATEGORIES, createDice, productName, prose, tradeName, type Dice } from "./sampleText";
+
+// Ten a product up to 10,000 products, and no more in all beyond that.
+const MOST_MOVEMENTS = 100_000;
+const NO_DETAILS = { company: null, phone: null, email: null, address: null, notes: null };
+
+/** The bytes of a database that `fill` has written through the real repository. */
+export async function buildShop(
+  fill: (repository: Repository) => Promise<unknown>,
+): Promise<Uint8Array> {
+  const file = await openMemoryFile();
+  await fill(createRepository(async () => connectTo(file), randomUUID));
+  return file.export();
+}
+
+async function addContacts(repository: Repository, dice: Dice, count: number): Promise<string[]> {
+  const suppliers: string[] = [];
+  for (let index = 0; index < count; index++) {
+    const kind = index % 2 === 0 ? "supplier" : "customer";
+    const { id } = await repository.contacts.insert(kind, {
+      ...NO_DETAILS,
+      name: tradeName(dice),
+      company: tradeName(dice),
+      phone: `+1 202 555 01${String(dice.below(100)).padStart(2, "0")}`,
+      email: `orders${index}@shop.example`,
+    });
+    if (kind === "supplier") suppliers.push(id);
+  }
+  return suppliers;
+}
+
+/** Half of the products go into Groceries. There are a tenth as many contacts. */
+export async function addProducts(
+  repository: Repository,
+  count: number,
+  seed: number,
+): Promise<void> {
+  if (count === 0) return;
+  const dice = createDice(seed);
+  const suppliers = await addContacts(repository, dice, Math.ceil(count / 10));
+  const categories: string[] = [];
+  for (const name of CATEGORIES) categories.push((await repository.categories.insert(name)).id);
+  const movementsEach = Math.min(10, Math.floor(MOST_MOVEMENTS / count));
+
+  for (let index = 0; index < count; index++) {
+    let product = await repository.products.insert({
+      name: productName(dice),
+      categoryId: index % 2 === 0 ? (categories[0] as string) : dice.pick(categories.slice(1)),
+      sku: `SKU-${String(index).padStart(6, "0")}`,
+      quantity: dice.below(200),
+      unitPriceMinor: 25 * (1 + dice.below(400)),
+      lowStockLevel: dice.below(3) === 0 ? null : dice.below(40),
+      supplierId: dice.below(5) === 0 ? null : dice.pick(suppliers),
+      description: dice.below(4) === 0 ? prose(dice, 80) : null,
+    });
+    for (let step = 0; step < movementsEach; step++) {
+      const amount = 1 + dice.below(12);
+      const isSale = amount <= product.quantity && dice.below(2) === 0;
+      product = await repository.products.adjustStock(
+        product.id,
+        isSale ? -amount : amount,
+        isSale ? "Sold" : "Received",
+      );
+    }
+  }
+}
+
+/** One note in fifty, the newest among them, has 20,000 characters. */
+export async function addNotes(repository: Repository, count: number, seed: number): Promise<void> {
+  const dice = createDice(seed + 1);
+  for (let left = count - 1; left >= 0; left--) {
+    const isLong = left % 50 === 0;
+    await repository.notes.save({
+      id: randomUUID(),
+      title: isLong ? `Long note ${left}` : prose(dice, 8 + dice.below(24)).replace(/\n/g, " "),
+      body: prose(dice, isLong ? 20_000 : 20 + dice.below(300)),
+      pinned: dice.below(10) === 0,
+    });
+  }
+}
+
+/** Each row is read as the product form would read it. */
+export async function addCatalogue(repository: Repository, rows: CatalogueRow[]): Promise<void> {
+  const form = productFormSchema({ ...(await repository.settings.get()), deviceUsesComma: false });
+  const ids = new Map<string, string>();
+  async function idOf(key: string, insert: () => Promise<{ id: string }>): Promise<string> {
+    if (!ids.has(key)) ids.set(key, (await insert()).id);
+    return ids.get(key) as string;
+  }
+  for (const row of rows) {
+    try {
+      const supplier = { ...NO_DETAILS, name: row.Supplier };
+      const typed = {
+        name: row.Product,
+        categoryId: await idOf(`category ${row.Category}`, () =>
+          repository.categories.insert(row.Category),
+        ),
+        sku: row.SKU,
+        quantity: row.Quantity,
+        unitPriceMinor: row["Unit price"],
+        lowStockLevel: row["Low stock level"],
+        supplierId: row.Supplier
+          ? await idOf(`supplier ${row.Supplier}`, () =>
+              repository.contacts.insert("supplier", supplier),
+            )
+          : null,
+        description: null,
+      };
+      await repository.products.insert(accept(form, typed));
+    } catch (error) {
+      throw new Error(`${Object.values(row).join(", ")}: ${(error as Error).message}`);
+    }
+  }
+}
