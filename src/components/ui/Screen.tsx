@@ -23,14 +23,14 @@ interface ScreenProps {
   children?: ReactNode;
 }
 
-/** Tells the chrome when this screen is in front. A component, so that nothing else redraws. */
-function InFront({ add }: Pick<ScreenProps, "add">): null {
+/** Tells the chrome when this screen comes to the front, and what its "+" does. */
+function useInFront(add: AddAction | undefined): boolean {
   const isFocused = useIsFocused();
   useLayoutEffect(() => {
     if (isFocused) useChrome.setState({ addAction: add ?? null });
   }, [isFocused, add]);
   useLayoutEffect(raiseTapShield, [isFocused]);
-  return null;
+  return isFocused;
 }
 
 function BackHeader({ title, actions }: Pick<ScreenProps, "title" | "actions">): ReactElement {
@@ -58,13 +58,14 @@ export function Screen({
   add,
   children,
 }: ScreenProps): ReactElement {
+  const isInFront = useInFront(add);
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View
-      className="flex-1 items-center bg-canvas"
+      // In a browser the other tabs only lie underneath, in reach of the Tab key and screen readers.
+      className={`flex-1 items-center bg-canvas ${isInFront ? "" : "web:invisible"}`}
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
-      <InFront add={add} />
       <View className="w-full max-w-page flex-1">
         {isTabRoot ? (
           <AppText role="heading" size="display" weight="bold" tone="accent" className="px-4 pt-3">
