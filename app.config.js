@@ -40,5 +40,5 @@ module.exports = {
     ],
     ["./plugins/withLinkSchemes", ["tel", "mailto"]],
   ],
-  experiments: { typedRoutes: true },
+  experiments: { typedRoutes: true, reactCompiler: true },
 };

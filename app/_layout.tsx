@@ -7,6 +7,7 @@ import type { ReactElement } from "react";
 
 import { AppFrame } from "@/src/components/shell/AppFrame";
 import { STACK_OPTIONS } from "@/src/components/shell/TabStack";
+import { openStorage } from "@/src/hooks/settings";
 import { AppProviders } from "@/src/providers/AppProviders";
 
 export { CrashScreen as ErrorBoundary } from "@/src/components/shell/CrashScreen";
@@ -15,6 +16,7 @@ export { CrashScreen as ErrorBoundary } from "@/src/components/shell/CrashScreen
 export const unstable_settings = { anchor: "(tabs)" };
 
 void preventAutoHideAsync();
+openStorage();
 
 export default function RootLayout(): ReactElement {
   return (

@@ -1,5 +1,5 @@
 import { router, useFocusEffect, useNavigation, type Href } from "expo-router";
-import { createContext, use, useCallback, useRef } from "react";
+import { createContext, use, useCallback, useEffect, useRef } from "react";
 import { Keyboard } from "react-native";
 
 /** The path under which the current tab has its own product screens. */
@@ -31,8 +31,17 @@ export function useOpenInTab(screen: "product" | "category"): (id: string) => vo
 /** Closes this screen, and never the one under it as well. */
 export function useLeave(): () => void {
   const navigation = useNavigation();
+  const isLeaving = useRef(false);
+  useEffect(
+    () =>
+      navigation.addListener("removePrevented", () => {
+        isLeaving.current = false;
+      }),
+    [navigation],
+  );
   return useCallback(() => {
-    if (!navigation.isFocused()) return;
+    if (isLeaving.current || !navigation.isFocused()) return;
+    isLeaving.current = true;
     if (navigation.canGoBack()) navigation.goBack();
     else router.replace("/");
   }, [navigation]);

@@ -16,18 +16,32 @@ const settingsQuery = {
   gcTime: Infinity,
 };
 
-/** The first read, which also opens the database. No screen is shown until it has succeeded. */
+const currencyOf = ({ currencySymbol, decimals }: Settings): Currency => ({
+  currencySymbol,
+  decimals,
+});
+
+/** The first read opens the database, so starting it early lets that overlap the first drawing. */
+export function openStorage(): void {
+  void cache.prefetchQuery(settingsQuery);
+}
+
+/** No screen is shown until this has succeeded, so the hooks below always have their data. */
 export function useSettingsQuery(): UseQueryResult<Settings> {
   return useQuery(settingsQuery);
 }
 
-export function useSettings(): Settings {
-  return useSettingsQuery().data as Settings;
+export function useCurrency(): Currency {
+  return useQuery({ ...settingsQuery, select: currencyOf }).data as Currency;
+}
+
+export function useLastExportAt(): string | null {
+  return useSettingsQuery().data?.lastExportAt ?? null;
 }
 
 export function usePriceFormat(): PriceFormat {
-  const settings = useSettings();
-  return useMemo(() => ({ ...settings, deviceUsesComma: deviceUsesDecimalComma() }), [settings]);
+  const currency = useCurrency();
+  return useMemo(() => ({ ...currency, deviceUsesComma: deviceUsesDecimalComma() }), [currency]);
 }
 
 export async function saveCurrency(currency: Currency): Promise<void> {

@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 
 import type { Cursor, Page } from "@/src/types/paging";
 
@@ -49,7 +49,10 @@ export function usePagedRows<Row, Filter>(
     placeholderData: keepPreviousData,
     enabled: isShown,
   });
-  const rows = useMemo(() => data?.pages.flatMap((page) => page.rows), [data]);
+  // A covered list takes its patches only after the screen in front has been drawn.
+  const deferred = useDeferredValue(data);
+  const pages = (isShown ? data : deferred)?.pages;
+  const rows = useMemo(() => pages?.flatMap((page) => page.rows), [pages]);
 
   async function loadMore(): Promise<void> {
     if (!isShown || !hasNextPage) return;
@@ -60,7 +63,7 @@ export function usePagedRows<Row, Filter>(
 
   return {
     rows,
-    filter: data?.pages[0]?.filter ?? filter,
+    filter: pages?.[0]?.filter ?? filter,
     error,
     retry: () => void refetch(),
     loadMore,

@@ -7,12 +7,12 @@ import { SummaryCards } from "@/src/components/report/SummaryCards";
 import { EmptyState, StorageProblem } from "@/src/components/ui/EmptyState";
 import { Screen } from "@/src/components/ui/Screen";
 import { useReport } from "@/src/hooks/categories";
-import { useSettings } from "@/src/hooks/settings";
+import { useCurrency } from "@/src/hooks/settings";
 import { t } from "@/src/utils/i18n";
 
 function ReportContent(): ReactElement | null {
   const { data: report, error, refetch } = useReport();
-  const currency = useSettings();
+  const currency = useCurrency();
   if (error) return <StorageProblem error={error} onRetry={refetch} />;
   if (!report) return null;
   if (report.totals.productCount === 0)

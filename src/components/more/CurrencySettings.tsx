@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState, type ReactElement } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useController, useForm, useFormState } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 
 import { AppButton } from "@/src/components/ui/AppButton";
@@ -10,7 +10,7 @@ import { FieldFrame, Problem } from "@/src/components/ui/FieldFrame";
 import { Heading } from "@/src/components/ui/Heading";
 import { Segments } from "@/src/components/ui/Segments";
 import { TextField } from "@/src/components/ui/TextField";
-import { decimalsWarning, saveCurrency, useSettings } from "@/src/hooks/settings";
+import { decimalsWarning, saveCurrency, useCurrency } from "@/src/hooks/settings";
 import { useAction } from "@/src/hooks/useAction";
 import { showToast } from "@/src/stores/toast";
 import type { Currency } from "@/src/types/settings";
@@ -20,10 +20,10 @@ import { currencySchema, MAX_DECIMALS } from "@/src/validations/settings";
 const PLACES = Array.from({ length: MAX_DECIMALS + 1 }, (_, places) => String(places));
 
 export function CurrencySettings(): ReactElement {
-  const { currencySymbol, decimals } = useSettings();
-  const stored = { currencySymbol, decimals };
+  const stored = useCurrency();
   const form = useForm({ resolver: zodResolver(currencySchema), values: stored });
   const { field } = useController({ control: form.control, name: "decimals" });
+  const { isDirty } = useFormState({ control: form.control });
   const [pending, setPending] = useState<{ currency: Currency; warning: string } | null>(null);
 
   async function apply(currency: Currency): Promise<void> {
@@ -43,7 +43,7 @@ export function CurrencySettings(): ReactElement {
 
   function cancel(): void {
     setPending(null);
-    field.onChange(decimals);
+    field.onChange(stored.decimals);
   }
 
   return (
@@ -69,11 +69,7 @@ export function CurrencySettings(): ReactElement {
         </AppText>
       </FieldFrame>
       <Problem message={failure} />
-      <AppButton
-        look={form.formState.isDirty ? "primary" : "plain"}
-        label={t("common.save")}
-        onPress={save}
-      />
+      <AppButton look={isDirty ? "primary" : "plain"} label={t("common.save")} onPress={save} />
       {pending && (
         <ConfirmDialog
           title={t("settings.decimalsTitle")}

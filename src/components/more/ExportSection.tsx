@@ -9,7 +9,7 @@ import { PickerField } from "@/src/components/ui/PickerField";
 import { SwitchRow } from "@/src/components/ui/SwitchRow";
 import { useCategory } from "@/src/hooks/categories";
 import { exportStock } from "@/src/hooks/export";
-import { useSettings } from "@/src/hooks/settings";
+import { useCurrency, useLastExportAt } from "@/src/hooks/settings";
 import { useAction } from "@/src/hooks/useAction";
 import { showToast } from "@/src/stores/toast";
 import { formatMoment } from "@/src/utils/dates";
@@ -17,7 +17,8 @@ import { describeFailure } from "@/src/utils/errors";
 import { t } from "@/src/utils/i18n";
 
 export function ExportSection(): ReactElement {
-  const { decimals, lastExportAt } = useSettings();
+  const { decimals } = useCurrency();
+  const lastExportAt = useLastExportAt();
   const [chosenId, setChosenId] = useState("");
   const [byEmail, setByEmail] = useState(true);
   // Read, not remembered: the category can be renamed or deleted while this tab waits.

@@ -3,14 +3,13 @@ import { TextInput, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AboveKeyboard } from "@/src/components/ui/keyboard";
-import { Screen } from "@/src/components/ui/Screen";
 import { useNoteDraft } from "@/src/hooks/useNoteDraft";
 import { colors } from "@/src/theme/tokens";
 import type { Note } from "@/src/types/note";
 import { t } from "@/src/utils/i18n";
 
-import { EditorActions } from "./EditorActions";
 import { EditedLine, FieldLimit, SaveFailure } from "./EditorNotices";
+import { EditorScreen } from "./EditorScreen";
 
 // Uncontrolled: saving never touches an input, so it cannot move the cursor or end a composition.
 const INPUT = {
@@ -26,7 +25,7 @@ export function NoteEditor({ id, opened }: { id: string; opened: Note | null }):
   const { bottom } = useSafeAreaInsets();
   return (
     <AboveKeyboard>
-      <Screen actions={<EditorActions draft={draft} />}>
+      <EditorScreen draft={draft}>
         <View className="gap-1 px-4">
           <SaveFailure draft={draft} />
           <TextInput
@@ -59,7 +58,7 @@ export function NoteEditor({ id, opened }: { id: string; opened: Note | null }):
         <View className="px-4" style={{ paddingBottom: bottom }}>
           <FieldLimit draft={draft} field="body" />
         </View>
-      </Screen>
+      </EditorScreen>
     </AboveKeyboard>
   );
 }

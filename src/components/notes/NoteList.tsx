@@ -1,6 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement } from "react";
 import type { ListRenderItem } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { EmptyState, NoMatches } from "@/src/components/ui/EmptyState";
 import { MenuDialog } from "@/src/components/ui/MenuDialog";
@@ -12,6 +11,7 @@ import { t } from "@/src/utils/i18n";
 import { searchWords } from "@/src/utils/search";
 
 import { noteActions, NoteRow } from "./NoteRow";
+import { SwipeArea } from "./swipe";
 
 function NoNotes({ pinnedOnly, search }: NoteFilter): ReactElement {
   if (search) return <NoMatches />;
@@ -36,8 +36,7 @@ export function NoteList({ filter }: { filter: NoteFilter }): ReactElement {
     [words, openNote],
   );
   return (
-    // Here and not at the root, so that the gesture library is not part of start-up.
-    <GestureHandlerRootView>
+    <SwipeArea>
       <PagedList list={list} renderItem={renderItem} empty={<NoNotes {...list.filter} />} />
       {inMenu && (
         <MenuDialog
@@ -46,6 +45,6 @@ export function NoteList({ filter }: { filter: NoteFilter }): ReactElement {
           onClose={() => showMenu(null)}
         />
       )}
-    </GestureHandlerRootView>
+    </SwipeArea>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useRef, type ReactElement, type ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { Pressable, Text, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
@@ -11,7 +11,7 @@ import { t } from "@/src/utils/i18n";
 import { markMatches } from "@/src/utils/search";
 
 import { PinButton, pinLabel } from "./PinButton";
-import { SwipeAway } from "./SwipeAway";
+import { SwipeRow } from "./swipe";
 
 export function noteActions({ id, pinned }: NoteSummary): [pin: RowAction, remove: RowAction] {
   return [
@@ -46,35 +46,38 @@ export const NoteRow = memo(function NoteRow({
   onMenu,
 }: NoteRowProps): ReactElement {
   const [pin, remove] = noteActions(note);
-  // A browser ends a swipe with a click, and the press timer runs on through a slow one.
-  const isSwipe = useRef(false);
   return (
-    <SwipeAway onStart={() => (isSwipe.current = true)} onSwipe={remove.run}>
-      <View className="justify-center rounded-control border border-hairline bg-canvas">
-        <Pressable
-          role="button"
-          onPressIn={() => (isSwipe.current = false)}
-          onPress={() => isSwipe.current || onOpen(note.id)}
-          onLongPress={() => isSwipe.current || onMenu(note)}
-          {...screenReaderActions([pin, remove])}
-          className="gap-0.5 rounded-control py-3 pl-4 pr-12 active:bg-panel"
-        >
-          <AppText size="strong" weight="semibold" numberOfLines={words.length > 0 ? undefined : 2}>
-            {highlighted(note.heading, words)}
-          </AppText>
-          {note.preview !== "" && (
-            <AppText size="caption" tone="quiet" numberOfLines={words.length > 0 ? 2 : 1}>
-              {highlighted(note.preview, words)}
+    <SwipeRow onSwipe={remove.run}>
+      {(isSwiping) => (
+        <View className="justify-center rounded-control border border-hairline bg-canvas">
+          <Pressable
+            role="button"
+            onPress={() => isSwiping || onOpen(note.id)}
+            onLongPress={() => isSwiping || onMenu(note)}
+            {...screenReaderActions([pin, remove])}
+            className="gap-0.5 rounded-control py-3 pl-4 pr-12 active:bg-panel"
+          >
+            <AppText
+              size="strong"
+              weight="semibold"
+              numberOfLines={words.length > 0 ? undefined : 2}
+            >
+              {highlighted(note.heading, words)}
             </AppText>
-          )}
-          <AppText size="small" tone="quiet">
-            {formatDay(note.updatedAt)}
-          </AppText>
-        </Pressable>
-        <View className="absolute right-1">
-          <PinButton pinned={note.pinned} onPress={pin.run} />
+            {note.preview !== "" && (
+              <AppText size="caption" tone="quiet" numberOfLines={words.length > 0 ? 2 : 1}>
+                {highlighted(note.preview, words)}
+              </AppText>
+            )}
+            <AppText size="small" tone="quiet">
+              {formatDay(note.updatedAt)}
+            </AppText>
+          </Pressable>
+          <View className="absolute right-1">
+            <PinButton pinned={note.pinned} onPress={() => isSwiping || pin.run()} />
+          </View>
         </View>
-      </View>
-    </SwipeAway>
+      )}
+    </SwipeRow>
   );
 });

@@ -14,6 +14,7 @@ import { useLaunchChores } from "@/src/hooks/useLaunchChores";
 import { useChrome } from "@/src/stores/chrome";
 
 import { Toast } from "./Toast";
+import { useWarmUp } from "./useWarmUp";
 
 const FONTS = {
   Montserrat_400Regular,
@@ -31,6 +32,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement | null {
   const isReady = !isPending && (hasFonts || fontError !== null);
 
   useLaunchChores();
+  useWarmUp(isReady);
   useEffect(() => {
     if (isReady) hideSplash();
   }, [isReady]);

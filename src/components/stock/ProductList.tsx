@@ -5,7 +5,7 @@ import { PagedList } from "@/src/components/ui/PagedList";
 import { RowCard } from "@/src/components/ui/RowCard";
 import { useOpenInTab } from "@/src/hooks/navigation";
 import { useProductList } from "@/src/hooks/products";
-import { useSettings } from "@/src/hooks/settings";
+import { useCurrency } from "@/src/hooks/settings";
 import type { ProductFilter, ProductSummary } from "@/src/types/product";
 import type { Currency } from "@/src/types/settings";
 import { formatMoney, groupDigits } from "@/src/utils/money";
@@ -46,7 +46,7 @@ interface ProductListProps {
 
 export function ProductList({ filter, empty, header }: ProductListProps): ReactElement {
   const list = useProductList(filter);
-  const currency = useSettings();
+  const currency = useCurrency();
   const open = useOpenInTab("product");
   const showsCategory = filter.kind !== "category";
   const renderItem = useCallback<ListRenderItem<ProductSummary>>(

@@ -8,7 +8,7 @@ import { Screen } from "@/src/components/ui/Screen";
 import { ScrollingPage } from "@/src/components/ui/ScrollingPage";
 import { useOpen } from "@/src/hooks/navigation";
 import { deleteProduct, useProduct } from "@/src/hooks/products";
-import { useSettings } from "@/src/hooks/settings";
+import { useCurrency } from "@/src/hooks/settings";
 import type { Product } from "@/src/types/product";
 import { t } from "@/src/utils/i18n";
 import { formatMoney, groupDigits } from "@/src/utils/money";
@@ -34,7 +34,7 @@ const ProductActions = memo(function ProductActions({
 });
 
 function ProductFacts({ product }: { product: Product }): ReactElement {
-  const currency = useSettings();
+  const currency = useCurrency();
   const none = t("common.none");
   return (
     <DetailPanel

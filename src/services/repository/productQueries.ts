@@ -50,11 +50,15 @@ export async function findProduct(sql: Sql, id: string): Promise<Product | null>
 }
 
 /** Every product, or those of one category, in category and name order. */
-export function readStockLines(sql: Sql, categoryId: string | null): Promise<StockLine[]> {
-  return sql.getAllAsync<StockLine>(
-    `SELECT ${LINE}, p.sku, s.name AS supplierName
+export async function readStockLines(sql: Sql, categoryId: string | null): Promise<StockLine[]> {
+  // Every value that leaves SQLite has a cost, so a line leaves as one.
+  const rows = await sql.getAllAsync<{ line: string }>(
+    `SELECT json_object('categoryName', c.name, 'name', p.name, 'sku', p.sku,
+       'quantity', p.quantity, 'unitPriceMinor', p.unit_price_minor,
+       'lowStockLevel', p.low_stock_level, 'supplierName', s.name) AS line
      FROM categories c CROSS JOIN products p ON p.category_id = c.id ${WITH_SUPPLIER}
      WHERE c.id = coalesce(?, c.id) ORDER BY c.sort_key, c.name_key, ${ORDERS.name}`,
     [categoryId],
   );
+  return rows.map(({ line }) => JSON.parse(line) as StockLine);
 }

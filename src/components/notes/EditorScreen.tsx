@@ -1,5 +1,11 @@
 import { usePreventRemove } from "expo-router";
-import { useEffect, useState, type ReactElement } from "react";
+import {
+  useDeferredValue,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from "react";
 import { useStore } from "zustand";
 
 import { AppButton } from "@/src/components/ui/AppButton";
@@ -7,6 +13,7 @@ import { AppDialog, ButtonRow, DialogBody } from "@/src/components/ui/AppDialog"
 import { AppText } from "@/src/components/ui/AppText";
 import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
 import { GlyphButton } from "@/src/components/ui/GlyphButton";
+import { Screen } from "@/src/components/ui/Screen";
 import { useLeave } from "@/src/hooks/navigation";
 import type { NoteDraft } from "@/src/hooks/useNoteDraft";
 import { t } from "@/src/utils/i18n";
@@ -19,7 +26,10 @@ interface Exit {
 }
 
 /** The editor's header, and the guard that holds every way out until the text is safe. */
-export function EditorActions({ draft }: { draft: NoteDraft }): ReactElement {
+export function EditorScreen({
+  draft,
+  children,
+}: PropsWithChildren<{ draft: NoteDraft }>): ReactElement {
   const pinned = useStore(draft.state, (state) => state.pinned);
   const isSettled = useStore(
     draft.state,
@@ -45,18 +55,28 @@ export function EditorActions({ draft }: { draft: NoteDraft }): ReactElement {
     go(way);
   }
 
-  usePreventRemove(!isSettled && !exit, (way) => {
+  function askToGo(way: Exit): void {
     if (draft.state.getState().status === "unfit") setHeld({ reason: "unfit", way });
     else void finishAndGo(way);
-  });
+  }
+
+  // Raising the guard redraws the navigators, so it waits until the keystroke has been drawn.
+  usePreventRemove(!useDeferredValue(isSettled) && !exit, askToGo);
   useEffect(() => exit?.repeat(), [exit]);
 
   const asking = exit ? null : held;
   return (
-    <>
-      <SaveStatus draft={draft} />
-      <PinButton pinned={pinned} onPress={draft.togglePin} />
-      <GlyphButton glyph="trash-can-outline" label={t("common.delete")} onPress={deleteAndGo} />
+    <Screen
+      onBack={() => askToGo({ repeat: leave })}
+      actions={
+        <>
+          <SaveStatus draft={draft} />
+          <PinButton pinned={pinned} onPress={draft.togglePin} />
+          <GlyphButton glyph="trash-can-outline" label={t("common.delete")} onPress={deleteAndGo} />
+        </>
+      }
+    >
+      {children}
       {asking?.reason === "unfit" && (
         <ConfirmDialog
           title={t("notes.unfitTitle")}
@@ -84,6 +104,6 @@ export function EditorActions({ draft }: { draft: NoteDraft }): ReactElement {
           </DialogBody>
         </AppDialog>
       )}
-    </>
+    </Screen>
   );
 }

@@ -1,0 +1,148 @@
+import { noteInput } from "../tests/support/shop";
+
+import { expect, test } from "./app";
+
+async function openNotes(app, notes = [], options = {}) {
+  await app.start(async (repository) => {
+    for (const note of notes) await repository.notes.save(noteInput(note));
+  }, options);
+  await app.openTab("Notes");
+}
+
+test("a new note starts in the title, and its text comes back exactly after a kill", async ({
+  app,
+}) => {
+  const body = "\n  indented\n\ttab 👩‍👩‍👧\nשלום עולם \n";
+  await openNotes(app);
+  await app.tap("Add note");
+  await expect(app.field("Title")).toBeFocused();
+  await app.page.keyboard.type("Pay rent\n");
+  await expect(app.field("Body")).toBeFocused();
+  await app.page.keyboard.insertText(body);
+  await expect(app.text("Saved")).toBeVisible();
+  await app.kill();
+
+  await app.start();
+  await app.openTab("Notes");
+  await app.tap(/^Pay rent/);
+  await expect(app.field("Title")).toHaveValue("Pay rent");
+  await expect(app.field("Body")).toHaveValue(body);
+  await expect(app.page.locator("textarea:focus")).toHaveCount(0);
+});
+
+for (const [way, goBack] of Object.entries({
+  header: `document.querySelector("[aria-label=Back]").click()`,
+  browser: "history.back()",
+})) {
+  test(`the ${way}'s Back in the instant of typing never shows old text`, async ({ app }) => {
+    await openNotes(app, [{ title: "Order" }]);
+    await app.tap(/^Order/);
+    await app.field("Title").press("End");
+    const firstShown = await app.page.evaluate(`new Promise((done) => {
+      document.execCommand("insertText", false, " milk");
+      ${goBack};
+      (function look() {
+        const rows = [...document.querySelectorAll("[role=button] [dir]")];
+        const row = rows.find((text) => text.textContent.startsWith("Order") && text.checkVisibility({ visibilityProperty: true }));
+        if (row) done(row.textContent);
+        else requestAnimationFrame(look);
+      })();
+    })`);
+    expect(firstShown).toBe("Order milk");
+  });
+}
+
+test("saving leaves the cursor and a composition alone", async ({ app }) => {
+  await openNotes(app, [{ title: "Letters", body: "ad" }]);
+  await app.tap(/^Letters/);
+  await app.field("Body").click();
+  await app.page.keyboard.press("ArrowLeft");
+  await app.page.keyboard.type("b");
+  await expect(app.text("Saved")).toBeVisible();
+  await app.page.keyboard.type("c");
+  await expect(app.field("Body")).toHaveValue("abcd");
+
+  const devtools = await app.context.newCDPSession(app.page);
+  for (const text of ["に", "にほ", "にほん"]) {
+    await devtools.send("Input.imeSetComposition", {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
+    await expect(app.text("Saved")).toBeVisible();
+  }
+  await devtools.send("Input.insertText", { text: "日本" });
+  await app.tap("Back");
+  await expect(app.button(/^Letters/)).toContainText("abc日本d");
+});
+
+test("a 5 MB paste gets the limit's message, and the note keeps what fitted", async ({ app }) => {
+  await openNotes(app, [{ title: "Bills", body: "rent" }], {
+    permissions: ["clipboard-read", "clipboard-write"],
+  });
+  await app.tap(/^Bills/);
+  await app.field("Body").click();
+  await app.page.evaluate(() =>
+    navigator.clipboard.writeText("four words a line\n\n\n".repeat(250_000)),
+  );
+  await app.page.keyboard.press("ControlOrMeta+V");
+  await expect(app.text(/4,980,004 characters over the limit of 20,000/)).toBeVisible();
+  await app.tap("Back", "Discard");
+  await expect(app.button(/^Bills/)).toContainText("rent");
+});
+
+test("a swipe deletes with Undo, by finger or mouse, and a short one does nothing", async ({
+  app,
+}) => {
+  await openNotes(app, [{ title: "Bills" }, { title: "Plans" }], { hasTouch: true });
+  const devtools = await app.context.newCDPSession(app.page);
+  const middleOf = async (name) => (await app.button(name).boundingBox()).y + 30;
+  async function drag(name, distance) {
+    const y = await middleOf(name);
+    await app.page.mouse.move(300, y);
+    await app.page.mouse.down();
+    await app.page.mouse.move(300 - distance, y, { steps: 8 });
+    await app.page.mouse.up();
+  }
+
+  await drag(/^Plans/, 60);
+  const y = await middleOf(/^Bills/);
+  for (let x = 300; x >= 100; x -= 20) {
+    await devtools.send("Input.dispatchTouchEvent", {
+      type: x === 300 ? "touchStart" : "touchMove",
+      touchPoints: [{ x, y }],
+    });
+  }
+  await devtools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await expect(app.button(/Today/)).toHaveText([/^Plans/]);
+  await drag(/^Plans/, 200);
+  await expect(app.text("No notes yet")).toBeVisible();
+  await app.tap("Undo", "Undo");
+  await expect(app.button(/Today/)).toHaveText([/^Plans/, /^Bills/]);
+});
+
+test("search highlights deep in a body, and Back keeps place, filter and search", async ({
+  app,
+}) => {
+  const body = `${"Große Straße 😀 ".repeat(1000)}\nMeet at the Café`;
+  await openNotes(
+    app,
+    Array.from({ length: 30 }, (_, index) => ({
+      title: `Note ${index}`,
+      body,
+      pinned: index % 2 === 0,
+    })),
+  );
+  await app.tap("Pinned");
+  await app.fill({ Search: "cafe" });
+  const row = app.button(/^Note 8 /);
+  await expect(row.getByTestId("match")).toHaveText("Café");
+  await row.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  const place = await row.boundingBox();
+  await row.click();
+  await app.tap("Back");
+  await expect(row).toContainText("Meet at the Café");
+  expect(await row.boundingBox()).toEqual(place);
+  await expect(app.button("Pin")).toHaveCount(0);
+  await expect(app.field("Search")).toHaveValue("cafe");
+});

@@ -1,0 +1,88 @@
+import { expect, test, tools } from "./app";
+
+test("Back returns to the same place, sort and search, with the row changed", async ({ app }) => {
+  await app.start(
+    tools(
+      ...Array.from({ length: 300 }, (_, index) => ({
+        name: `Bolt ${index}`,
+        quantity: 3000 - index * 10,
+      })),
+    ),
+  );
+  async function sellFarDown(row) {
+    await app.page.mouse.move(200, 400);
+    await expect(async () => {
+      await app.page.mouse.wheel(0, 400);
+      await expect(row).toBeAttached({ timeout: 100 });
+    }).toPass({ intervals: [0] });
+    await app.page.waitForTimeout(300);
+    await row.evaluate((element) => element.scrollIntoView({ block: "center" }));
+    await app.page.waitForTimeout(300);
+    const place = await row.boundingBox();
+    await row.click();
+    await app.tap("Remove one", "Back");
+    await expect(row).toContainText("9 × ");
+    await app.page.waitForTimeout(500);
+    expect(await row.boundingBox()).toEqual(place);
+  }
+
+  await app.fill({ Search: "bolt" });
+  await sellFarDown(app.button(/^Bolt 100 /));
+  await expect(app.field("Search")).toHaveValue("bolt");
+  await app.tap("Clear search", /^Tools/, "Quantity");
+  await expect(app.button(/^Bolt/).first()).toContainText("Bolt 299");
+  await sellFarDown(app.button(/^Bolt 200 /));
+});
+
+test("twenty quick taps are twenty movements", async ({ app }) => {
+  await app.start(tools({ quantity: 30 }));
+  await app.tap(/^Tools/, /^Hammer/);
+  await app.button("Remove one").click({ clickCount: 20 });
+  await expect(app.text(/ left$/)).toHaveText(
+    Array.from({ length: 20 }, (_, back) => `${10 + back} left`),
+  );
+});
+
+test("a double tap acts once, and its second half lands on nothing", async ({ app }) => {
+  await app.start(tools({}, { name: "Saw" }));
+  const doubleTap = async (name) => {
+    const { x, y, height } = await app.button(name).boundingBox();
+    await app.page.mouse.click(x + 40, y + height / 2);
+    await app.page.waitForTimeout(200);
+    await app.page.mouse.down({ clickCount: 2 });
+    await app.page.mouse.up({ clickCount: 2 });
+  };
+  await doubleTap(/^Tools/);
+  await app.tap("Add product");
+  await app.fill({ Name: "Vice", Quantity: "1", "Unit price": "1" });
+  await doubleTap("Save");
+  await expect(app.button(/×/)).toHaveCount(3);
+  // This row lies where the next screen has −1.
+  await doubleTap(/^Hammer/);
+  await app.tap("Add one");
+  await expect(app.text(/ left$/)).toHaveText(["5 left"]);
+});
+
+test("the browser's Back asks before it discards a changed form", async ({ app }) => {
+  await app.start(tools());
+  await app.tap(/^Tools/, "Add product");
+  await app.fill({ Name: "Hammer" });
+  await app.page.evaluate(() => history.back());
+  await app.tap("Keep editing");
+  await expect(app.field("Name")).toHaveValue("Hammer");
+  await app.page.evaluate(() => history.back());
+  await app.tap("Discard");
+  await expect(app.text("No products in this category")).toBeVisible();
+});
+
+test("a product opened from the Report stays on its stack, and Delete returns there", async ({
+  app,
+}) => {
+  await app.start(tools({}, { name: "Saw" }));
+  await app.openTab("Report");
+  await app.tap(/^Tools/, /^Saw/, "Delete", "Delete");
+  await expect(app.button(/×/)).toHaveText([/^Hammer/]);
+  await expect(app.page.getByRole("tab", { selected: true })).toHaveAccessibleName("Report");
+  await app.openTab("Report");
+  await expect(app.page.getByLabel("Products: 1")).toBeVisible();
+});

@@ -1,0 +1,34 @@
+import "@testing-library/react-native/dont-cleanup-after-each";
+import "expo-router/testing-library";
+import { randomUUID } from "node:crypto";
+
+import { openMemoryFile } from "@/scripts/memoryConnection";
+
+import { device, resetDevice } from "./device";
+
+jest.mock("expo-sqlite", () => jest.requireActual("./device").sqlite);
+jest.mock("expo-file-system", () => jest.requireActual("./device").fileSystem);
+jest.mock("expo-mail-composer", () => jest.requireActual("./device").mail);
+jest.mock("expo-sharing", () => jest.requireActual("./device").sharing);
+jest.mock("expo-localization", () => jest.requireActual("./device").localization);
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+// The router's test library has put its own stand-in in place, which this one extends.
+Object.assign(jest.requireMock("expo-linking"), jest.requireActual("./device").linking);
+globalThis.expo.uuidv4 = randomUUID;
+
+let consoleErrors;
+
+beforeEach(async () => {
+  resetDevice();
+  device.database = await openMemoryFile();
+  consoleErrors = jest.spyOn(console, "error").mockClear();
+});
+
+afterEach(() => {
+  expect(consoleErrors).not.toHaveBeenCalled();
+});
