@@ -10,6 +10,7 @@ export default defineConfig({
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 10_000 },
+  globalSetup: "./e2e/findBrowser.ts",
   reporter: "list",
   webServer: { command: "npm run preview", url: `http://127.0.0.1:${process.env.PORT}` },
 });

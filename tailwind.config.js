@@ -13,7 +13,8 @@ module.exports = {
   // Each weight is a font family of its own, so `font-bold` must not also set a weight.
   corePlugins: { fontWeight: false },
   theme: {
-    colors,
+    // Tailwind colours placeholders with gray-400.
+    colors: { ...colors, gray: { 400: colors.quiet } },
     fontFamily: mapValues(fonts, (family) => [family, "sans-serif"]),
     // Text follows the browser's text size and spacing does not, as on a phone.
     fontSize: mapValues(type, (sizeAndLeading) => sizeAndLeading.map(rem)),

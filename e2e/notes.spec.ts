@@ -87,6 +87,11 @@ test("a 5 MB paste gets the limit's message, and the note keeps what fitted", as
   );
   await app.page.keyboard.press("ControlOrMeta+V");
   await expect(app.text(/4,980,004 characters over the limit of 20,000/)).toBeVisible();
+  await expect(app.field("Body")).toHaveValue("rent");
+
+  await app.fill({ Body: "word ".repeat(10_000) });
+  await expect(app.text("Not saved: 30,000 characters over the limit of 20,000")).toBeVisible();
+  await expect(app.field("Body")).toHaveValue("word ".repeat(10_000));
   await app.tap("Back", "Discard");
   await expect(app.button(/^Bills/)).toContainText("rent");
 });

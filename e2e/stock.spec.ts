@@ -86,3 +86,27 @@ test("a product opened from the Report stays on its stack, and Delete returns th
   await app.openTab("Report");
   await expect(app.page.getByLabel("Products: 1")).toBeVisible();
 });
+
+test("huge, long or ambiguous text is refused with its cause, and the form is kept", async ({
+  app,
+}) => {
+  const huge = "word ".repeat(1_000_000);
+  await app.start(tools());
+  await app.fill({ Search: huge });
+  await expect(app.text(/^Not pasted: 5,000,000 characters/)).toBeVisible();
+  await app.tap(/^Tools/, "Add product");
+  await app.fill({
+    Name: "Hammer",
+    Description: huge,
+    SKU: "x".repeat(45),
+    Quantity: "1",
+    "Unit price": "1,234",
+  });
+  await app.tap("Save");
+  await expect(app.page.getByRole("alert")).toHaveText([
+    "5 characters over the limit of 40",
+    /^That is ambiguous/,
+    /^Not pasted/,
+  ]);
+  await expect(app.field("Name")).toHaveValue("Hammer");
+});

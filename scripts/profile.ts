@@ -27,7 +27,7 @@ export function openProfile(
 /** A page at the app's origin without the app, in which `file` is the database's pool file. */
 async function withPoolFile<Result>(
   context: BrowserContext,
-  use: (page: Page) => Promise<Result>,
+  task: (page: Page) => Promise<Result>,
 ): Promise<Result> {
   const page = await context.newPage();
   await page.goto(`${ORIGIN}/metadata.json`);
@@ -38,7 +38,7 @@ async function withPoolFile<Result>(
       if (path.includes("/stock.db\\0")) globalThis.file = handle;
     }
   })()`);
-  const result = await use(page);
+  const result = await task(page);
   await page.close();
   return result;
 }
@@ -56,7 +56,7 @@ export function readDatabase(context: BrowserContext): Promise<Buffer> {
 }
 
 /** Replaces the profile's database. The app must have run in this profile, and be closed now. */
-export function writeDatabase(context: BrowserContext, bytes: Uint8Array): Promise<void> {
+function writeDatabase(context: BrowserContext, bytes: Uint8Array): Promise<void> {
   return withPoolFile(context, async (page) => {
     // The closed page's worker can hold the file for a moment longer.
     await page.evaluate(`(async () => {

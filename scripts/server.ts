@@ -3,7 +3,7 @@ import { createServer } from "node:http";
 
 import sirv from "sirv";
 
-export const PORT = Number(process.env.PORT ?? 8090);
+const PORT = Number(process.env.PORT ?? 8090);
 export const ORIGIN = `http://127.0.0.1:${PORT}`;
 
 /** Serves the production web build at `ORIGIN`. Resolves to a function that stops it. */

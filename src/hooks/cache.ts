@@ -49,7 +49,7 @@ export function expireRecord(prefix: QueryKey, id: string): void {
   void cache.invalidateQueries({ queryKey: [...prefix, id], refetchType: "none" });
 }
 
-export interface ListPage<Row, Filter> extends Page<Row> {
+interface ListPage<Row, Filter> extends Page<Row> {
   filter: Filter;
 }
 

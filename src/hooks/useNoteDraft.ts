@@ -8,7 +8,7 @@ import type { Note } from "@/src/types/note";
 
 import { noteWriter } from "./notes";
 
-export type { DraftState, NoteDraft } from "@/src/services/noteDraft";
+export type { NoteDraft } from "@/src/services/noteDraft";
 
 // These leave the write itself time to finish within 250 ms of a pause, and within each second.
 const PAUSE_MS = 120;

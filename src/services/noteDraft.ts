@@ -9,14 +9,14 @@ import { textProblem } from "@/src/validations/fields";
 import { NOTE_LIMITS } from "@/src/validations/note";
 
 /** "blank" has nothing to store; "unfit" has text on screen that cannot be stored. */
-export type DraftStatus = "blank" | "saving" | "saved" | "failed" | "unfit";
+type DraftStatus = "blank" | "saving" | "saved" | "failed" | "unfit";
 
-export interface FieldState {
+interface FieldState {
   length: number;
   problem: string | null;
 }
 
-export interface DraftState extends Record<NoteField, FieldState> {
+interface DraftState extends Record<NoteField, FieldState> {
   status: DraftStatus;
   pinned: boolean;
   /** Why the last write failed, until one succeeds. */

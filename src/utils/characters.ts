@@ -2,10 +2,18 @@
 export const INVISIBLE = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 /** Every hyphen, dash and minus sign other than the ASCII one. */
-export const DASHES = /[\u2010-\u2015\u2212]/g;
+const DASHES = /[\u2010-\u2015\u2212]/g;
 
-/** SQLite ends text at a NUL, and UTF-8 has no form for half of a surrogate pair. */
-export const UNSTORABLE = /[\0\ud800-\udfff]/u;
+/**
+ * Puts a NUL wherever text cannot be stored: SQLite ends text at a NUL, and UTF-8 has no form for
+ * half of a surrogate pair. No `u` flag: compiled for a phone, it also takes the character before.
+ */
+export function markUnstorable(text: string): string {
+  return text.replace(
+    /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g,
+    (_, pair?: string) => pair || "\0",
+  );
+}
 
 /** Counts code points, as SQLite does, without building an array of them. */
 export function countCharacters(text: string): number {

@@ -2,25 +2,25 @@ import dayjs from "dayjs";
 
 import { t } from "./i18n";
 
-function daysAgo(time: dayjs.Dayjs): 0 | 1 | null {
-  const today = dayjs();
-  if (time.isSame(today, "day")) return 0;
-  return time.isSame(today.subtract(1, "day"), "day") ? 1 : null;
+function nearDay(time: dayjs.Dayjs, today: number): "today" | "yesterday" | null {
+  if (time.isSame(today, "day")) return "today";
+  return time.add(1, "day").isSame(today, "day") ? "yesterday" : null;
 }
 
 /** "Today, 14:02", "Yesterday, 09:15" or "4 Jan, 09:15", with the year if it is another one. */
-export function formatMoment(timestamp: string): string {
+export function formatMoment(timestamp: string, today: number): string {
   const time = dayjs(timestamp);
-  const days = daysAgo(time);
-  const date = time.format(time.isSame(dayjs(), "year") ? "D MMM" : "D MMM YYYY");
-  const day = days === null ? date : t(days === 0 ? "dates.today" : "dates.yesterday");
+  const near = nearDay(time, today);
+  const day = near
+    ? t(`dates.${near}`)
+    : time.format(time.isSame(today, "year") ? "D MMM" : "D MMM YYYY");
   return `${day}, ${time.format("HH:mm")}`;
 }
 
 /** "Today, 14:02", "Yesterday" or "28 Dec 2026". */
-export function formatDay(timestamp: string): string {
+export function formatDay(timestamp: string, today: number): string {
   const time = dayjs(timestamp);
-  const days = daysAgo(time);
-  if (days === null) return time.format("D MMM YYYY");
-  return days === 0 ? formatMoment(timestamp) : t("dates.yesterday");
+  const near = nearDay(time, today);
+  if (near === "today") return formatMoment(timestamp, today);
+  return near ? t("dates.yesterday") : time.format("D MMM YYYY");
 }

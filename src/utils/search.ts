@@ -1,4 +1,4 @@
-import { UNSTORABLE } from "./characters";
+import { markUnstorable } from "./characters";
 import { fold, foldCluster, splitClusters } from "./fold";
 
 export interface TextRun {
@@ -12,7 +12,7 @@ export function searchText(...fields: (string | null)[]): string {
 }
 
 export function searchWords(search: string): string[] {
-  const words = fold(search.split(UNSTORABLE).join(" ")).split(/\s+/);
+  const words = fold(markUnstorable(search)).split(/[\s\0]+/);
   return [...new Set(words)].filter((word) => word !== "");
 }
 

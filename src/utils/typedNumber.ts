@@ -1,6 +1,6 @@
 import { plainNumberText } from "./characters";
 
-export type NumberProblem =
+type NumberProblem =
   "empty" | "negative" | "notANumber" | "ambiguous" | "tooManyDecimals" | "tooLarge";
 
 export interface NumberRules {

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { countCharacters, INVISIBLE, UNSTORABLE } from "@/src/utils/characters";
+import { countCharacters, INVISIBLE, markUnstorable } from "@/src/utils/characters";
 import { Refusal } from "@/src/utils/errors";
 import { t } from "@/src/utils/i18n";
 
@@ -25,10 +25,10 @@ export function textInput<Value>(
 export function textProblem(text: string, limit: number): string | null {
   const over = text.length > limit ? countCharacters(text) - limit : 0;
   if (over > 0) return t("invalid.tooLong", { count: over, limit });
-  const unstorable = UNSTORABLE.exec(text);
-  if (!unstorable) return null;
-  const position = countCharacters(text.slice(0, unstorable.index)) + 1;
-  return t(unstorable[0] === "\0" ? "invalid.nul" : "invalid.brokenCharacter", { position });
+  const at = markUnstorable(text).indexOf("\0");
+  if (at < 0) return null;
+  const position = countCharacters(text.slice(0, at)) + 1;
+  return t(text[at] === "\0" ? "invalid.nul" : "invalid.brokenCharacter", { position });
 }
 
 /** Trims the text. Text with nothing to see is null. */

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { chartBars } from "@/src/utils/chartBars";
 import { formatDecimal, formatMoney, formatShare } from "@/src/utils/money";

@@ -204,7 +204,7 @@ describe("awkward text in every field is stored exactly, or refused with the cau
     }
     await expect(store(shop, "😀b\0c")).rejects.toThrow("Character 3 is an invisible NUL");
     await expect(store(shop, "a\ud83d")).rejects.toThrow("Character 2 is broken");
-    await expect(store(shop, "\ude00a")).rejects.toThrow("Character 1 is broken");
+    await expect(store(shop, "😀a\ude00")).rejects.toThrow("Character 3 is broken");
     await expect(store(shop, "x".repeat(5_000_000))).rejects.toThrow(
       /4,9\d\d,\d+ characters over the limit/,
     );

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { formatDay, formatMoment } from "@/src/utils/dates";
 import { fold, sortKey, uniqueKey } from "@/src/utils/fold";
@@ -72,21 +72,25 @@ test("name order is natural", () => {
 });
 
 test("dates read as today, yesterday or the date, by the local calendar", () => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 6, 0, 10) });
+  const today = new Date(2027, 0, 6).getTime();
   const days = [
     new Date(2027, 0, 6, 0, 5),
     new Date(2027, 0, 5, 23, 55),
     new Date(2027, 0, 4, 9, 15),
     new Date(2026, 11, 28, 8, 0),
   ].map((date) => date.toISOString());
-  expect(days.map(formatDay)).toEqual(["Today, 00:05", "Yesterday", "4 Jan 2027", "28 Dec 2026"]);
-  expect(days.map(formatMoment)).toEqual([
+  expect(days.map((day) => formatDay(day, today))).toEqual([
+    "Today, 00:05",
+    "Yesterday",
+    "4 Jan 2027",
+    "28 Dec 2026",
+  ]);
+  expect(days.map((day) => formatMoment(day, today))).toEqual([
     "Today, 00:05",
     "Yesterday, 23:55",
     "4 Jan, 09:15",
     "28 Dec 2026, 08:00",
   ]);
-  jest.useRealTimers();
 });
 
 test("a phone number pasted from an address book is accepted", () => {

@@ -276,3 +276,12 @@ test("search marks its matches, works with Pinned, and ends on the latest result
   await fill({ Search: "first" });
   expect(isShown("No matches")).toBe(true);
 });
+
+test("a list left open overnight stops saying Today", async () => {
+  await launchWith({ title: "Bills" });
+  expect(button(/^Bills/)).toHaveTextContent(/Today/);
+  await setAppState("background");
+  jest.setSystemTime(new Date().setHours(36));
+  await setAppState("active");
+  expect(button(/^Bills/)).toHaveTextContent(/Yesterday/);
+});

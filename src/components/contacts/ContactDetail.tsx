@@ -5,7 +5,7 @@ import { ProductList } from "@/src/components/stock/ProductList";
 import { AppButton } from "@/src/components/ui/AppButton";
 import { ButtonRow } from "@/src/components/ui/AppDialog";
 import { AppText } from "@/src/components/ui/AppText";
-import { DetailPanel } from "@/src/components/ui/DetailPanel";
+import { DetailPanel, longName } from "@/src/components/ui/DetailPanel";
 import { Heading } from "@/src/components/ui/Heading";
 import { RecordActions } from "@/src/components/ui/RecordActions";
 import { Screen } from "@/src/components/ui/Screen";
@@ -22,6 +22,7 @@ function ContactFacts({ contact }: { contact: Contact }): ReactElement {
     <View className="gap-2">
       <DetailPanel
         facts={[
+          longName(contact.name),
           [t("contacts.company"), contact.company ?? none],
           [t("contacts.phone"), phone ?? none],
           [t("contacts.email"), email ?? none],

@@ -11,6 +11,7 @@ import { useCategory } from "@/src/hooks/categories";
 import { exportStock } from "@/src/hooks/export";
 import { useCurrency, useLastExportAt } from "@/src/hooks/settings";
 import { useAction } from "@/src/hooks/useAction";
+import { useToday } from "@/src/hooks/useToday";
 import { showToast } from "@/src/stores/toast";
 import { formatMoment } from "@/src/utils/dates";
 import { describeFailure } from "@/src/utils/errors";
@@ -19,6 +20,7 @@ import { t } from "@/src/utils/i18n";
 export function ExportSection(): ReactElement {
   const { decimals } = useCurrency();
   const lastExportAt = useLastExportAt();
+  const today = useToday();
   const [chosenId, setChosenId] = useState("");
   const [byEmail, setByEmail] = useState(true);
   // Read, not remembered: the category can be renamed or deleted while this tab waits.
@@ -56,7 +58,7 @@ export function ExportSection(): ReactElement {
       <AppButton label={t("export.action")} isBusy={isBusy} onPress={run} />
       {lastExportAt !== null && (
         <AppText size="caption" tone="quiet">
-          {t("export.last", { when: formatMoment(lastExportAt) })}
+          {t("export.last", { when: formatMoment(lastExportAt, today) })}
         </AppText>
       )}
     </View>

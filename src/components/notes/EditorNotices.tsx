@@ -3,9 +3,10 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { AppText } from "@/src/components/ui/AppText";
-import { Problem } from "@/src/components/ui/FieldFrame";
+import { Problem } from "@/src/components/ui/Problem";
 import { Glyph } from "@/src/components/ui/Glyph";
 import type { NoteDraft } from "@/src/hooks/useNoteDraft";
+import { useToday } from "@/src/hooks/useToday";
 import type { NoteField } from "@/src/types/note";
 import { formatMoment } from "@/src/utils/dates";
 import { t } from "@/src/utils/i18n";
@@ -36,8 +37,9 @@ export function SaveFailure({ draft }: DraftProps): ReactElement {
 
 export function EditedLine({ draft }: DraftProps): ReactElement {
   const updatedAt = useStore(draft.state, (state) => state.updatedAt);
+  const today = useToday();
   const when =
-    updatedAt && formatMoment(updatedAt).replace(/^\D/, (initial) => initial.toLowerCase());
+    updatedAt && formatMoment(updatedAt, today).replace(/^\D/, (initial) => initial.toLowerCase());
   // The line is there from the start, so that the first save does not shift the text.
   return (
     <AppText size="caption" tone="quiet">

@@ -1,11 +1,5 @@
 import { usePreventRemove } from "expo-router";
-import {
-  useDeferredValue,
-  useEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-} from "react";
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from "react";
 import { useStore } from "zustand";
 
 import { AppButton } from "@/src/components/ui/AppButton";
@@ -55,19 +49,15 @@ export function EditorScreen({
     go(way);
   }
 
-  function askToGo(way: Exit): void {
+  usePreventRemove(!isSettled && !exit, (way) => {
     if (draft.state.getState().status === "unfit") setHeld({ reason: "unfit", way });
     else void finishAndGo(way);
-  }
-
-  // Raising the guard redraws the navigators, so it waits until the keystroke has been drawn.
-  usePreventRemove(!useDeferredValue(isSettled) && !exit, askToGo);
+  });
   useEffect(() => exit?.repeat(), [exit]);
 
   const asking = exit ? null : held;
   return (
     <Screen
-      onBack={() => askToGo({ repeat: leave })}
       actions={
         <>
           <SaveStatus draft={draft} />

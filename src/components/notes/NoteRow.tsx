@@ -4,6 +4,7 @@ import { Pressable, Text, View } from "react-native";
 import { AppText } from "@/src/components/ui/AppText";
 import { screenReaderActions, type RowAction } from "@/src/components/ui/RowCard";
 import { deleteNote, setNotePinned } from "@/src/hooks/notes";
+import { useToday } from "@/src/hooks/useToday";
 import { showFailure } from "@/src/stores/toast";
 import type { NoteSummary } from "@/src/types/note";
 import { formatDay } from "@/src/utils/dates";
@@ -46,6 +47,7 @@ export const NoteRow = memo(function NoteRow({
   onMenu,
 }: NoteRowProps): ReactElement {
   const [pin, remove] = noteActions(note);
+  const today = useToday();
   return (
     <SwipeRow onSwipe={remove.run}>
       {(isSwiping) => (
@@ -70,7 +72,7 @@ export const NoteRow = memo(function NoteRow({
               </AppText>
             )}
             <AppText size="small" tone="quiet">
-              {formatDay(note.updatedAt)}
+              {formatDay(note.updatedAt, today)}
             </AppText>
           </Pressable>
           <View className="absolute right-1">

@@ -6,7 +6,7 @@ import { Pressable, View } from "react-native";
 import { AppButton } from "@/src/components/ui/AppButton";
 import { AppDialog, ButtonRow, DialogBody } from "@/src/components/ui/AppDialog";
 import { AppText } from "@/src/components/ui/AppText";
-import { Problem } from "@/src/components/ui/FieldFrame";
+import { Problem } from "@/src/components/ui/Problem";
 import { Segments } from "@/src/components/ui/Segments";
 import { TextField } from "@/src/components/ui/TextField";
 import { adjustStock } from "@/src/hooks/products";

@@ -23,7 +23,15 @@ export function CategoryForm({ category }: { category?: Category }): ReactElemen
       form={form}
       onSave={({ name }) => (category ? renameCategory(category.id, name) : addCategory(name))}
     >
-      <TextField autoFocus control={form.control} name="name" label={t("common.name")} />
+      {(submit) => (
+        <TextField
+          autoFocus
+          control={form.control}
+          name="name"
+          label={t("common.name")}
+          onSubmit={submit}
+        />
+      )}
     </FormScreen>
   );
 }

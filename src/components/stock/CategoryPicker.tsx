@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 
 import { AppButton } from "@/src/components/ui/AppButton";
 import { AppDialog, ButtonRow, DialogBody } from "@/src/components/ui/AppDialog";
-import { Problem } from "@/src/components/ui/FieldFrame";
+import { Problem } from "@/src/components/ui/Problem";
 import { OptionList, type Choice, type Option } from "@/src/components/ui/OptionList";
 import { TextField } from "@/src/components/ui/TextField";
 import { addCategory, useCategoryList } from "@/src/hooks/categories";

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { Heading } from "@/src/components/ui/Heading";
+import { useToday } from "@/src/hooks/useToday";
 import type { Movement } from "@/src/types/product";
 import { formatMoment } from "@/src/utils/dates";
 import { t } from "@/src/utils/i18n";
@@ -14,7 +15,7 @@ const MovementRow = memo(function MovementRow({
   quantityAfter,
   createdAt,
 }: Movement): ReactElement {
-  const when = formatMoment(createdAt);
+  const when = formatMoment(createdAt, useToday());
   return (
     <View
       accessible

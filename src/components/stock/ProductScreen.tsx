@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { memo, type ReactElement } from "react";
 
-import { DetailPanel } from "@/src/components/ui/DetailPanel";
+import { DetailPanel, longName } from "@/src/components/ui/DetailPanel";
 import { Loaded } from "@/src/components/ui/Loaded";
 import { RecordActions } from "@/src/components/ui/RecordActions";
 import { Screen } from "@/src/components/ui/Screen";
@@ -39,6 +39,7 @@ function ProductFacts({ product }: { product: Product }): ReactElement {
   return (
     <DetailPanel
       facts={[
+        longName(product.name),
         [t("products.stockValue"), formatMoney(lineValue(product), currency)],
         [t("products.unitPrice"), formatMoney(product.unitPriceMinor, currency)],
         [t("products.category"), product.categoryName],

@@ -32,7 +32,7 @@ const TONES = {
 
 const TABULAR: TextStyle = { fontVariant: ["tabular-nums"] };
 
-export type Tone = keyof typeof TONES;
+type Tone = keyof typeof TONES;
 
 export interface AppTextProps extends TextProps {
   size?: TextSize;
@@ -53,7 +53,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      className={`${SIZES[size]} ${WEIGHTS[weight]} ${TONES[tone]} ${className}`}
+      className={`min-w-0 ${SIZES[size]} ${WEIGHTS[weight]} ${TONES[tone]} ${className}`}
       style={figures ? [TABULAR, style] : style}
       {...props}
     />

@@ -6,7 +6,7 @@ import { t } from "@/src/utils/i18n";
 import { AppButton } from "./AppButton";
 import { AppDialog, ButtonRow, DialogBody } from "./AppDialog";
 import { AppText } from "./AppText";
-import { Problem } from "./FieldFrame";
+import { Problem } from "./Problem";
 
 interface ConfirmDialogProps {
   title: string;

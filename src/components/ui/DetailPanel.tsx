@@ -1,10 +1,20 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { t } from "@/src/utils/i18n";
+
 import { AppText } from "./AppText";
 
 /** A fact without a value is left out. */
-export type Fact = [label: string, value: string | null];
+type Fact = [label: string, value: string | null];
+
+// A header has two lines, which on a small phone hold about this much.
+const LONGEST_IN_HEADER = 24;
+
+/** A record's name, where the header may have had to cut it short. */
+export function longName(name: string): Fact {
+  return [t("common.name"), name.length > LONGEST_IN_HEADER ? name : null];
+}
 
 export function DetailPanel({ facts }: { facts: Fact[] }): ReactElement {
   const known = facts.filter(([, value]) => value !== null);

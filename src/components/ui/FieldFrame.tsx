@@ -1,22 +1,10 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
 
 import { t } from "@/src/utils/i18n";
 
 import { AppText } from "./AppText";
-
-/** Says what went wrong, also to a screen reader. */
-export function Problem({ message }: { message?: string | null }): ReactElement | null {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-  if (!message) return null;
-  return (
-    <AppText role="alert" size="caption" weight="medium" tone="danger">
-      {message}
-    </AppText>
-  );
-}
+import { Problem } from "./Problem";
 
 export interface FieldLabel {
   label: string;

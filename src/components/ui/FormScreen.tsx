@@ -10,7 +10,7 @@ import { t } from "@/src/utils/i18n";
 
 import { AppButton } from "./AppButton";
 import { ConfirmDialog } from "./ConfirmDialog";
-import { Problem } from "./FieldFrame";
+import { Problem } from "./Problem";
 import { FieldScroller, OnKeyboard } from "./keyboard";
 import { Screen } from "./Screen";
 
@@ -18,7 +18,8 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
   onSave(output: Output): Promise<unknown>;
-  children: ReactNode;
+  /** As a function, it is given what Save does, for a field whose Return key should save. */
+  children: ReactNode | ((submit: () => void) => ReactNode);
 }
 
 /** Saves and goes back. A failed save keeps the form, and leaving a changed form asks first. */
@@ -45,7 +46,9 @@ export function FormScreen<Values extends FieldValues, Output>({
   return (
     <Screen title={title}>
       <FieldScroller>
-        <View className="gap-3 px-4 pb-4">{children}</View>
+        <View className="gap-3 px-4 pb-4">
+          {typeof children === "function" ? children(submit) : children}
+        </View>
       </FieldScroller>
       <OnKeyboard>
         <View

@@ -20,8 +20,6 @@ interface ScreenProps {
   /** What stays in place under the header, such as a search field. */
   controls?: ReactNode;
   add?: AddAction;
-  /** Takes the place of simply leaving. */
-  onBack?(): void;
   children?: ReactNode;
 }
 
@@ -35,11 +33,11 @@ function useInFront(add: AddAction | undefined): boolean {
   return isFocused;
 }
 
-function BackHeader({ title, actions, onBack }: ScreenProps): ReactElement {
+function BackHeader({ title, actions }: ScreenProps): ReactElement {
   const leave = useLeave();
   return (
     <View className="min-h-control flex-row items-center border-b border-hairline px-1">
-      <GlyphButton glyph="arrow-left" label={t("common.back")} onPress={onBack ?? leave} />
+      <GlyphButton glyph="arrow-left" label={t("common.back")} onPress={leave} />
       <View className="flex-1 px-1 py-1">
         {title !== undefined && (
           <AppText role="heading" size="heading" weight="semibold" numberOfLines={2}>
@@ -58,7 +56,6 @@ export function Screen({
   actions,
   controls,
   add,
-  onBack,
   children,
 }: ScreenProps): ReactElement {
   const isInFront = useInFront(add);
@@ -75,7 +72,7 @@ export function Screen({
             {title}
           </AppText>
         ) : (
-          <BackHeader title={title} actions={actions} onBack={onBack} />
+          <BackHeader title={title} actions={actions} />
         )}
         <View className="gap-2 px-3 pt-3">{controls}</View>
         {controls !== undefined && <View className="h-3" />}

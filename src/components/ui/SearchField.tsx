@@ -5,9 +5,10 @@ import { colors } from "@/src/theme/tokens";
 import { t } from "@/src/utils/i18n";
 import { searchProblem } from "@/src/validations/search";
 
-import { Problem } from "./FieldFrame";
 import { Glyph } from "./Glyph";
 import { GlyphButton } from "./GlyphButton";
+import { PasteGuard } from "./PasteGuard";
+import { Problem } from "./Problem";
 
 interface SearchFieldProps {
   hint: string;
@@ -25,34 +26,36 @@ export function SearchField({ hint, onSearch }: SearchFieldProps): ReactElement 
 
   return (
     <View className="gap-1">
-      <View
-        className={`flex-row items-center rounded-control border pl-3 ${isFocused ? "border-accent" : "border-hairline"}`}
-      >
-        <Glyph name="magnify" color="quiet" />
-        <TextInput
-          aria-label={t("common.search")}
-          placeholder={hint}
-          placeholderTextColor={colors.quiet}
-          selectionColor={colors.accent}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="search"
-          value={text}
-          onChangeText={change}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          className="min-h-[50px] min-w-0 flex-1 px-2 font-regular text-[0.9375rem] text-ink web:text-ellipsis web:outline-none"
-        />
-        {text !== "" && (
-          <GlyphButton
-            glyph="close"
-            color="quiet"
-            label={t("common.clearSearch")}
-            onPress={() => change("")}
+      <PasteGuard>
+        <View
+          className={`flex-row items-center rounded-control border pl-3 ${isFocused ? "border-accent" : "border-hairline"}`}
+        >
+          <Glyph name="magnify" color="quiet" />
+          <TextInput
+            aria-label={t("common.search")}
+            placeholder={hint}
+            placeholderTextColor={colors.quiet}
+            cursorColor={colors.accent}
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="search"
+            value={text}
+            onChangeText={change}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            className="min-h-[50px] min-w-0 flex-1 px-2 font-regular text-[0.9375rem] text-ink web:text-ellipsis web:outline-none"
           />
-        )}
-      </View>
+          {text !== "" && (
+            <GlyphButton
+              glyph="close"
+              color="quiet"
+              label={t("common.clearSearch")}
+              onPress={() => change("")}
+            />
+          )}
+        </View>
+      </PasteGuard>
       <Problem message={searchProblem(text)} />
     </View>
   );

@@ -22,7 +22,7 @@ export function Segments<Value extends string>({
     value,
     label: labelOf(value),
     uncheckedColor: colors.quiet,
-    style: styles.segment,
+    style: [styles.segment, { minWidth: `${88 / values.length}%` as const }],
     labelStyle: [paperText("body", value === selected ? "semibold" : "medium"), styles.label],
   }));
   return (
@@ -48,9 +48,9 @@ const styles = StyleSheet.create({
   // Large text takes a second row rather than being cut.
   row: { flexWrap: "wrap" },
   segment: {
-    flex: undefined,
+    flex: 0,
+    flexBasis: "auto",
     flexGrow: 1,
-    minWidth: sizes.target,
     borderWidth: 0,
     overflow: "hidden",
     // Paper squares the inner corners one by one.

@@ -7,6 +7,7 @@ import { paperText } from "@/src/theme/paper";
 import { sizes } from "@/src/theme/tokens";
 
 import { FieldFrame, type FieldLabel } from "./FieldFrame";
+import { PasteGuard } from "./PasteGuard";
 
 const KINDS = {
   line: { returnKeyType: "done" },
@@ -55,25 +56,27 @@ export function TextField<Values extends FieldValues, Output>(
   const { fontFamily, fontSize } = paperText("body", "regular");
   return (
     <FieldFrame label={label} optional={optional} problem={fieldState.error?.message}>
-      <TextInput
-        {...KINDS[kind]}
-        ref={ref}
-        mode="outlined"
-        accessibilityLabel={label}
-        autoComplete="off"
-        autoFocus={autoFocus}
-        value={value ?? ""}
-        error={fieldState.invalid}
-        onBlur={onBlur}
-        onChangeText={(text) => {
-          onChange(text);
-          onChangeText?.(text);
-        }}
-        onSubmitEditing={onSubmit}
-        style={[{ fontFamily, fontSize }, kind === "paragraph" ? styles.paragraph : styles.line]}
-        contentStyle={kind === "paragraph" && styles.paragraphText}
-        outlineStyle={styles.outline}
-      />
+      <PasteGuard>
+        <TextInput
+          {...KINDS[kind]}
+          ref={ref}
+          mode="outlined"
+          accessibilityLabel={label}
+          autoComplete="off"
+          autoFocus={autoFocus}
+          value={value ?? ""}
+          error={fieldState.invalid}
+          onBlur={onBlur}
+          onChangeText={(text) => {
+            onChange(text);
+            onChangeText?.(text);
+          }}
+          onSubmitEditing={onSubmit}
+          style={[{ fontFamily, fontSize }, kind === "paragraph" ? styles.paragraph : styles.line]}
+          contentStyle={kind === "paragraph" && styles.paragraphText}
+          outlineStyle={styles.outline}
+        />
+      </PasteGuard>
     </FieldFrame>
   );
 }

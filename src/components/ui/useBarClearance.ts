@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { sizes } from "@/src/theme/tokens";
 
-export const BAR_GAP = 8;
+const BAR_GAP = 8;
 // Narrower than this, five tabs of 44 and the active one's label do not fit beside "+".
 const WIDTH_FOR_ONE_ROW = 380;
 

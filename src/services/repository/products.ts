@@ -32,7 +32,7 @@ import {
   type RepositoryContext,
 } from "./rows";
 
-export type PriceExample = Pick<Product, "name" | "unitPriceMinor">;
+type PriceExample = Pick<Product, "name" | "unitPriceMinor">;
 
 export interface ProductRepository {
   list(filter: ProductFilter, cursor: Cursor | null): Promise<Page<ProductSummary>>;
