@@ -5,7 +5,7 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
+import { useIsFocused, useNavigation } from "expo-router";
 import { useDeferredValue, useMemo } from "react";
 
 import type { Cursor, Page } from "@/src/types/paging";
@@ -36,6 +36,7 @@ export function usePagedRows<Row, Filter>(
   read: (filter: Filter, cursor: Cursor | null) => Promise<Page<Row>>,
 ): PagedRows<Row, Filter> {
   const isShown = useIsFocused();
+  const navigation = useNavigation();
   const queryKey = [...prefix, filter];
   const { data, error, refetch, fetchNextPage, hasNextPage } = useInfiniteQuery({
     queryKey,
@@ -55,7 +56,8 @@ export function usePagedRows<Row, Filter>(
   const rows = useMemo(() => pages?.flatMap((page) => page.rows), [pages]);
 
   async function loadMore(): Promise<void> {
-    if (!isShown || !hasNextPage) return;
+    // Asked, not captured: a new function would redraw the list each time that it is covered.
+    if (!navigation.isFocused() || !hasNextPage) return;
     // A refresh has to finish first: it moves the cursor that the next page starts from.
     if (cache.isFetching({ queryKey })) await refetch({ cancelRefetch: false });
     await fetchNextPage({ cancelRefetch: false });

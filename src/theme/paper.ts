@@ -1,5 +1,7 @@
 import type { TextStyle } from "react-native";
-import { configureFonts, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, DefaultTheme } from "react-native-paper";
+// On a line of its own, or Paper's Babel plugin keeps the import of the whole library.
+import type { MD3Theme } from "react-native-paper";
 
 import { scaledFontSize } from "./textScale";
 import { colors, fonts, fontSizeOf, radii, type FontWeight, type TextSize } from "./tokens";
@@ -11,13 +13,13 @@ export function paperText(size: TextSize, weight: FontWeight): TextStyle {
 }
 
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   roundness: radii.control,
   fonts: configureFonts({
     config: { fontFamily: fonts.regular, fontWeight: "400", letterSpacing: 0 },
   }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     onPrimary: colors.canvas,
     secondaryContainer: colors.accent,
@@ -29,6 +31,6 @@ export const paperTheme: MD3Theme = {
     onSurfaceVariant: colors.quiet,
     outline: colors.hairline,
     backdrop: colors.scrim,
-    elevation: { ...MD3LightTheme.colors.elevation, level1: colors.canvas, level3: colors.canvas },
+    elevation: { ...DefaultTheme.colors.elevation, level1: colors.canvas, level3: colors.canvas },
   },
 };

@@ -1,9 +1,11 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ReactElement } from "react";
 
+import type glyphs from "@/src/theme/glyphs.json";
 import { colors, type ColorName } from "@/src/theme/tokens";
 
-export type GlyphName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** Only these icons are bundled. To use another, copy its entry from the library's glyph map. */
+export type GlyphName = keyof typeof glyphs;
 export const glyphFont = MaterialCommunityIcons.font;
 
 interface GlyphProps {
