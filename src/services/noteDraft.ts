@@ -12,6 +12,7 @@ import { NOTE_LIMITS } from "@/src/validations/note";
 type DraftStatus = "blank" | "saving" | "saved" | "failed" | "unfit";
 
 interface FieldState {
+  text: string;
   length: number;
   problem: string | null;
 }
@@ -34,6 +35,8 @@ export interface NoteWriter {
 export interface NoteDraft {
   state: StoreApi<DraftState>;
   type(field: NoteField, text: string): void;
+  /** What the field shows, whether or not it fits. */
+  typedText(field: NoteField): string;
   togglePin(): void;
   /** Stores the latest text that fits. */
   flush(): Promise<boolean>;
@@ -114,6 +117,7 @@ export function createNoteDraft(id: string, opened: Note | null, writer: NoteWri
       if (!fields[field].problem) wanted = { ...wanted, [field]: text };
       publish();
     },
+    typedText: (field) => fields[field].text,
     togglePin() {
       wanted = { ...wanted, pinned: !wanted.pinned };
       publish();
@@ -133,5 +137,5 @@ export function createNoteDraft(id: string, opened: Note | null, writer: NoteWri
 }
 
 function inspect(field: NoteField, text: string): FieldState {
-  return { length: countCharacters(text), problem: textProblem(text, NOTE_LIMITS[field]) };
+  return { text, length: countCharacters(text), problem: textProblem(text, NOTE_LIMITS[field]) };
 }

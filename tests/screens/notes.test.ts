@@ -1,4 +1,5 @@
 import { act, fireEvent } from "expo-router/testing-library";
+import { Dimensions } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import {
@@ -284,4 +285,12 @@ test("a list left open overnight stops saying Today", async () => {
   jest.setSystemTime(new Date().setHours(36));
   await setAppState("active");
   expect(button(/^Bills/)).toHaveTextContent(/Yesterday/);
+});
+
+test("a change of the system's text size keeps what was typed", async () => {
+  await openBills();
+  await fill({ Body: "rent and water" });
+  const window = Dimensions.get("window");
+  await act(() => Dimensions.set({ window: { ...window, fontScale: window.fontScale + 1 } }));
+  expect(field("Body").props.defaultValue).toBe("rent and water");
 });

@@ -55,7 +55,8 @@ export const fileSystem = {
       device.files.set(this.uri, "");
     }
 
-    async write(content) {
+    async write(bytes) {
+      const content = Buffer.from(bytes).toString();
       device.files.set(this.uri, device.isDiskFull ? content.slice(0, 9) : content);
       if (device.isDiskFull) throw new Error("No space left on device");
     }

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, type ReactNode } from "react";
-import { Pressable, Text, View } from "react-native";
+import { Keyboard, Pressable, Text, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { screenReaderActions, type RowAction } from "@/src/components/ui/RowCard";
@@ -17,7 +17,14 @@ import { SwipeRow } from "./swipe";
 export function noteActions({ id, pinned }: NoteSummary): [pin: RowAction, remove: RowAction] {
   return [
     { label: pinLabel(pinned), run: () => void setNotePinned(id, !pinned).catch(showFailure) },
-    { label: t("common.delete"), run: () => void deleteNote(id).catch(showFailure) },
+    {
+      label: t("common.delete"),
+      run() {
+        // The search field's keyboard would hide Undo.
+        Keyboard.dismiss();
+        deleteNote(id).catch(showFailure);
+      },
+    },
   ];
 }
 

@@ -87,9 +87,11 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: "center",
-    maxHeight: "94%",
+    // Not a smaller percentage: on iOS, Paper would take it of the dialog's own height.
+    maxHeight: "100%",
+    flexShrink: 1,
     marginHorizontal: 0,
-    marginVertical: 0,
+    marginVertical: 16,
     borderRadius: radii.dialog,
   },
 });

@@ -15,7 +15,8 @@ async function writeToCache({ name, content }: ExportFile): Promise<string> {
   try {
     const file = new File(folder, name);
     file.create();
-    await file.write(content);
+    // As bytes, since a native string may drop the byte order mark on the way.
+    await file.write(new TextEncoder().encode(content));
     return file.uri;
   } catch (error) {
     folder.delete();

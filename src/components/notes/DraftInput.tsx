@@ -1,0 +1,41 @@
+import { useState, type ComponentProps, type ReactElement } from "react";
+import { TextInput } from "react-native";
+
+import { PasteGuard } from "@/src/components/ui/PasteGuard";
+import type { NoteDraft } from "@/src/hooks/useNoteDraft";
+import { useTextScale } from "@/src/theme/textScale";
+import { colors } from "@/src/theme/tokens";
+import type { NoteField } from "@/src/types/note";
+import { t } from "@/src/utils/i18n";
+import { NOTE_LIMITS } from "@/src/validations/note";
+
+interface DraftInputProps extends ComponentProps<typeof TextInput> {
+  draft: NoteDraft;
+  field: NoteField;
+}
+
+/** Saving never touches this input, so it cannot move the cursor or end a composition. */
+function UncontrolledInput({ draft, field, ...props }: DraftInputProps): ReactElement {
+  const [startingText] = useState(() => draft.typedText(field));
+  return (
+    <TextInput
+      multiline
+      aria-label={t(`notes.${field}`)}
+      defaultValue={startingText}
+      onChangeText={(text) => draft.type(field, text)}
+      placeholderTextColor={colors.quiet}
+      cursorColor={colors.accent}
+      {...props}
+    />
+  );
+}
+
+export function DraftInput(props: DraftInputProps): ReactElement {
+  // When the text size changes, iOS puts `defaultValue` back. A new input starts from the latest text.
+  const scale = useTextScale();
+  return (
+    <PasteGuard limit={NOTE_LIMITS[props.field]}>
+      <UncontrolledInput key={scale} {...props} />
+    </PasteGuard>
+  );
+}
