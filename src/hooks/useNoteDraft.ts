@@ -22,7 +22,7 @@ async function finishInBackground(draft: NoteDraft, isFirstTry = true): Promise<
   setTimeout(() => void finishInBackground(draft, false), RETRY_MS);
 }
 
-/** A draft that saves itself: after a pause, during typing, on leaving the foreground, and again after a failure. */
+/** Saves after a pause, during typing, on leaving the foreground, and again after a failure. */
 export function useNoteDraft(id: string, opened: Note | null): NoteDraft {
   const [draft] = useState(() => createNoteDraft(id, opened, noteWriter));
   const flush = useCallback(() => void draft.flush(), [draft]);

@@ -5,6 +5,7 @@ import { AppText } from "@/src/components/ui/AppText";
 import { WINDOWING } from "@/src/components/ui/PagedList";
 import { useBarClearance } from "@/src/components/ui/useBarClearance";
 import { useOpenInTab } from "@/src/hooks/navigation";
+import { fontSizeOf } from "@/src/theme/tokens";
 import type { Category, Report } from "@/src/types/category";
 import type { Currency } from "@/src/types/settings";
 import { t } from "@/src/utils/i18n";
@@ -16,7 +17,7 @@ const COLUMNS = ["products", "units", "value", "share"] as const;
 const GAP = 8;
 const NARROWEST_NAME = 80;
 // Lower-case letters are narrower than digits.
-const HEADING_EM_PER_LETTER = 0.57;
+const HEADING_LETTER_WIDTH = 0.57 * fontSizeOf("small");
 
 interface TableLayout {
   /** Null where the figures do not fit side by side, and each takes a labelled line. */
@@ -44,10 +45,10 @@ function useTableLayout({ categories, totals }: Report, currency: Currency): Tab
     productCount: most("productCount"),
     units: most("units"),
   };
-  const widths = figuresOf(widest, totals.valueMinor, currency).map((figure, index) => {
-    const heading =
-      t(`report.${COLUMNS[index] as "units"}`).length * HEADING_EM_PER_LETTER * 12 * scale;
-    return Math.max(widthOf([figure]), Math.ceil(heading));
+  const figures = figuresOf(widest, totals.valueMinor, currency);
+  const widths = COLUMNS.map((column, index) => {
+    const heading = t(`report.${column}`).length * HEADING_LETTER_WIDTH * scale;
+    return Math.max(widthOf(figures.slice(index, index + 1)), Math.ceil(heading));
   });
   const spare = page - widths.reduce((sum, width) => sum + width + GAP, 0);
   return { widths: spare < -GAP ? null : widths, isStacked: spare < NARROWEST_NAME * scale };

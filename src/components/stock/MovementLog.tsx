@@ -20,7 +20,7 @@ const MovementRow = memo(function MovementRow({
     <View
       accessible
       role="listitem"
-      className="min-h-control flex-row flex-wrap items-center justify-end gap-x-3 border-b border-hairline py-2"
+      className="min-h-control flex-row flex-wrap content-center items-center justify-end gap-x-3 border-b border-hairline py-2"
     >
       <AppText figures weight="semibold" tone={delta > 0 ? "gain" : "danger"} className="min-w-8">
         {(delta > 0 ? "+" : "−") + groupDigits(Math.abs(delta))}
