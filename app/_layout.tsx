@@ -7,7 +7,7 @@ import type { ReactElement } from "react";
 
 import { AppFrame } from "@/src/components/shell/AppFrame";
 import { STACK_OPTIONS } from "@/src/components/shell/TabStack";
-import { openStorage } from "@/src/hooks/settings";
+import { openStorage } from "@/src/hooks/data/settings";
 import { AppProviders } from "@/src/providers/AppProviders";
 
 export { CrashScreen as ErrorBoundary } from "@/src/components/shell/CrashScreen";

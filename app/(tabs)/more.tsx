@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { AboutData } from "@/src/components/more/AboutData";
 import { CurrencySettings } from "@/src/components/more/CurrencySettings";
 import { ExportSection } from "@/src/components/more/ExportSection";
-import { Screen } from "@/src/components/ui/Screen";
-import { ScrollingPage } from "@/src/components/ui/ScrollingPage";
+import { Screen } from "@/src/components/ui/screens/Screen";
+import { ScrollingPage } from "@/src/components/ui/screens/ScrollingPage";
 import { t } from "@/src/utils/i18n";
 
 export default function MoreTab(): ReactElement {

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from "react";
 
 import { NoteList } from "@/src/components/notes/NoteList";
-import { Screen } from "@/src/components/ui/Screen";
-import { SearchField } from "@/src/components/ui/SearchField";
-import { Segments } from "@/src/components/ui/Segments";
-import { useOpen } from "@/src/hooks/navigation";
-import { newNoteId } from "@/src/hooks/notes";
+import { SearchField } from "@/src/components/ui/fields/SearchField";
+import { Segments } from "@/src/components/ui/fields/Segments";
+import { Screen } from "@/src/components/ui/screens/Screen";
+import { newNoteId } from "@/src/hooks/data/notes";
+import { useOpen } from "@/src/hooks/ui/navigation";
 import { t } from "@/src/utils/i18n";
 
 const VIEWS = ["all", "pinned"] as const;

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { NoteEditor } from "@/src/components/notes/NoteEditor";
-import { Loaded } from "@/src/components/ui/Loaded";
-import { useNote } from "@/src/hooks/notes";
+import { Loaded } from "@/src/components/ui/screens/Loaded";
+import { useNote } from "@/src/hooks/data/notes";
 import { t } from "@/src/utils/i18n";
 
 export default function EditNote(): ReactElement {

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { ProductForm } from "@/src/components/stock/ProductForm";
-import { Loaded } from "@/src/components/ui/Loaded";
-import { useProduct } from "@/src/hooks/products";
+import { Loaded } from "@/src/components/ui/screens/Loaded";
+import { useProduct } from "@/src/hooks/data/products";
 import { t } from "@/src/utils/i18n";
 
 export default function EditProduct(): ReactElement {

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { ProductForm } from "@/src/components/stock/ProductForm";
-import { Loaded } from "@/src/components/ui/Loaded";
-import { useCategory } from "@/src/hooks/categories";
+import { Loaded } from "@/src/components/ui/screens/Loaded";
+import { useCategory } from "@/src/hooks/data/categories";
 import { t } from "@/src/utils/i18n";
 
 export default function NewProduct(): ReactElement {

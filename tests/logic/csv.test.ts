@@ -1,7 +1,7 @@
 import { parse } from "csv-parse/sync";
 import * as fc from "fast-check";
 
-import { buildStockCsv } from "@/src/utils/stockCsv";
+import { buildStockCsv } from "@/src/services/export/stockCsv";
 
 import { contactInput, openToolShop, productInput, SEED } from "../support/shop";
 

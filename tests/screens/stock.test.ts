@@ -1,6 +1,6 @@
 import { act } from "expo-router/testing-library";
 
-import { adjustStock } from "@/src/hooks/products";
+import { adjustStock } from "@/src/hooks/data/products";
 
 import {
   button,

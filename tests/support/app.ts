@@ -3,7 +3,7 @@ import { act, fireEvent, renderRouter, screen } from "expo-router/testing-librar
 import { AppState, BackHandler } from "react-native";
 
 import { selectAll } from "@/scripts/memoryConnection";
-import { cache } from "@/src/hooks/cache";
+import { cache } from "@/src/hooks/data/cache";
 import { repository } from "@/src/services/repository";
 import { usePreferences } from "@/src/stores/preferences";
 import { useToasts } from "@/src/stores/toast";

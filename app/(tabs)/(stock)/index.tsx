@@ -2,10 +2,10 @@ import { useState, type ReactElement } from "react";
 
 import { CategoryList } from "@/src/components/stock/CategoryList";
 import { ProductList } from "@/src/components/stock/ProductList";
-import { NoMatches } from "@/src/components/ui/EmptyState";
-import { Screen } from "@/src/components/ui/Screen";
-import { SearchField } from "@/src/components/ui/SearchField";
-import { useOpen } from "@/src/hooks/navigation";
+import { NoMatches } from "@/src/components/ui/feedback/EmptyState";
+import { SearchField } from "@/src/components/ui/fields/SearchField";
+import { Screen } from "@/src/components/ui/screens/Screen";
+import { useOpen } from "@/src/hooks/ui/navigation";
 import { t } from "@/src/utils/i18n";
 
 export default function StockTab(): ReactElement {

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
 
 import { ContactList } from "@/src/components/contacts/ContactList";
-import { Screen } from "@/src/components/ui/Screen";
-import { SearchField } from "@/src/components/ui/SearchField";
-import { Segments } from "@/src/components/ui/Segments";
-import { useOpen } from "@/src/hooks/navigation";
+import { SearchField } from "@/src/components/ui/fields/SearchField";
+import { Segments } from "@/src/components/ui/fields/Segments";
+import { Screen } from "@/src/components/ui/screens/Screen";
+import { useOpen } from "@/src/hooks/ui/navigation";
 import type { ContactKind } from "@/src/types/contact";
 import { t } from "@/src/utils/i18n";
 

@@ -4,10 +4,10 @@ import { View } from "react-native";
 import { CategoryChart } from "@/src/components/report/CategoryChart";
 import { CategoryTable } from "@/src/components/report/CategoryTable";
 import { SummaryCards } from "@/src/components/report/SummaryCards";
-import { EmptyState, StorageProblem } from "@/src/components/ui/EmptyState";
-import { Screen } from "@/src/components/ui/Screen";
-import { useReport } from "@/src/hooks/categories";
-import { useCurrency } from "@/src/hooks/settings";
+import { EmptyState, StorageProblem } from "@/src/components/ui/feedback/EmptyState";
+import { Screen } from "@/src/components/ui/screens/Screen";
+import { useReport } from "@/src/hooks/data/categories";
+import { useCurrency } from "@/src/hooks/data/settings";
 import { t } from "@/src/utils/i18n";
 
 function ReportContent(): ReactElement | null {

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { ProductList } from "@/src/components/stock/ProductList";
 import { SortControl, useProductSort } from "@/src/components/stock/SortControl";
-import { EmptyState } from "@/src/components/ui/EmptyState";
-import { Screen } from "@/src/components/ui/Screen";
+import { EmptyState } from "@/src/components/ui/feedback/EmptyState";
+import { Screen } from "@/src/components/ui/screens/Screen";
 import { t } from "@/src/utils/i18n";
 
 export default function LowStock(): ReactElement {

@@ -2,16 +2,16 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { ProductList } from "@/src/components/stock/ProductList";
-import { AppButton } from "@/src/components/ui/AppButton";
-import { ButtonRow } from "@/src/components/ui/AppDialog";
-import { AppText } from "@/src/components/ui/AppText";
-import { DetailPanel, longName } from "@/src/components/ui/DetailPanel";
-import { Heading } from "@/src/components/ui/Heading";
-import { RecordActions } from "@/src/components/ui/RecordActions";
-import { Screen } from "@/src/components/ui/Screen";
-import { ScrollingPage } from "@/src/components/ui/ScrollingPage";
-import { deleteContact, reachContact } from "@/src/hooks/contacts";
-import { useOpen } from "@/src/hooks/navigation";
+import { AppButton } from "@/src/components/ui/buttons/AppButton";
+import { DetailPanel, longName } from "@/src/components/ui/cards/DetailPanel";
+import { ButtonRow } from "@/src/components/ui/dialogs/AppDialog";
+import { RecordActions } from "@/src/components/ui/screens/RecordActions";
+import { Screen } from "@/src/components/ui/screens/Screen";
+import { ScrollingPage } from "@/src/components/ui/screens/ScrollingPage";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { Heading } from "@/src/components/ui/text/Heading";
+import { deleteContact, reachContact } from "@/src/hooks/data/contacts";
+import { useOpen } from "@/src/hooks/ui/navigation";
 import type { Contact } from "@/src/types/contact";
 import { t } from "@/src/utils/i18n";
 

@@ -2,9 +2,9 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
-import { FormScreen } from "@/src/components/ui/FormScreen";
-import { TextField } from "@/src/components/ui/TextField";
-import { addContact, editContact } from "@/src/hooks/contacts";
+import { TextField } from "@/src/components/ui/fields/TextField";
+import { FormScreen } from "@/src/components/ui/screens/FormScreen";
+import { addContact, editContact } from "@/src/hooks/data/contacts";
 import type { Contact, ContactKind } from "@/src/types/contact";
 import { t } from "@/src/utils/i18n";
 import { contactSchema } from "@/src/validations/contact";

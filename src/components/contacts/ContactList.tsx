@@ -1,11 +1,11 @@
 import { useCallback, type ReactElement } from "react";
 import type { ListRenderItem } from "react-native";
 
-import { EmptyState, NoMatches } from "@/src/components/ui/EmptyState";
-import { PagedList } from "@/src/components/ui/PagedList";
-import { RowCard } from "@/src/components/ui/RowCard";
-import { useContactList } from "@/src/hooks/contacts";
-import { useOpen } from "@/src/hooks/navigation";
+import { EmptyState, NoMatches } from "@/src/components/ui/feedback/EmptyState";
+import { PagedList } from "@/src/components/ui/lists/PagedList";
+import { RowCard } from "@/src/components/ui/lists/RowCard";
+import { useContactList } from "@/src/hooks/data/contacts";
+import { useOpen } from "@/src/hooks/ui/navigation";
 import type { ContactFilter, ContactSummary } from "@/src/types/contact";
 import { t } from "@/src/utils/i18n";
 

@@ -2,8 +2,8 @@ import Constants from "expo-constants";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/src/components/ui/AppText";
-import { Heading } from "@/src/components/ui/Heading";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { Heading } from "@/src/components/ui/text/Heading";
 import { t } from "@/src/utils/i18n";
 
 export function AboutData(): ReactElement {

@@ -1,8 +1,8 @@
 import { useState, type ComponentProps, type ReactElement } from "react";
 import { TextInput } from "react-native";
 
-import { PasteGuard } from "@/src/components/ui/PasteGuard";
-import type { NoteDraft } from "@/src/hooks/useNoteDraft";
+import { PasteGuard } from "@/src/components/ui/fields/PasteGuard";
+import type { NoteDraft } from "@/src/hooks/data/useNoteDraft";
 import { useTextScale } from "@/src/theme/textScale";
 import { colors } from "@/src/theme/tokens";
 import type { NoteField } from "@/src/types/note";

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
-import { AppText } from "@/src/components/ui/AppText";
-import { Problem } from "@/src/components/ui/Problem";
-import { Glyph } from "@/src/components/ui/Glyph";
-import type { NoteDraft } from "@/src/hooks/useNoteDraft";
-import { useToday } from "@/src/hooks/useToday";
+import { Problem } from "@/src/components/ui/feedback/Problem";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { Glyph } from "@/src/components/ui/text/Glyph";
+import type { NoteDraft } from "@/src/hooks/data/useNoteDraft";
+import { useToday } from "@/src/hooks/ui/useToday";
 import type { NoteField } from "@/src/types/note";
 import { formatMoment } from "@/src/utils/dates";
 import { t } from "@/src/utils/i18n";

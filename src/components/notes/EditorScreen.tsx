@@ -2,14 +2,14 @@ import { usePreventRemove } from "expo-router";
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { AppButton } from "@/src/components/ui/AppButton";
-import { AppDialog, ButtonRow, DialogBody } from "@/src/components/ui/AppDialog";
-import { AppText } from "@/src/components/ui/AppText";
-import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
-import { GlyphButton } from "@/src/components/ui/GlyphButton";
-import { Screen } from "@/src/components/ui/Screen";
-import { useLeave } from "@/src/hooks/navigation";
-import type { NoteDraft } from "@/src/hooks/useNoteDraft";
+import { AppButton } from "@/src/components/ui/buttons/AppButton";
+import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
+import { AppDialog, ButtonRow, DialogBody } from "@/src/components/ui/dialogs/AppDialog";
+import { ConfirmDialog } from "@/src/components/ui/dialogs/ConfirmDialog";
+import { Screen } from "@/src/components/ui/screens/Screen";
+import { AppText } from "@/src/components/ui/text/AppText";
+import type { NoteDraft } from "@/src/hooks/data/useNoteDraft";
+import { useLeave } from "@/src/hooks/ui/navigation";
 import { t } from "@/src/utils/i18n";
 
 import { SaveStatus } from "./EditorNotices";

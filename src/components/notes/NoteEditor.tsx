@@ -2,8 +2,8 @@ import { useRef, type ComponentRef, type ReactElement } from "react";
 import { View, type TextInput } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AboveKeyboard } from "@/src/components/ui/keyboard";
-import { useNoteDraft } from "@/src/hooks/useNoteDraft";
+import { AboveKeyboard } from "@/src/components/ui/screens/keyboard";
+import { useNoteDraft } from "@/src/hooks/data/useNoteDraft";
 import type { Note } from "@/src/types/note";
 import { t } from "@/src/utils/i18n";
 

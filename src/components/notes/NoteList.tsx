@@ -1,11 +1,11 @@
 import { useCallback, useMemo, useState, type ReactElement } from "react";
 import type { ListRenderItem } from "react-native";
 
-import { EmptyState, NoMatches } from "@/src/components/ui/EmptyState";
-import { MenuDialog } from "@/src/components/ui/MenuDialog";
-import { PagedList } from "@/src/components/ui/PagedList";
-import { useOpen } from "@/src/hooks/navigation";
-import { useNoteList } from "@/src/hooks/notes";
+import { MenuDialog } from "@/src/components/ui/dialogs/MenuDialog";
+import { EmptyState, NoMatches } from "@/src/components/ui/feedback/EmptyState";
+import { PagedList } from "@/src/components/ui/lists/PagedList";
+import { useNoteList } from "@/src/hooks/data/notes";
+import { useOpen } from "@/src/hooks/ui/navigation";
 import type { NoteFilter, NoteSummary } from "@/src/types/note";
 import { t } from "@/src/utils/i18n";
 import { searchWords } from "@/src/utils/search";

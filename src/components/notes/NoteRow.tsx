@@ -1,10 +1,10 @@
 import { memo, type ReactElement, type ReactNode } from "react";
 import { Keyboard, Pressable, Text, View } from "react-native";
 
-import { AppText } from "@/src/components/ui/AppText";
-import { screenReaderActions, type RowAction } from "@/src/components/ui/RowCard";
-import { deleteNote, setNotePinned } from "@/src/hooks/notes";
-import { useToday } from "@/src/hooks/useToday";
+import { screenReaderActions, type RowAction } from "@/src/components/ui/lists/RowCard";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { deleteNote, setNotePinned } from "@/src/hooks/data/notes";
+import { useToday } from "@/src/hooks/ui/useToday";
 import { showFailure } from "@/src/stores/toast";
 import type { NoteSummary } from "@/src/types/note";
 import { formatDay } from "@/src/utils/dates";

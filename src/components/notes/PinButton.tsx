@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { GlyphButton } from "@/src/components/ui/GlyphButton";
+import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
 import { t } from "@/src/utils/i18n";
 
 export function pinLabel(pinned: boolean): string {

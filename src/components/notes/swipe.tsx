@@ -7,7 +7,7 @@ import {
   usePanGesture,
 } from "react-native-gesture-handler";
 
-import { Glyph } from "@/src/components/ui/Glyph";
+import { Glyph } from "@/src/components/ui/text/Glyph";
 
 const FAR_ENOUGH = 96;
 // A swipe starts only once it is clearly sideways, so that it never takes a scroll.

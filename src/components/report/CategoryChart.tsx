@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
-import { AppText } from "@/src/components/ui/AppText";
-import { Segments } from "@/src/components/ui/Segments";
+import { Segments } from "@/src/components/ui/fields/Segments";
+import { AppText } from "@/src/components/ui/text/AppText";
 import { usePreferences, type ChartMeasure } from "@/src/stores/preferences";
 import { colors } from "@/src/theme/tokens";
 import type { Category } from "@/src/types/category";

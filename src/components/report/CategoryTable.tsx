@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from "react";
 import { FlatList, Pressable, View } from "react-native";
 
-import { AppText } from "@/src/components/ui/AppText";
-import { WINDOWING } from "@/src/components/ui/PagedList";
-import { useBarClearance } from "@/src/components/ui/useBarClearance";
-import { useOpenInTab } from "@/src/hooks/navigation";
+import { WINDOWING } from "@/src/components/ui/lists/PagedList";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { useOpenInTab } from "@/src/hooks/ui/navigation";
+import { useBarClearance } from "@/src/hooks/ui/useBarClearance";
 import { fontSizeOf } from "@/src/theme/tokens";
 import type { Category, Report } from "@/src/types/category";
 import type { Currency } from "@/src/types/settings";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
-import { AppText } from "@/src/components/ui/AppText";
-import { FitText } from "@/src/components/ui/FitText";
-import { useOpen } from "@/src/hooks/navigation";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { FitText } from "@/src/components/ui/text/FitText";
+import { useOpen } from "@/src/hooks/ui/navigation";
 import type { Totals } from "@/src/types/category";
 import type { Currency } from "@/src/types/settings";
 import { t } from "@/src/utils/i18n";

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
-import { figureWidth } from "@/src/components/ui/FitText";
+import { figureWidth } from "@/src/components/ui/text/FitText";
 import { useTextScale } from "@/src/theme/textScale";
 import { fontSizeOf, sizes } from "@/src/theme/tokens";
 

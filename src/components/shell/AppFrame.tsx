@@ -7,13 +7,13 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect, type PropsWithChildren, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { StorageProblem } from "@/src/components/ui/EmptyState";
-import { glyphFont } from "@/src/components/ui/Glyph";
-import { useSettingsQuery } from "@/src/hooks/settings";
-import { useLaunchChores } from "@/src/hooks/useLaunchChores";
+import { StorageProblem } from "@/src/components/ui/feedback/EmptyState";
+import { glyphFont } from "@/src/components/ui/text/Glyph";
+import { useSettingsQuery } from "@/src/hooks/data/settings";
+import { useLaunchChores } from "@/src/hooks/data/useLaunchChores";
 import { useChrome } from "@/src/stores/chrome";
 
-import { Toast } from "./Toast";
+import { OutcomeBar } from "./OutcomeBar";
 import { useWarmUp } from "./useWarmUp";
 
 const FONTS = {
@@ -43,7 +43,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement | null {
   return (
     <View className="flex-1 bg-canvas" collapsable={false} {...covered}>
       {error ? <StorageProblem error={error} onRetry={refetch} /> : children}
-      <Toast />
+      <OutcomeBar />
     </View>
   );
 }

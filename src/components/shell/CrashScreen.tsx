@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
-import { EmptyState } from "@/src/components/ui/EmptyState";
+import { EmptyState } from "@/src/components/ui/feedback/EmptyState";
 import { paperTheme } from "@/src/theme/paper";
 import { t } from "@/src/utils/i18n";
 

@@ -2,9 +2,9 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
-import { AppText } from "@/src/components/ui/AppText";
-import { Glyph, type GlyphName } from "@/src/components/ui/Glyph";
-import { useBarLayout } from "@/src/components/ui/useBarClearance";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { Glyph, type GlyphName } from "@/src/components/ui/text/Glyph";
+import { useBarLayout } from "@/src/hooks/ui/useBarClearance";
 import { useChrome } from "@/src/stores/chrome";
 import { sizes } from "@/src/theme/tokens";
 import { t } from "@/src/utils/i18n";
@@ -17,14 +17,14 @@ export const TABS = [
   { route: "more", label: "tabs.more", glyph: "dots-horizontal" },
 ] as const;
 
-interface TabProps {
+interface TabButtonProps {
   label: string;
   glyph: GlyphName;
   isActive: boolean;
   onPress(): void;
 }
 
-function Tab({ label, glyph, isActive, onPress }: TabProps): ReactElement {
+function TabButton({ label, glyph, isActive, onPress }: TabButtonProps): ReactElement {
   const look = isActive ? "shrink bg-canvas px-3" : "min-w-target";
   return (
     <Pressable
@@ -79,7 +79,7 @@ export function TabBar({ state, emitter, navigateToTab }: BottomTabBarProps): Re
       >
         <View role="tablist" className="h-bar shrink grow flex-row rounded-full bg-ink p-1">
           {TABS.map(({ route, label, glyph }) => (
-            <Tab
+            <TabButton
               key={route}
               label={t(label)}
               glyph={glyph}

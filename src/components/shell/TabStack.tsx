@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import type { ContextType, ReactElement } from "react";
 
-import { TabPath } from "@/src/hooks/navigation";
+import { TabPath } from "@/src/hooks/ui/navigation";
 import { colors } from "@/src/theme/tokens";
 
 /** Each screen draws its own header. */

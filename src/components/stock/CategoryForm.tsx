@@ -2,9 +2,9 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
-import { FormScreen } from "@/src/components/ui/FormScreen";
-import { TextField } from "@/src/components/ui/TextField";
-import { addCategory, renameCategory } from "@/src/hooks/categories";
+import { TextField } from "@/src/components/ui/fields/TextField";
+import { FormScreen } from "@/src/components/ui/screens/FormScreen";
+import { addCategory, renameCategory } from "@/src/hooks/data/categories";
 import type { Category } from "@/src/types/category";
 import { t } from "@/src/utils/i18n";
 import { categorySchema } from "@/src/validations/category";

@@ -1,11 +1,11 @@
 import { memo, useCallback, type ReactElement } from "react";
 import type { ListRenderItem } from "react-native";
 
-import { EmptyState } from "@/src/components/ui/EmptyState";
-import { PagedList } from "@/src/components/ui/PagedList";
-import { RowCard, screenReaderActions } from "@/src/components/ui/RowCard";
-import { useCategoryList } from "@/src/hooks/categories";
-import { useOpenInTab } from "@/src/hooks/navigation";
+import { EmptyState } from "@/src/components/ui/feedback/EmptyState";
+import { PagedList } from "@/src/components/ui/lists/PagedList";
+import { RowCard, screenReaderActions } from "@/src/components/ui/lists/RowCard";
+import { useCategoryList } from "@/src/hooks/data/categories";
+import { useOpenInTab } from "@/src/hooks/ui/navigation";
 import type { Category } from "@/src/types/category";
 import { t } from "@/src/utils/i18n";
 

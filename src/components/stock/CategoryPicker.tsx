@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from "react";
 
-import { AppButton } from "@/src/components/ui/AppButton";
-import { AppDialog, ButtonRow, DialogBody } from "@/src/components/ui/AppDialog";
-import { Problem } from "@/src/components/ui/Problem";
-import { OptionList, type Choice, type Option } from "@/src/components/ui/OptionList";
-import { TextField } from "@/src/components/ui/TextField";
-import { addCategory, useCategoryList } from "@/src/hooks/categories";
-import { useAction } from "@/src/hooks/useAction";
-import { useSubmit } from "@/src/hooks/useSubmit";
+import { AppButton } from "@/src/components/ui/buttons/AppButton";
+import { AppDialog, ButtonRow, DialogBody } from "@/src/components/ui/dialogs/AppDialog";
+import { Problem } from "@/src/components/ui/feedback/Problem";
+import { TextField } from "@/src/components/ui/fields/TextField";
+import { OptionList, type Choice, type Option } from "@/src/components/ui/lists/OptionList";
+import { addCategory, useCategoryList } from "@/src/hooks/data/categories";
+import { useAction } from "@/src/hooks/data/useAction";
+import { useSubmit } from "@/src/hooks/data/useSubmit";
 import { t } from "@/src/utils/i18n";
 
 import { useCategoryForm } from "./CategoryForm";

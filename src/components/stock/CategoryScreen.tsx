@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { EmptyState } from "@/src/components/ui/EmptyState";
-import { GlyphButton } from "@/src/components/ui/GlyphButton";
-import { MissingScreen } from "@/src/components/ui/Loaded";
-import { Screen } from "@/src/components/ui/Screen";
-import { useCategory } from "@/src/hooks/categories";
-import { useLeave, useOpen } from "@/src/hooks/navigation";
+import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
+import { EmptyState } from "@/src/components/ui/feedback/EmptyState";
+import { MissingScreen } from "@/src/components/ui/screens/Loaded";
+import { Screen } from "@/src/components/ui/screens/Screen";
+import { useCategory } from "@/src/hooks/data/categories";
+import { useLeave, useOpen } from "@/src/hooks/ui/navigation";
 import { t } from "@/src/utils/i18n";
 
 import { ProductList } from "./ProductList";

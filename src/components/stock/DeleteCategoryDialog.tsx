@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
 
-import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
-import type { Option } from "@/src/components/ui/OptionList";
-import { deleteCategory, moveAllProducts } from "@/src/hooks/categories";
+import { ConfirmDialog } from "@/src/components/ui/dialogs/ConfirmDialog";
+import type { Option } from "@/src/components/ui/lists/OptionList";
+import { deleteCategory, moveAllProducts } from "@/src/hooks/data/categories";
 import { showToast } from "@/src/stores/toast";
 import type { Category } from "@/src/types/category";
 import { t } from "@/src/utils/i18n";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/src/components/ui/AppText";
+import { AppText } from "@/src/components/ui/text/AppText";
 import { t } from "@/src/utils/i18n";
 
 export function LowPill(): ReactElement {

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/src/components/ui/AppText";
-import { Heading } from "@/src/components/ui/Heading";
-import { useToday } from "@/src/hooks/useToday";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { Heading } from "@/src/components/ui/text/Heading";
+import { useToday } from "@/src/hooks/ui/useToday";
 import type { Movement } from "@/src/types/product";
 import { formatMoment } from "@/src/utils/dates";
 import { t } from "@/src/utils/i18n";

@@ -1,11 +1,11 @@
 import { memo, useCallback, type ReactElement } from "react";
 import type { ListRenderItem } from "react-native";
 
-import { PagedList } from "@/src/components/ui/PagedList";
-import { RowCard } from "@/src/components/ui/RowCard";
-import { useOpenInTab } from "@/src/hooks/navigation";
-import { useProductList } from "@/src/hooks/products";
-import { useCurrency } from "@/src/hooks/settings";
+import { PagedList } from "@/src/components/ui/lists/PagedList";
+import { RowCard } from "@/src/components/ui/lists/RowCard";
+import { useProductList } from "@/src/hooks/data/products";
+import { useCurrency } from "@/src/hooks/data/settings";
+import { useOpenInTab } from "@/src/hooks/ui/navigation";
 import type { ProductFilter, ProductSummary } from "@/src/types/product";
 import type { Currency } from "@/src/types/settings";
 import { formatMoney, groupDigits } from "@/src/utils/money";

@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from "expo-router";
 import { memo, type ReactElement } from "react";
 
-import { DetailPanel, longName } from "@/src/components/ui/DetailPanel";
-import { Loaded } from "@/src/components/ui/Loaded";
-import { RecordActions } from "@/src/components/ui/RecordActions";
-import { Screen } from "@/src/components/ui/Screen";
-import { ScrollingPage } from "@/src/components/ui/ScrollingPage";
-import { useOpen } from "@/src/hooks/navigation";
-import { deleteProduct, useProduct } from "@/src/hooks/products";
-import { useCurrency } from "@/src/hooks/settings";
+import { DetailPanel, longName } from "@/src/components/ui/cards/DetailPanel";
+import { Loaded } from "@/src/components/ui/screens/Loaded";
+import { RecordActions } from "@/src/components/ui/screens/RecordActions";
+import { Screen } from "@/src/components/ui/screens/Screen";
+import { ScrollingPage } from "@/src/components/ui/screens/ScrollingPage";
+import { deleteProduct, useProduct } from "@/src/hooks/data/products";
+import { useCurrency } from "@/src/hooks/data/settings";
+import { useOpen } from "@/src/hooks/ui/navigation";
 import type { Product } from "@/src/types/product";
 import { t } from "@/src/utils/i18n";
 import { formatMoney, groupDigits } from "@/src/utils/money";

@@ -1,10 +1,10 @@
 import { memo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppButton } from "@/src/components/ui/AppButton";
-import { AppText } from "@/src/components/ui/AppText";
-import { FitText } from "@/src/components/ui/FitText";
-import { adjustStock } from "@/src/hooks/products";
+import { AppButton } from "@/src/components/ui/buttons/AppButton";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { FitText } from "@/src/components/ui/text/FitText";
+import { adjustStock } from "@/src/hooks/data/products";
 import { showFailure } from "@/src/stores/toast";
 import type { Product } from "@/src/types/product";
 import { t } from "@/src/utils/i18n";

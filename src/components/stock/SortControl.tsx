@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Segments } from "@/src/components/ui/Segments";
+import { Segments } from "@/src/components/ui/fields/Segments";
 import { usePreferences } from "@/src/stores/preferences";
 import type { ProductSort } from "@/src/types/product";
 import { t } from "@/src/utils/i18n";

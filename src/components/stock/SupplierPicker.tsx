@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
 
-import { AppButton } from "@/src/components/ui/AppButton";
-import { AppDialog } from "@/src/components/ui/AppDialog";
-import { OptionList, type Choice } from "@/src/components/ui/OptionList";
-import { useContactList } from "@/src/hooks/contacts";
+import { AppButton } from "@/src/components/ui/buttons/AppButton";
+import { AppDialog } from "@/src/components/ui/dialogs/AppDialog";
+import { OptionList, type Choice } from "@/src/components/ui/lists/OptionList";
+import { useContactList } from "@/src/hooks/data/contacts";
 import { t } from "@/src/utils/i18n";
 
 export function SupplierPicker({ onClose, ...choice }: Choice & { onClose(): void }): ReactElement {

@@ -1,8 +1,8 @@
 import { useCallback, useState, type ReactElement } from "react";
 
-import { MenuDialog } from "@/src/components/ui/MenuDialog";
-import type { RowAction } from "@/src/components/ui/RowCard";
-import { useOpen } from "@/src/hooks/navigation";
+import { MenuDialog } from "@/src/components/ui/dialogs/MenuDialog";
+import type { RowAction } from "@/src/components/ui/lists/RowCard";
+import { useOpen } from "@/src/hooks/ui/navigation";
 import type { Category } from "@/src/types/category";
 import { t } from "@/src/utils/i18n";
 

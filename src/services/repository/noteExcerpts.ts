@@ -3,8 +3,8 @@
 import { countCharacters } from "@/src/utils/characters";
 import { fold, foldCluster, splitClusters } from "@/src/utils/fold";
 
-import type { Columns } from "./rows";
 import type { Clause } from "./paging";
+import type { Columns } from "./rows";
 
 // Part of the stored format.
 const STEP = 32;

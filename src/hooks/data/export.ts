@@ -1,9 +1,9 @@
 import { deliverExport } from "@/src/services/device/exportFile";
+import { buildStockCsv } from "@/src/services/export/stockCsv";
 import { repository } from "@/src/services/repository";
 import type { ExportOutcome } from "@/src/types/export";
 import { Refusal } from "@/src/utils/errors";
 import { t } from "@/src/utils/i18n";
-import { buildStockCsv } from "@/src/utils/stockCsv";
 
 import { cache, cacheKeys } from "./cache";
 

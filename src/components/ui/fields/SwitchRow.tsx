@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
-import { AppText } from "./AppText";
+import { AppText } from "@/src/components/ui/text/AppText";
 
 interface SwitchRowProps {
   label: string;

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo } from "react-native";
 
-import { AppText } from "./AppText";
+import { AppText } from "@/src/components/ui/text/AppText";
 
 /** Says what went wrong, also to a screen reader. */
 export function Problem({ message }: { message?: string | null }): ReactElement | null {

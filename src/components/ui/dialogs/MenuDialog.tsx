@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
+import { AppButton } from "@/src/components/ui/buttons/AppButton";
+import type { RowAction } from "@/src/components/ui/lists/RowCard";
 import { t } from "@/src/utils/i18n";
 
-import { AppButton } from "./AppButton";
 import { AppDialog, DialogBody } from "./AppDialog";
-import type { RowAction } from "./RowCard";
 
 interface MenuDialogProps {
   title: string;

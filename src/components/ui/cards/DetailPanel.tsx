@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { AppText } from "@/src/components/ui/text/AppText";
 import { t } from "@/src/utils/i18n";
-
-import { AppText } from "./AppText";
 
 /** A fact without a value is left out. */
 type Fact = [label: string, value: string | null];

@@ -4,13 +4,13 @@ import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-f
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useLeave } from "@/src/hooks/navigation";
-import { useSubmit } from "@/src/hooks/useSubmit";
+import { AppButton } from "@/src/components/ui/buttons/AppButton";
+import { ConfirmDialog } from "@/src/components/ui/dialogs/ConfirmDialog";
+import { Problem } from "@/src/components/ui/feedback/Problem";
+import { useSubmit } from "@/src/hooks/data/useSubmit";
+import { useLeave } from "@/src/hooks/ui/navigation";
 import { t } from "@/src/utils/i18n";
 
-import { AppButton } from "./AppButton";
-import { ConfirmDialog } from "./ConfirmDialog";
-import { Problem } from "./Problem";
 import { FieldScroller, OnKeyboard } from "./keyboard";
 import { Screen } from "./Screen";
 

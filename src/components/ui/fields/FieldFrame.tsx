@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
+import { Problem } from "@/src/components/ui/feedback/Problem";
+import { AppText } from "@/src/components/ui/text/AppText";
 import { t } from "@/src/utils/i18n";
-
-import { AppText } from "./AppText";
-import { Problem } from "./Problem";
 
 export interface FieldLabel {
   label: string;

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from "react";
 
-import { useLeave } from "@/src/hooks/navigation";
+import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
+import { ConfirmDialog } from "@/src/components/ui/dialogs/ConfirmDialog";
+import { useLeave } from "@/src/hooks/ui/navigation";
 import { showToast } from "@/src/stores/toast";
 import { t } from "@/src/utils/i18n";
-
-import { ConfirmDialog } from "./ConfirmDialog";
-import { GlyphButton } from "./GlyphButton";
 
 interface RecordActionsProps {
   name: string;

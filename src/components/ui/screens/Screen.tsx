@@ -3,12 +3,12 @@ import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useLeave } from "@/src/hooks/navigation";
+import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { useLeave } from "@/src/hooks/ui/navigation";
 import { useChrome, type AddAction } from "@/src/stores/chrome";
 import { t } from "@/src/utils/i18n";
 
-import { AppText } from "./AppText";
-import { GlyphButton } from "./GlyphButton";
 import { raiseTapShield } from "./TapShield";
 
 interface ScreenProps {

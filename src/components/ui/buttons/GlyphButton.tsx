@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 
+import { Glyph, type GlyphName } from "@/src/components/ui/text/Glyph";
 import type { ColorName } from "@/src/theme/tokens";
-
-import { Glyph, type GlyphName } from "./Glyph";
 
 interface GlyphButtonProps {
   glyph: GlyphName;

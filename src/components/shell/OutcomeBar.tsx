@@ -1,15 +1,15 @@
 import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo, Pressable, View } from "react-native";
 
-import { AppText } from "@/src/components/ui/AppText";
-import { useBarClearance } from "@/src/components/ui/useBarClearance";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { useBarClearance } from "@/src/hooks/ui/useBarClearance";
 import { expireToast, undoLatest, useToasts } from "@/src/stores/toast";
 import { t } from "@/src/utils/i18n";
 
 const NOTICE_MS = 3500;
 const UNDO_MS = 10_000;
 
-export function Toast(): ReactElement | null {
+export function OutcomeBar(): ReactElement | null {
   const { notice, undoables } = useToasts();
   const bottom = useBarClearance();
   const shown = notice ?? undoables[undoables.length - 1];

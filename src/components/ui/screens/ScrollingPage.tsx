@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
-import { useBarClearance } from "./useBarClearance";
+import { useBarClearance } from "@/src/hooks/ui/useBarClearance";
 
 /** A tab screen's content, which scrolls clear of the tab bar. */
 export function ScrollingPage({ children }: PropsWithChildren): ReactElement {

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
-import { useLeave } from "@/src/hooks/navigation";
+import { EmptyState, StorageProblem } from "@/src/components/ui/feedback/EmptyState";
+import { useLeave } from "@/src/hooks/ui/navigation";
 import { t } from "@/src/utils/i18n";
 
-import { EmptyState, StorageProblem } from "./EmptyState";
 import { Screen } from "./Screen";
 
 export function MissingScreen({ message }: { message: string }): ReactElement {

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 
-import type { PagedRows } from "@/src/hooks/useReads";
+import { SearchField } from "@/src/components/ui/fields/SearchField";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { Glyph } from "@/src/components/ui/text/Glyph";
+import type { PagedRows } from "@/src/hooks/data/useReads";
 import { t } from "@/src/utils/i18n";
 
-import { AppText } from "./AppText";
-import { Glyph } from "./Glyph";
 import { PagedList } from "./PagedList";
-import { SearchField } from "./SearchField";
 
 const LONGEST_WITHOUT_SEARCH = 8;
 

@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { FlatList, View, type ListRenderItem } from "react-native";
 
-import type { PagedRows } from "@/src/hooks/useReads";
-
-import { StorageProblem } from "./EmptyState";
-import { useBarClearance } from "./useBarClearance";
+import { StorageProblem } from "@/src/components/ui/feedback/EmptyState";
+import type { PagedRows } from "@/src/hooks/data/useReads";
+import { useBarClearance } from "@/src/hooks/ui/useBarClearance";
 
 interface PagedListProps<Row> {
   list: PagedRows<Row>;

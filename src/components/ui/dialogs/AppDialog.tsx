@@ -2,13 +2,12 @@ import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 
+import { AboveKeyboard } from "@/src/components/ui/screens/keyboard";
+import { raiseTapShield } from "@/src/components/ui/screens/TapShield";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { useDialogFocus } from "@/src/hooks/ui/useDialogFocus";
 import { useChrome } from "@/src/stores/chrome";
 import { radii } from "@/src/theme/tokens";
-
-import { AppText } from "./AppText";
-import { AboveKeyboard } from "./keyboard";
-import { raiseTapShield } from "./TapShield";
-import { useDialogFocus } from "./useDialogFocus";
 
 const WIDEST = 440;
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { useAction } from "@/src/hooks/useAction";
+import { AppButton } from "@/src/components/ui/buttons/AppButton";
+import { Problem } from "@/src/components/ui/feedback/Problem";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { useAction } from "@/src/hooks/data/useAction";
 import { t } from "@/src/utils/i18n";
 
-import { AppButton } from "./AppButton";
 import { AppDialog, ButtonRow, DialogBody } from "./AppDialog";
-import { AppText } from "./AppText";
-import { Problem } from "./Problem";
 
 interface ConfirmDialogProps {
   title: string;

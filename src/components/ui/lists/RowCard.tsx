@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, View, type PressableProps } from "react-native";
 
-import { AppText } from "./AppText";
-import { Glyph } from "./Glyph";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { Glyph } from "@/src/components/ui/text/Glyph";
 
 export interface RowAction {
   label: string;

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from "react";
 import { Keyboard, Pressable } from "react-native";
 
-import { AppText } from "./AppText";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { Glyph } from "@/src/components/ui/text/Glyph";
+
 import { FieldFrame, type FieldLabel } from "./FieldFrame";
-import { Glyph } from "./Glyph";
 
 interface PickerFieldProps extends FieldLabel {
   chosen: string;

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from "react";
 import { TextInput, View } from "react-native";
 
+import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
+import { Problem } from "@/src/components/ui/feedback/Problem";
+import { Glyph } from "@/src/components/ui/text/Glyph";
 import { colors } from "@/src/theme/tokens";
 import { t } from "@/src/utils/i18n";
 import { searchProblem } from "@/src/validations/search";
 
-import { Glyph } from "./Glyph";
-import { GlyphButton } from "./GlyphButton";
 import { PasteGuard } from "./PasteGuard";
-import { Problem } from "./Problem";
 
 interface SearchFieldProps {
   hint: string;

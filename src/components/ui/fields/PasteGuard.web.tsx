@@ -1,10 +1,9 @@
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from "react";
 
+import { Problem } from "@/src/components/ui/feedback/Problem";
 import { countCharacters } from "@/src/utils/characters";
 import { t } from "@/src/utils/i18n";
 import { textProblem } from "@/src/validations/fields";
-
-import { Problem } from "./Problem";
 
 // Ten times the longest field. A browser freezes for minutes while it lays out megabytes of text.
 const LONGEST_SHOWN = 200_000;

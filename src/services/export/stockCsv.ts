@@ -3,10 +3,9 @@ import Papa from "papaparse";
 
 import type { ExportFile } from "@/src/types/export";
 import type { StockLine } from "@/src/types/product";
-
-import { t } from "./i18n";
-import { formatDecimal } from "./money";
-import { lineValue } from "./stock";
+import { t } from "@/src/utils/i18n";
+import { formatDecimal } from "@/src/utils/money";
+import { lineValue } from "@/src/utils/stock";
 
 const BYTE_ORDER_MARK = "\ufeff";
 const LINE_END = "\r\n";

@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { AppButton } from "@/src/components/ui/buttons/AppButton";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { Glyph, type GlyphName } from "@/src/components/ui/text/Glyph";
 import { faultOf } from "@/src/utils/errors";
 import { t } from "@/src/utils/i18n";
-
-import { AppButton } from "./AppButton";
-import { AppText } from "./AppText";
-import { Glyph, type GlyphName } from "./Glyph";
 
 interface EmptyStateProps {
   glyph: GlyphName;
