@@ -74,6 +74,14 @@ module.exports = defineConfig([
   },
   {
     files: ["{app,src}/**/*.{ts,tsx}"],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      // Await it, or give it to `inBackground`.
+      "@typescript-eslint/no-floating-promises": ["error", { ignoreVoid: false }],
+    },
+  },
+  {
+    files: ["{app,src}/**/*.{ts,tsx}"],
     ignores: ["**/*.web.{ts,tsx}"],
     rules: {
       "no-restricted-globals": ["error", ...missingGlobals.map((name) => ({ name, message }))],

@@ -11,7 +11,7 @@ function transformFor(platform) {
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ["<rootDir>/tests/screens/*.test.ts"],
+  testMatch: ["<rootDir>/tests/screens/**/*.test.ts"],
   transform: transformFor(platform),
   resolver: "react-native-reanimated/jest/resolver",
   moduleNameMapper: { "\\.css$": "<rootDir>/tests/support/noStyles.js" },
@@ -24,13 +24,15 @@ const phone = (platform) => ({
 });
 
 module.exports = {
+  globalSetup: "<rootDir>/tests/support/compileStyles.js",
   testTimeout: 120_000,
   projects: [
     {
       displayName: "logic",
-      testMatch: ["<rootDir>/tests/logic/*.test.ts"],
+      testMatch: ["<rootDir>/tests/logic/**/*.test.ts"],
       transform: transformFor("ios"),
       moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+      setupFilesAfterEnv: ["<rootDir>/tests/support/logicSetup.ts"],
     },
     phone("ios"),
     phone("android"),

@@ -1,21 +1,21 @@
 import "@/src/theme/global.css";
 
-import { Stack } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 
 import { AppFrame } from "@/src/components/shell/AppFrame";
-import { STACK_OPTIONS } from "@/src/components/shell/TabStack";
+import { ScreenStack } from "@/src/components/shell/ScreenStack";
 import { openStorage } from "@/src/hooks/data/settings";
 import { AppProviders } from "@/src/providers/AppProviders";
+import { inBackground } from "@/src/utils/logger";
 
 export { CrashScreen as ErrorBoundary } from "@/src/components/shell/CrashScreen";
 
 // A link straight to a form still has the tabs under it to go back to.
 export const unstable_settings = { anchor: "(tabs)" };
 
-void preventAutoHideAsync();
+inBackground("task", preventAutoHideAsync());
 openStorage();
 
 export default function RootLayout(): ReactElement {
@@ -23,7 +23,7 @@ export default function RootLayout(): ReactElement {
     <AppProviders>
       <StatusBar style="dark" />
       <AppFrame>
-        <Stack screenOptions={STACK_OPTIONS} />
+        <ScreenStack />
       </AppFrame>
     </AppProviders>
   );

@@ -82,6 +82,7 @@ test("7: a category with products cannot be deleted", async ({ app }) => {
   await expect(app.text("Move or delete its 2 products first")).toBeVisible();
   await app.tap("Move all to…");
   await app.page.getByRole("dialog").getByRole("button", { name: "Shed" }).click();
+  await app.tap("Move", "Keep it");
   await expect(app.button(/^Shed/)).toContainText("2 products");
   await app.tap(/^Tools/, "Category actions", "Delete", "Delete");
   await expect(app.button(/units$/)).toHaveText([/^Shed/]);

@@ -21,7 +21,7 @@ test("Back returns to the same place, sort and search, with the row changed", as
     const place = await row.boundingBox();
     await row.click();
     await app.tap("Remove one", "Back");
-    await expect(row).toContainText("9 × ");
+    await expect(row).toContainText(/\d9\$/);
     await app.page.waitForTimeout(500);
     expect(await row.boundingBox()).toEqual(place);
   }
@@ -56,7 +56,7 @@ test("a double tap acts once, and its second half lands on nothing", async ({ ap
   await app.tap("Add product");
   await app.fill({ Name: "Vice", Quantity: "1", "Unit price": "1" });
   await doubleTap("Save");
-  await expect(app.button(/×/)).toHaveCount(3);
+  await expect(app.button(/\$/)).toHaveCount(3);
   // This row lies where the next screen has −1.
   await doubleTap(/^Hammer/);
   await app.tap("Add one");
@@ -81,7 +81,7 @@ test("a product opened from the Report stays on its stack, and Delete returns th
   await app.start(tools({}, { name: "Saw" }));
   await app.openTab("Report");
   await app.tap(/^Tools/, /^Saw/, "Delete", "Delete");
-  await expect(app.button(/×/)).toHaveText([/^Hammer/]);
+  await expect(app.button(/\$/)).toHaveText([/^Hammer/]);
   await expect(app.page.getByRole("tab", { selected: true })).toHaveAccessibleName("Report");
   await app.openTab("Report");
   await expect(app.page.getByLabel("Products: 1")).toBeVisible();

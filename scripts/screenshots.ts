@@ -40,7 +40,7 @@ async function fillShop(repository: Repository): Promise<void> {
     ...{ "Unit price": price, "Low stock level": "5" },
   }));
   await addCatalogue(repository, rows);
-  const [decaf] = (await repository.products.list({ kind: "search", search: "decaf" }, null)).rows;
+  const [decaf] = (await repository.products.list({ kind: "search", search: "decaf" })).rows;
   for (const [delta, reason] of [
     [12, "Received"],
     [-11, "Sold"],

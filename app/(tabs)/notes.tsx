@@ -20,7 +20,7 @@ export default function NotesTab(): ReactElement {
       title={t("tabs.notes")}
       controls={
         <>
-          <SearchField hint={t("notes.searchHint")} onSearch={setSearch} />
+          <SearchField hint={t("notes.searchHint")} search={search} onSearch={setSearch} />
           <Segments
             values={VIEWS}
             labelOf={(value) => t(`notes.${value}`)}
@@ -32,7 +32,13 @@ export default function NotesTab(): ReactElement {
       // The id is in the route from the start, so a remount reopens this note and makes no second one.
       add={{ label: t("notes.add"), onPress: () => open(`/note/${newNoteId()}?new=1`) }}
     >
-      <NoteList filter={{ pinnedOnly: view === "pinned", search }} />
+      <NoteList
+        filter={{ pinnedOnly: view === "pinned", search }}
+        onSavedHidden={() => {
+          setView("all");
+          setSearch("");
+        }}
+      />
     </Screen>
   );
 }

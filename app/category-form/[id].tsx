@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 
 import { CategoryForm } from "@/src/components/stock/CategoryForm";
 import { Loaded } from "@/src/components/ui/screens/Loaded";
-import { useCategory } from "@/src/hooks/data/categories";
+import { useCategoryForForm } from "@/src/hooks/data/categories";
 import { t } from "@/src/utils/i18n";
 
 export default function RenameCategory(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Loaded query={useCategory(id)} missing={t("missing.category")}>
+    <Loaded query={useCategoryForForm(id)} missing={t("missing.category")}>
       {(category) => <CategoryForm category={category} />}
     </Loaded>
   );

@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 
 import { ProductForm } from "@/src/components/stock/ProductForm";
 import { Loaded } from "@/src/components/ui/screens/Loaded";
-import { useProduct } from "@/src/hooks/data/products";
+import { useProductForForm } from "@/src/hooks/data/products";
 import { t } from "@/src/utils/i18n";
 
 export default function EditProduct(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Loaded query={useProduct(id)} missing={t("missing.product")}>
+    <Loaded query={useProductForForm(id)} missing={t("missing.product")}>
       {(product) => <ProductForm product={product} />}
     </Loaded>
   );

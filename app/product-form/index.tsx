@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 
 import { ProductForm } from "@/src/components/stock/ProductForm";
 import { Loaded } from "@/src/components/ui/screens/Loaded";
-import { useCategory } from "@/src/hooks/data/categories";
+import { useCategoryForForm } from "@/src/hooks/data/categories";
 import { t } from "@/src/utils/i18n";
 
 export default function NewProduct(): ReactElement {
   const { categoryId = "" } = useLocalSearchParams<{ categoryId?: string }>();
   return (
-    <Loaded query={useCategory(categoryId)} missing={t("missing.category")}>
+    <Loaded query={useCategoryForForm(categoryId)} missing={t("missing.category")}>
       {(category) => <ProductForm category={category} />}
     </Loaded>
   );

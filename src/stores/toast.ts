@@ -2,15 +2,17 @@ import { create } from "zustand";
 
 import { describeFailure } from "@/src/utils/errors";
 
-interface Undoable {
+export interface Undoable {
   message: string;
-  undo(): Promise<void>;
+  /** Joins the stacked offers before it, to be taken back one by one. Any other replaces them. */
+  isStacked?: boolean;
+  undo(): Promise<unknown>;
 }
 
 interface Toasts {
   /** An object, so that the same message again starts its time again. */
-  notice: { message: string } | null;
-  /** Oldest first. Each Undo takes back the latest and offers the one before it. */
+  notice: { message: string; isFailure?: boolean } | null;
+  /** Oldest first. */
   undoables: Undoable[];
 }
 
@@ -21,23 +23,34 @@ export function showToast(message: string): void {
 }
 
 export function showFailure(error: unknown): void {
-  showToast(describeFailure(error));
+  useToasts.setState({ notice: { message: describeFailure(error), isFailure: true } });
 }
 
-export function offerUndo(undoable: Undoable): void {
-  useToasts.setState(({ undoables }) => ({ notice: null, undoables: [...undoables, undoable] }));
+export function withdrawFailure(): void {
+  if (useToasts.getState().notice?.isFailure) useToasts.setState({ notice: null });
 }
 
-export async function undoLatest(): Promise<void> {
+export function offerUndo(offer: Undoable): void {
+  useToasts.setState(({ undoables }) => ({
+    notice: null,
+    undoables: [...undoables.filter(({ isStacked }) => isStacked && offer.isStacked), offer],
+  }));
+}
+
+export function withdrawUndo(): void {
+  useToasts.setState({ undoables: [] });
+}
+
+/** An offer can be taken once. If its write fails, it is offered again. */
+export async function takeUndo(offer: Undoable): Promise<void> {
   const { undoables } = useToasts.getState();
-  const latest = undoables[undoables.length - 1];
-  if (!latest) return;
-  useToasts.setState({ undoables: undoables.slice(0, -1) });
+  if (!undoables.includes(offer)) return;
+  useToasts.setState({ undoables: undoables.filter((other) => other !== offer) });
   try {
-    await latest.undo();
+    await offer.undo();
   } catch (error) {
-    offerUndo(latest);
-    showFailure(error);
+    offerUndo(offer);
+    throw error;
   }
 }
 

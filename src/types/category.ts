@@ -10,6 +10,12 @@ export interface Category extends Totals {
   name: string;
 }
 
+/** A category from a picker. One without an id is created by the write that uses it. */
+export interface CategoryChoice {
+  id?: string;
+  name: string;
+}
+
 export interface Report {
   totals: Totals;
   /** Highest value first. */

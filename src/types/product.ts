@@ -9,8 +9,14 @@ export interface ProductInput {
   description: string | null;
 }
 
-/** Without a quantity, the stored one stays. */
-export type ProductEdit = Omit<ProductInput, "quantity"> & { quantity?: number };
+export interface ProductSave {
+  /** Without one, the product is new. */
+  id?: string;
+  /** A field that is left out stays as it is stored. */
+  fields: Partial<ProductInput>;
+  /** The name of a category to create, which takes the place of `categoryId`. */
+  newCategory?: string;
+}
 
 export interface Movement {
   id: string;
@@ -23,6 +29,7 @@ export interface Movement {
 export interface ProductSummary {
   id: string;
   name: string;
+  sku: string | null;
   categoryName: string;
   quantity: number;
   unitPriceMinor: number;
@@ -43,4 +50,4 @@ export type ProductFilter =
   | { kind: "supplier"; supplierId: string }
   | { kind: "search"; search: string };
 
-export type StockLine = Omit<ProductSummary, "id"> & Pick<Product, "sku" | "supplierName">;
+export type StockLine = Omit<ProductSummary, "id"> & Pick<Product, "supplierName">;

@@ -1,7 +1,7 @@
-import type { Note, NoteFilter, NoteInput, NoteSummary } from "@/src/types/note";
+import type { NoteInput, NoteSummary } from "@/src/types/note";
 
 import { splitClusters } from "./fold";
-import { markMatches, searchText, searchWords } from "./search";
+import { markMatches } from "./search";
 
 // More than a row can show on a tablet.
 const LINE = /\S[^\n\r\u2028\u2029]{0,159}/u;
@@ -45,16 +45,4 @@ export function previewWithPassage(
   passage: string,
 ): string {
   return passage === "" || passage === row.heading ? row.preview : passage;
-}
-
-/** The row that a list with this filter shows for a note, or null if it leaves the note out. */
-export function summariseNote(note: Note, filter: NoteFilter): NoteSummary | null {
-  if (filter.pinnedOnly && !note.pinned) return null;
-  const { id, pinned, updatedAt, editOrder } = note;
-  const row = { id, pinned, updatedAt, editOrder, ...leadingLines(note) };
-  const words = searchWords(filter.search);
-  if (words.length === 0) return row;
-  const text = searchText(note.title, note.body);
-  if (!words.every((word) => text.includes(word))) return null;
-  return { ...row, preview: previewWithPassage(row, matchingPassage(note.body, words, false)) };
 }

@@ -50,7 +50,7 @@ export const productSchema = z.object({
   description: optionalText(500),
 });
 
-export const productEditSchema = z.partial(productSchema, { quantity: true });
+export const productEditSchema = z.partial(productSchema);
 
 export type ProductFormValues = Record<keyof z.input<typeof productSchema>, string | null>;
 

@@ -1,7 +1,6 @@
 import * as fc from "fast-check";
 
 import { fold } from "@/src/utils/fold";
-import { summariseNote } from "@/src/utils/noteText";
 
 import { allRows, noteInput, openShop, SEED } from "../support/shop";
 
@@ -53,13 +52,12 @@ test("a row shows the match wherever it is, and never holds a whole body", async
       filler,
       fc.constantFrom("Café", "СЧЁТ", "占位", "Q".repeat(120)),
       async (before, after, word) => {
-        const note = await shop.notes.save(
+        await shop.notes.save(
           noteInput({ id: "one", title: "Title", body: before + word + after }),
         );
         const filter = { ...ALL, search: fold(word) };
         const [row] = await allRows(shop.notes.list, filter);
         expect(row.preview).toContain(word);
-        expect(summariseNote(note, filter).preview).toContain(word);
         expect(JSON.stringify(row).length).toBeLessThan(600);
       },
     ),

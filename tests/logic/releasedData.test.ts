@@ -90,5 +90,6 @@ test("release 1.0.0: its stored keys still search and keep names unique", async 
     code: "duplicateCategory",
   });
   const [sencha] = await allRows(shop.products.list, { kind: "search", search: "“first 8905" });
-  expect((await shop.products.adjustStock(sencha.id, 1)).movements).toHaveLength(3);
+  await shop.products.adjustStock(sencha.id, 1);
+  expect((await shop.products.get(sencha.id)).movements).toHaveLength(3);
 });

@@ -192,8 +192,11 @@ describe("awkward text in every field is stored exactly, or refused with the cau
     ["category", async (shop, text) => (await shop.categories.insert(text)).name],
     [
       "reason",
-      async (shop, text) =>
-        (await shop.products.adjustStock((await shop.add()).id, 1, text)).movements[0].reason,
+      async (shop, text) => {
+        const { id } = await shop.add();
+        await shop.products.adjustStock(id, 1, text);
+        return (await shop.products.get(id)).movements[0].reason;
+      },
     ],
   ];
 

@@ -79,7 +79,7 @@ test("overlapping operations end as a simple model says", async () => {
           adjust: (step) => shop.products.adjustStock(ids[step.slot], step.delta),
           edit: (step) => shop.products.update(ids[step.slot], inputOf(step)),
           move: (step) =>
-            shop.categories.moveProducts(categoryIds[step.from], categoryIds[step.to]),
+            shop.categories.moveProducts(categoryIds[step.from], { id: categoryIds[step.to] }),
           delete: (step) => shop.products.delete(ids[step.slot]),
         };
         const results = await Promise.allSettled(operations.map((step) => run[step.kind](step)));

@@ -23,7 +23,7 @@ test("a newer schema is reported, and Try again reads the file again", async () 
 test("a list that cannot be read is not shown as empty", async () => {
   await stockTools({});
   device.beforeStatement = (source) => {
-    if (source.includes("AS cursor")) throw new Error("disk I/O error");
+    if (source.includes("'cursor'")) throw new Error("disk I/O error");
   };
   await launch();
   expect([isShown("Could not read your data"), isShown("No categories yet")]).toEqual([
@@ -37,7 +37,7 @@ test("a list that cannot be read is not shown as empty", async () => {
 
 test.each([
   ["/product/gone", "This product no longer exists", "No categories yet"],
-  ["/report/category/gone", "This category no longer exists", "Add products to see your report"],
+  ["/(2-report)/category/gone", "This category no longer exists", "Add products to see your report"],
   ["/contacts/gone", "This contact no longer exists", "No suppliers yet"],
   ["/product-form/gone", "This product no longer exists", "No categories yet"],
   ["/note/gone", "This note no longer exists", "No categories yet"],

@@ -99,7 +99,7 @@ test("a change of decimals shows the owner's own price, needs confirming, and re
   await fill({ "Currency symbol": "€" });
   await tap("3", "Save", "Change");
   await openTab("Stock");
-  expect(button(/^Hammer/)).toHaveTextContent(/4 × €1\.250€5\.000/);
+  expect(button(/^Hammer/)).toHaveTextContent(/€1\.2504€5\.000/);
   expect(stored("SELECT unit_price_minor AS price FROM products")).toEqual([{ price: 1250 }]);
 });
 

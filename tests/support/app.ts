@@ -1,10 +1,11 @@
 // Drives the real routes as the owner would.
-import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
-import { AppState, BackHandler } from "react-native";
+import { act, fireEvent, renderRouter, screen, within } from "expo-router/testing-library";
+import { AppState, BackHandler, Platform } from "react-native";
 
 import { selectAll } from "@/scripts/memoryConnection";
 import { cache } from "@/src/hooks/data/cache";
 import { repository } from "@/src/services/repository";
+import { useJustSaved } from "@/src/stores/justSaved";
 import { usePreferences } from "@/src/stores/preferences";
 import { useToasts } from "@/src/stores/toast";
 
@@ -44,7 +45,8 @@ export async function quit() {
   isRunning = false;
   await repository.close();
   cache.clear();
-  for (const store of [useToasts, usePreferences]) store.setState(store.getInitialState());
+  for (const store of [useToasts, usePreferences, useJustSaved])
+    store.setState(store.getInitialState(), true);
 }
 
 afterEach(async () => {
@@ -81,17 +83,20 @@ export async function longPress(name) {
   await wait();
 }
 
-export async function readerAction(name, actionName) {
-  expect(button(name).props.accessibilityActions).toContainEqual({
-    name: actionName,
-    label: actionName,
-  });
+export async function readerAction(name, label) {
+  const actionName = button(name).props.accessibilityActions.find(
+    (action) => action.label === label,
+  ).name;
   await fireEvent(button(name), "accessibilityAction", { nativeEvent: { actionName } });
   await wait();
 }
 
 export async function openTab(name) {
-  await fireEvent.press(screen.getByRole("tab", { name }));
+  await fireEvent.press(
+    within(screen.getByTestId("tabs")).getByRole(Platform.OS === "ios" ? "button" : "tab", {
+      name,
+    }),
+  );
   await wait();
 }
 

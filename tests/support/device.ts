@@ -13,6 +13,7 @@ const fresh = () => ({
   handedOver: [],
   hasLinkApps: true,
   openedLinks: [],
+  log: [],
 });
 
 export const device = fresh();

@@ -2,6 +2,8 @@ import "@testing-library/react-native/dont-cleanup-after-each";
 import "expo-router/testing-library";
 import { randomUUID } from "node:crypto";
 
+import { registerCSS, setupAllComponents } from "react-native-css-interop/test";
+
 import { openMemoryFile } from "@/scripts/memoryConnection";
 
 import { device, resetDevice } from "./device";
@@ -24,6 +26,10 @@ globalThis.expo.uuidv4 = randomUUID;
 let consoleErrors;
 
 beforeEach(async () => {
+  jest.spyOn(console, "warn").mockImplementation((line) => device.log.push(line));
+  // NativeWind leaves classes out under Jest unless it is set up by hand.
+  setupAllComponents();
+  registerCSS(process.env.NATIVE_CSS, { inlineRem: 16 });
   resetDevice();
   device.database = await openMemoryFile();
   consoleErrors = jest.spyOn(console, "error").mockClear();

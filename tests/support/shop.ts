@@ -64,7 +64,7 @@ export async function allRows(list, filter) {
   const rows = [];
   let cursor = null;
   do {
-    const page = await list(filter, cursor);
+    const page = await list(filter, { after: cursor });
     rows.push(...page.rows);
     cursor = page.next;
   } while (cursor !== null);
@@ -72,6 +72,6 @@ export async function allRows(list, filter) {
 }
 
 export function everyRow(shop) {
-  const tables = ["categories", "products", "movements", "contacts", "notes", "settings"];
-  return tables.map((table) => shop.select(`SELECT * FROM ${table}`));
+  const tables = shop.select("SELECT name FROM sqlite_schema WHERE type = 'table'");
+  return Object.fromEntries(tables.map(({ name }) => [name, shop.select(`SELECT * FROM ${name}`)]));
 }

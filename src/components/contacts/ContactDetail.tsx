@@ -10,13 +10,13 @@ import { Screen } from "@/src/components/ui/screens/Screen";
 import { ScrollingPage } from "@/src/components/ui/screens/ScrollingPage";
 import { AppText } from "@/src/components/ui/text/AppText";
 import { Heading } from "@/src/components/ui/text/Heading";
-import { deleteContact, reachContact } from "@/src/hooks/data/contacts";
-import { useOpen } from "@/src/hooks/ui/navigation";
+import { useContactDeletion, useReach } from "@/src/hooks/data/contacts";
 import type { Contact } from "@/src/types/contact";
 import { t } from "@/src/utils/i18n";
 
 function ContactFacts({ contact }: { contact: Contact }): ReactElement {
   const { phone, email } = contact;
+  const [call, write] = [useReach("phone"), useReach("email")];
   const none = t("common.none");
   return (
     <View className="gap-2">
@@ -32,14 +32,10 @@ function ContactFacts({ contact }: { contact: Contact }): ReactElement {
       />
       <ButtonRow>
         {phone !== null && (
-          <AppButton grow label={t("contacts.call")} onPress={() => reachContact("phone", phone)} />
+          <AppButton grow label={t("contacts.call")} onPress={() => call(phone)} />
         )}
         {email !== null && (
-          <AppButton
-            grow
-            label={t("contacts.email")}
-            onPress={() => reachContact("email", email)}
-          />
+          <AppButton grow label={t("contacts.email")} onPress={() => write(email)} />
         )}
       </ButtonRow>
     </View>
@@ -47,7 +43,6 @@ function ContactFacts({ contact }: { contact: Contact }): ReactElement {
 }
 
 export function ContactDetail({ contact }: { contact: Contact }): ReactElement {
-  const open = useOpen();
   const { id, name, productCount: count } = contact;
   const isSupplier = contact.kind === "supplier";
   const actions = (
@@ -55,8 +50,8 @@ export function ContactDetail({ contact }: { contact: Contact }): ReactElement {
       name={name}
       consequence={isSupplier ? t("contacts.linked", { count }) : t("contacts.deleteMessage")}
       deletedMessage={t("contacts.deleted")}
-      onEdit={() => open(`/contact-form/${id}`)}
-      onDelete={() => deleteContact(id)}
+      form={`/contact-form/${id}`}
+      deletion={useContactDeletion(id)}
     />
   );
   return (

@@ -4,7 +4,7 @@ import { useForm } from "react-hook-form";
 
 import { TextField } from "@/src/components/ui/fields/TextField";
 import { FormScreen } from "@/src/components/ui/screens/FormScreen";
-import { addContact, editContact } from "@/src/hooks/data/contacts";
+import { useContactSave } from "@/src/hooks/data/contacts";
 import type { Contact, ContactKind } from "@/src/types/contact";
 import { t } from "@/src/utils/i18n";
 import { contactSchema } from "@/src/validations/contact";
@@ -32,7 +32,8 @@ export function ContactForm({
     <FormScreen
       title={t(`contacts.${kind}.${contact ? "editTitle" : "newTitle"}`)}
       form={form}
-      onSave={(input) => (contact ? editContact(contact.id, input) : addContact(kind, input))}
+      write={useContactSave(kind, contact?.id)}
+      inputOf={(all, edited) => (contact ? edited : all)}
     >
       <TextField
         autoFocus={!contact}

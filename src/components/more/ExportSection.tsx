@@ -3,18 +3,16 @@ import { View } from "react-native";
 
 import { CategoryPicker } from "@/src/components/stock/CategoryPicker";
 import { AppButton } from "@/src/components/ui/buttons/AppButton";
+import { Failure } from "@/src/components/ui/feedback/Problem";
 import { PickerField } from "@/src/components/ui/fields/PickerField";
 import { SwitchRow } from "@/src/components/ui/fields/SwitchRow";
 import { AppText } from "@/src/components/ui/text/AppText";
 import { Heading } from "@/src/components/ui/text/Heading";
 import { useCategory } from "@/src/hooks/data/categories";
-import { exportStock } from "@/src/hooks/data/export";
+import { useStockExport } from "@/src/hooks/data/export";
 import { useCurrency, useLastExportAt } from "@/src/hooks/data/settings";
-import { useAction } from "@/src/hooks/data/useAction";
 import { useToday } from "@/src/hooks/ui/useToday";
-import { showToast } from "@/src/stores/toast";
 import { formatMoment } from "@/src/utils/dates";
-import { describeFailure } from "@/src/utils/errors";
 import { t } from "@/src/utils/i18n";
 
 export function ExportSection(): ReactElement {
@@ -26,14 +24,7 @@ export function ExportSection(): ReactElement {
   // Read, not remembered: the category can be renamed or deleted while this tab waits.
   const category = useCategory(chosenId).data;
   const categoryId = category === null || chosenId === "" ? null : chosenId;
-
-  const { run, isBusy } = useAction(async () => {
-    try {
-      showToast(t(`export.outcome.${await exportStock({ categoryId, byEmail, decimals })}`));
-    } catch (error) {
-      showToast(describeFailure(error, t("export.failed")));
-    }
-  });
+  const { run, isBusy, error } = useStockExport();
 
   return (
     <View className="gap-3">
@@ -55,7 +46,12 @@ export function ExportSection(): ReactElement {
         )}
       </PickerField>
       <SwitchRow label={t("export.byEmail")} isOn={byEmail} onChange={setByEmail} />
-      <AppButton label={t("export.action")} isBusy={isBusy} onPress={run} />
+      <AppButton
+        label={t("export.action")}
+        isBusy={isBusy}
+        onPress={() => run({ categoryId, byEmail, decimals })}
+      />
+      <Failure error={error} otherwise={t("export.failed")} />
       {lastExportAt !== null && (
         <AppText size="caption" tone="quiet">
           {t("export.last", { when: formatMoment(lastExportAt, today) })}

@@ -3,6 +3,7 @@ import { TextInput } from "react-native";
 
 import { PasteGuard } from "@/src/components/ui/fields/PasteGuard";
 import type { NoteDraft } from "@/src/hooks/data/useNoteDraft";
+import { CARET } from "@/src/theme/caret";
 import { useTextScale } from "@/src/theme/textScale";
 import { colors } from "@/src/theme/tokens";
 import type { NoteField } from "@/src/types/note";
@@ -24,7 +25,7 @@ function UncontrolledInput({ draft, field, ...props }: DraftInputProps): ReactEl
       defaultValue={startingText}
       onChangeText={(text) => draft.type(field, text)}
       placeholderTextColor={colors.quiet}
-      cursorColor={colors.accent}
+      {...CARET}
       {...props}
     />
   );

@@ -11,6 +11,7 @@ import { AppText } from "@/src/components/ui/text/AppText";
 import type { NoteDraft } from "@/src/hooks/data/useNoteDraft";
 import { useLeave } from "@/src/hooks/ui/navigation";
 import { t } from "@/src/utils/i18n";
+import { inBackground } from "@/src/utils/logger";
 
 import { SaveStatus } from "./EditorNotices";
 import { PinButton } from "./PinButton";
@@ -51,7 +52,7 @@ export function EditorScreen({
 
   usePreventRemove(!isSettled && !exit, (way) => {
     if (draft.state.getState().status === "unfit") setHeld({ reason: "unfit", way });
-    else void finishAndGo(way);
+    else inBackground("task", finishAndGo(way));
   });
   useEffect(() => exit?.repeat(), [exit]);
 

@@ -1,5 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from "react";
-import type { ListRenderItem } from "react-native";
+import { useState, type ReactElement } from "react";
 
 import { MenuDialog } from "@/src/components/ui/dialogs/MenuDialog";
 import { EmptyState, NoMatches } from "@/src/components/ui/feedback/EmptyState";
@@ -10,7 +9,7 @@ import type { NoteFilter, NoteSummary } from "@/src/types/note";
 import { t } from "@/src/utils/i18n";
 import { searchWords } from "@/src/utils/search";
 
-import { noteActions, NoteRow } from "./NoteRow";
+import { NoteRow, useNoteActions } from "./NoteRow";
 import { SwipeArea } from "./swipe";
 
 function NoNotes({ pinnedOnly, search }: NoteFilter): ReactElement {
@@ -24,24 +23,40 @@ function NoNotes({ pinnedOnly, search }: NoteFilter): ReactElement {
   );
 }
 
-export function NoteList({ filter }: { filter: NoteFilter }): ReactElement {
+interface NoteListProps {
+  filter: NoteFilter;
+  onSavedHidden(): void;
+}
+
+export function NoteList({ filter, onSavedHidden }: NoteListProps): ReactElement {
   const list = useNoteList(filter);
   const open = useOpen();
+  const actionsFor = useNoteActions();
   const [inMenu, showMenu] = useState<NoteSummary | null>(null);
   const { search } = list.filter;
-  const words = useMemo(() => searchWords(search), [search]);
-  const openNote = useCallback((id: string) => open(`/note/${id}`), [open]);
-  const renderItem = useCallback<ListRenderItem<NoteSummary>>(
-    ({ item }) => <NoteRow note={item} words={words} onOpen={openNote} onMenu={showMenu} />,
-    [words, openNote],
-  );
+  const words = searchWords(search);
+  const openNote = (id: string): void => open(`/note/${id}`);
   return (
     <SwipeArea>
-      <PagedList list={list} renderItem={renderItem} empty={<NoNotes {...list.filter} />} />
+      <PagedList
+        showsSaved
+        list={list}
+        onSavedHidden={onSavedHidden}
+        renderItem={({ item }) => (
+          <NoteRow
+            note={item}
+            words={words}
+            actionsFor={actionsFor}
+            onOpen={openNote}
+            onMenu={showMenu}
+          />
+        )}
+        empty={<NoNotes {...list.filter} />}
+      />
       {inMenu && (
         <MenuDialog
           title={inMenu.heading}
-          actions={noteActions(inMenu)}
+          actions={actionsFor(inMenu)}
           onClose={() => showMenu(null)}
         />
       )}

@@ -1,11 +1,10 @@
-import { memo, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Keyboard, Pressable, Text, View } from "react-native";
 
-import { screenReaderActions, type RowAction } from "@/src/components/ui/lists/RowCard";
+import { screenReaderActions, type RowAction } from "@/src/components/ui/lists/rowActions";
 import { AppText } from "@/src/components/ui/text/AppText";
-import { deleteNote, setNotePinned } from "@/src/hooks/data/notes";
+import { useNoteDeletion, usePinToggle } from "@/src/hooks/data/notes";
 import { useToday } from "@/src/hooks/ui/useToday";
-import { showFailure } from "@/src/stores/toast";
 import type { NoteSummary } from "@/src/types/note";
 import { formatDay } from "@/src/utils/dates";
 import { t } from "@/src/utils/i18n";
@@ -14,15 +13,21 @@ import { markMatches } from "@/src/utils/search";
 import { PinButton, pinLabel } from "./PinButton";
 import { SwipeRow } from "./swipe";
 
-export function noteActions({ id, pinned }: NoteSummary): [pin: RowAction, remove: RowAction] {
-  return [
-    { label: pinLabel(pinned), run: () => void setNotePinned(id, !pinned).catch(showFailure) },
+type NoteActions = (note: NoteSummary) => [pin: RowAction, remove: RowAction];
+
+export function useNoteActions(): NoteActions {
+  const togglePin = usePinToggle();
+  const deleteNote = useNoteDeletion();
+  return (note) => [
+    { name: "pin", label: pinLabel(note.pinned), run: () => togglePin(note) },
     {
+      name: "delete",
       label: t("common.delete"),
+      isDestructive: true,
       run() {
         // The search field's keyboard would hide Undo.
         Keyboard.dismiss();
-        deleteNote(id).catch(showFailure);
+        deleteNote(note.id);
       },
     },
   ];
@@ -43,22 +48,18 @@ function highlighted(text: string, words: string[]): ReactNode {
 interface NoteRowProps {
   note: NoteSummary;
   words: string[];
+  actionsFor: NoteActions;
   onOpen(id: string): void;
   onMenu(note: NoteSummary): void;
 }
 
-export const NoteRow = memo(function NoteRow({
-  note,
-  words,
-  onOpen,
-  onMenu,
-}: NoteRowProps): ReactElement {
-  const [pin, remove] = noteActions(note);
+export function NoteRow({ note, words, actionsFor, onOpen, onMenu }: NoteRowProps): ReactElement {
+  const [pin, remove] = actionsFor(note);
   const today = useToday();
   return (
     <SwipeRow onSwipe={remove.run}>
       {(isSwiping) => (
-        <View className="justify-center rounded-control border border-hairline bg-canvas">
+        <View className="justify-center rounded-control border border-edge bg-canvas">
           <Pressable
             role="button"
             onPress={() => isSwiping || onOpen(note.id)}
@@ -89,4 +90,4 @@ export const NoteRow = memo(function NoteRow({
       )}
     </SwipeRow>
   );
-});
+}

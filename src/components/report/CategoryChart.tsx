@@ -45,7 +45,7 @@ export function CategoryChart({
         selected={measure}
         onSelect={(chartMeasure) => usePreferences.setState({ chartMeasure })}
       />
-      <View role="list" className="gap-2 rounded-control border border-hairline p-3">
+      <View role="list" className="gap-2 rounded-control border border-edge p-3">
         {bars.map(({ key, label, amount, percent }) => (
           <View
             key={key}

@@ -1,9 +1,10 @@
-import { memo, type ReactElement } from "react";
+import { useScrollToTop } from "expo-router";
+import { useRef, type ReactElement } from "react";
 import { FlatList, Pressable, View } from "react-native";
 
 import { WINDOWING } from "@/src/components/ui/lists/PagedList";
 import { AppText } from "@/src/components/ui/text/AppText";
-import { useOpenInTab } from "@/src/hooks/ui/navigation";
+import { useOpen } from "@/src/hooks/ui/navigation";
 import { useBarClearance } from "@/src/hooks/ui/useBarClearance";
 import { fontSizeOf } from "@/src/theme/tokens";
 import type { Category, Report } from "@/src/types/category";
@@ -113,16 +114,15 @@ interface CategoryTableProps {
   children: ReactElement;
 }
 
-export const CategoryTable = memo(function CategoryTable({
-  report,
-  currency,
-  children,
-}: CategoryTableProps): ReactElement {
+export function CategoryTable({ report, currency, children }: CategoryTableProps): ReactElement {
   const layout = useTableLayout(report, currency);
-  const open = useOpenInTab("category");
+  const open = useOpen();
   const headings = COLUMNS.map((column) => t(`report.${column}`));
+  const view = useRef<FlatList<Category>>(null);
+  useScrollToTop(view);
   return (
     <FlatList
+      ref={view}
       {...WINDOWING}
       initialNumToRender={4}
       data={report.categories}
@@ -131,7 +131,7 @@ export const CategoryTable = memo(function CategoryTable({
         <>
           {children}
           {layout.widths && (
-            <View aria-hidden className="border-b border-hairline px-1 pb-2 pt-4">
+            <View aria-hidden className="border-b border-edge px-1 pb-2 pt-4">
               <Cells isHeading name={t("report.category")} figures={headings} layout={layout} />
             </View>
           )}
@@ -144,8 +144,8 @@ export const CategoryTable = memo(function CategoryTable({
           <Pressable
             role="button"
             aria-label={[item.name, ...spoken].join(", ")}
-            onPress={() => open(item.id)}
-            className="min-h-12 justify-center border-b border-hairline px-1 py-2 active:bg-panel"
+            onPress={() => open(`/category/${item.id}`)}
+            className="min-h-12 justify-center border-b border-edge px-1 py-2 active:bg-panel"
           >
             <Cells name={item.name} figures={figures} layout={layout} />
           </Pressable>
@@ -153,4 +153,4 @@ export const CategoryTable = memo(function CategoryTable({
       }}
     />
   );
-});
+}

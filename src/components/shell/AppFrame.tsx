@@ -14,7 +14,6 @@ import { useLaunchChores } from "@/src/hooks/data/useLaunchChores";
 import { useChrome } from "@/src/stores/chrome";
 
 import { OutcomeBar } from "./OutcomeBar";
-import { useWarmUp } from "./useWarmUp";
 
 const FONTS = {
   Montserrat_400Regular,
@@ -27,12 +26,11 @@ const FONTS = {
 /** Shows the app once fonts and database are ready, or says why the database will not open. */
 export function AppFrame({ children }: PropsWithChildren): ReactElement | null {
   const [hasFonts, fontError] = useFonts(FONTS);
-  const { isPending, error, refetch } = useSettingsQuery();
+  const { isPending, isLoadingError, error, refetch } = useSettingsQuery();
   const isUnderDialog = useChrome((chrome) => chrome.openDialogs > 0);
   const isReady = !isPending && (hasFonts || fontError !== null);
 
   useLaunchChores();
-  useWarmUp(isReady);
   useEffect(() => {
     if (isReady) hideSplash();
   }, [isReady]);
@@ -42,7 +40,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement | null {
   const covered = { "aria-hidden": isUnderDialog, inert: isUnderDialog };
   return (
     <View className="flex-1 bg-canvas" collapsable={false} {...covered}>
-      {error ? <StorageProblem error={error} onRetry={refetch} /> : children}
+      {isLoadingError ? <StorageProblem error={error} onRetry={refetch} /> : children}
       <OutcomeBar />
     </View>
   );

@@ -1,9 +1,11 @@
 import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo, Pressable, View } from "react-native";
 
+import { ArrivalShield, raiseTapShield } from "@/src/components/ui/screens/TapShield";
 import { AppText } from "@/src/components/ui/text/AppText";
+import { useTapWrite } from "@/src/hooks/data/useWrite";
 import { useBarClearance } from "@/src/hooks/ui/useBarClearance";
-import { expireToast, undoLatest, useToasts } from "@/src/stores/toast";
+import { expireToast, takeUndo, useToasts } from "@/src/stores/toast";
 import { t } from "@/src/utils/i18n";
 
 const NOTICE_MS = 3500;
@@ -12,6 +14,7 @@ const UNDO_MS = 10_000;
 export function OutcomeBar(): ReactElement | null {
   const { notice, undoables } = useToasts();
   const bottom = useBarClearance();
+  const undo = useTapWrite(takeUndo);
   const shown = notice ?? undoables[undoables.length - 1];
 
   useEffect(() => {
@@ -33,19 +36,24 @@ export function OutcomeBar(): ReactElement | null {
         role="status"
         className="min-h-12 w-full max-w-[472px] flex-row items-center rounded-control bg-ink pl-4"
       >
-        <AppText tone="inverse" className="flex-1 py-3 pr-4">
+        <AppText tone="inverse" numberOfLines={notice ? undefined : 3} className="my-3 flex-1 pr-4">
           {shown.message}
         </AppText>
-        {!notice && (
-          <Pressable
-            role="button"
-            onPress={undoLatest}
-            className="justify-center self-stretch px-4 active:opacity-60"
-          >
-            <AppText tone="inverse" weight="semibold">
-              {t("common.undo")}
-            </AppText>
-          </Pressable>
+        {"undo" in shown && (
+          <ArrivalShield>
+            <Pressable
+              role="button"
+              onPress={() => {
+                raiseTapShield();
+                undo(shown);
+              }}
+              className="min-h-12 justify-center px-4 active:opacity-60"
+            >
+              <AppText tone="inverse" weight="semibold">
+                {t("common.undo")}
+              </AppText>
+            </Pressable>
+          </ArrivalShield>
         )}
       </View>
     </View>

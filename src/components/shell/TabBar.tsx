@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { Platform, Pressable, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/text/AppText";
 import { Glyph, type GlyphName } from "@/src/components/ui/text/Glyph";
@@ -10,12 +10,18 @@ import { sizes } from "@/src/theme/tokens";
 import { t } from "@/src/utils/i18n";
 
 export const TABS = [
-  { route: "(stock)", label: "tabs.stock", glyph: "package-variant-closed" },
-  { route: "report", label: "tabs.report", glyph: "chart-bar" },
-  { route: "contacts", label: "tabs.contacts", glyph: "account-group" },
+  { route: "(1-stock)", label: "tabs.stock", glyph: "package-variant-closed" },
+  { route: "(2-report)", label: "tabs.report", glyph: "chart-bar" },
+  { route: "(3-contacts)", label: "tabs.contacts", glyph: "account-group" },
   { route: "notes", label: "tabs.notes", glyph: "note-text-outline" },
   { route: "more", label: "tabs.more", glyph: "dots-horizontal" },
 ] as const;
+
+// iOS gives the roles `tab` and `tablist` no trait. To VoiceOver, a tab is a button in a tab bar.
+const ROLES =
+  Platform.OS === "ios"
+    ? ({ bar: { accessibilityRole: "tabbar" }, tab: "button" } as const)
+    : ({ bar: { role: "tablist" }, tab: "tab" } as const);
 
 interface TabButtonProps {
   label: string;
@@ -28,7 +34,7 @@ function TabButton({ label, glyph, isActive, onPress }: TabButtonProps): ReactEl
   const look = isActive ? "shrink bg-canvas px-3" : "min-w-target";
   return (
     <Pressable
-      role="tab"
+      role={ROLES.tab}
       aria-label={label}
       aria-selected={isActive}
       onPress={onPress}
@@ -77,7 +83,11 @@ export function TabBar({ state, emitter, navigateToTab }: BottomTabBarProps): Re
         pointerEvents="box-none"
         className={`w-full max-w-[480px] gap-2 ${addSitsAbove ? "flex-col-reverse" : "flex-row"}`}
       >
-        <View role="tablist" className="h-bar shrink grow flex-row rounded-full bg-ink p-1">
+        <View
+          {...ROLES.bar}
+          testID="tabs"
+          className="h-bar shrink grow flex-row rounded-full bg-ink p-1"
+        >
           {TABS.map(({ route, label, glyph }) => (
             <TabButton
               key={route}

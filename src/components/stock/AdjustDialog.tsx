@@ -3,14 +3,12 @@ import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { Pressable, View } from "react-native";
 
-import { AppButton } from "@/src/components/ui/buttons/AppButton";
-import { AppDialog, ButtonRow, DialogBody } from "@/src/components/ui/dialogs/AppDialog";
-import { Problem } from "@/src/components/ui/feedback/Problem";
+import { AppDialog } from "@/src/components/ui/dialogs/AppDialog";
+import { DialogForm } from "@/src/components/ui/dialogs/DialogForm";
 import { Segments } from "@/src/components/ui/fields/Segments";
 import { TextField } from "@/src/components/ui/fields/TextField";
 import { AppText } from "@/src/components/ui/text/AppText";
-import { adjustStock } from "@/src/hooks/data/products";
-import { useSubmit } from "@/src/hooks/data/useSubmit";
+import { useAdjustment } from "@/src/hooks/data/products";
 import type { Product } from "@/src/types/product";
 import { t } from "@/src/utils/i18n";
 import { groupDigits } from "@/src/utils/money";
@@ -75,7 +73,11 @@ function Preview({
   );
 }
 
-function AdjustForm({ product, onClose }: AdjustProps): ReactElement {
+function AdjustForm({
+  product,
+  write,
+  onClose,
+}: AdjustProps & { write: ReturnType<typeof useAdjustment> }): ReactElement {
   const form = useForm({
     resolver: zodResolver(adjustmentFormSchema),
     defaultValues: { direction: "add", amount: "", reason: "" },
@@ -84,10 +86,6 @@ function AdjustForm({ product, onClose }: AdjustProps): ReactElement {
   const [direction, amount, reason] = useWatch({
     control,
     name: ["direction", "amount", "reason"],
-  });
-  const { submit, failure } = useSubmit(form, async (input) => {
-    await adjustStock(product.id, signed(input.direction, input.amount), input.reason);
-    onClose();
   });
 
   function turn(to: Direction = direction): void {
@@ -105,52 +103,57 @@ function AdjustForm({ product, onClose }: AdjustProps): ReactElement {
   }
 
   return (
-    <>
-      <DialogBody>
-        <Segments
-          values={DIRECTIONS}
-          labelOf={(value) => t(`movements.${value}`)}
-          selected={direction}
-          onSelect={select}
-        />
-        <TextField
-          autoFocus
-          control={control}
-          name="amount"
-          kind="count"
-          label={t("movements.amount")}
-          onChangeText={(text) => turn(splitSign(text).direction)}
-        />
-        <TextField optional control={control} name="reason" label={t("movements.reason")} />
-        <View className="flex-row flex-wrap gap-2">
-          {reasonsFor(direction).map((quick) => (
-            <ReasonChip
-              key={quick}
-              reason={quick}
-              isChosen={quick === reason}
-              onPress={() => setValue("reason", quick, { shouldValidate: true })}
-            />
-          ))}
-        </View>
-      </DialogBody>
-      <Preview quantity={product.quantity} direction={direction} amount={amount ?? ""} />
-      <Problem message={failure} />
-      <ButtonRow>
-        <AppButton grow look="plain" label={t("common.cancel")} onPress={onClose} />
-        <AppButton grow label={t("common.save")} onPress={submit} />
-      </ButtonRow>
-    </>
+    <DialogForm
+      form={form}
+      write={write}
+      inputOf={(input) => ({ delta: signed(input.direction, input.amount), reason: input.reason })}
+      onSaved={onClose}
+      onCancel={onClose}
+    >
+      {() => (
+        <>
+          <Segments
+            values={DIRECTIONS}
+            labelOf={(value) => t(`movements.${value}`)}
+            selected={direction}
+            onSelect={select}
+          />
+          <TextField
+            autoFocus
+            control={control}
+            name="amount"
+            kind="count"
+            label={t("movements.amount")}
+            onChangeText={(text) => turn(splitSign(text).direction)}
+          />
+          <TextField optional control={control} name="reason" label={t("movements.reason")} />
+          <View className="flex-row flex-wrap gap-2">
+            {reasonsFor(direction).map((quick) => (
+              <ReasonChip
+                key={quick}
+                reason={quick}
+                isChosen={quick === reason}
+                onPress={() => setValue("reason", quick, { shouldValidate: true })}
+              />
+            ))}
+          </View>
+          <Preview quantity={product.quantity} direction={direction} amount={amount ?? ""} />
+        </>
+      )}
+    </DialogForm>
   );
 }
 
 export function AdjustDialog(props: AdjustProps): ReactElement {
+  const write = useAdjustment(props.product.id);
   return (
     <AppDialog
+      isBusy={write.isBusy}
       holdsInput
       title={t("movements.adjustTitle", { name: props.product.name })}
       onDismiss={props.onClose}
     >
-      <AdjustForm {...props} />
+      <AdjustForm {...props} write={write} />
     </AppDialog>
   );
 }

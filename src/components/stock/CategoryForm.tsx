@@ -4,7 +4,7 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { TextField } from "@/src/components/ui/fields/TextField";
 import { FormScreen } from "@/src/components/ui/screens/FormScreen";
-import { addCategory, renameCategory } from "@/src/hooks/data/categories";
+import { useCategorySave } from "@/src/hooks/data/categories";
 import type { Category } from "@/src/types/category";
 import { t } from "@/src/utils/i18n";
 import { categorySchema } from "@/src/validations/category";
@@ -21,7 +21,8 @@ export function CategoryForm({ category }: { category?: Category }): ReactElemen
     <FormScreen
       title={t(category ? "categories.renameTitle" : "categories.newTitle")}
       form={form}
-      onSave={({ name }) => (category ? renameCategory(category.id, name) : addCategory(name))}
+      write={useCategorySave(category?.id)}
+      inputOf={({ name }) => name}
     >
       {(submit) => (
         <TextField

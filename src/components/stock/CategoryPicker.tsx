@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from "react";
 
 import { AppButton } from "@/src/components/ui/buttons/AppButton";
-import { AppDialog, ButtonRow, DialogBody } from "@/src/components/ui/dialogs/AppDialog";
-import { Problem } from "@/src/components/ui/feedback/Problem";
+import { AppDialog, ButtonRow } from "@/src/components/ui/dialogs/AppDialog";
+import { DialogForm } from "@/src/components/ui/dialogs/DialogForm";
 import { TextField } from "@/src/components/ui/fields/TextField";
-import { OptionList, type Choice, type Option } from "@/src/components/ui/lists/OptionList";
-import { addCategory, useCategoryList } from "@/src/hooks/data/categories";
-import { useAction } from "@/src/hooks/data/useAction";
-import { useSubmit } from "@/src/hooks/data/useSubmit";
+import { OptionList, type Choice } from "@/src/components/ui/lists/OptionList";
+import { useCategoryList, useNewCategoryCheck } from "@/src/hooks/data/categories";
+import type { Write } from "@/src/hooks/data/useWrite";
+import type { CategoryChoice } from "@/src/types/category";
 import { t } from "@/src/utils/i18n";
 
 import { useCategoryForm } from "./CategoryForm";
@@ -15,26 +15,24 @@ import { useCategoryForm } from "./CategoryForm";
 interface CategoryPickerProps extends Omit<Choice, "onChoose"> {
   title?: string;
   exceptId?: string;
+  /** Offers a new category. The picker only names it; the write that uses it creates it. */
   canCreate?: boolean;
-  /** If it rejects, the picker stays and says why. */
-  onChoose(category: Option | null): Promise<void> | void;
+  onChoose(category: CategoryChoice | null): void;
   onClose(): void;
 }
 
 interface NewCategoryProps {
   name: string;
-  onCreated(category: Option): void;
+  write: Write<string, CategoryChoice>;
+  onSaved(category: CategoryChoice): void;
   onCancel(): void;
 }
 
-function NewCategory({ name, onCreated, onCancel }: NewCategoryProps): ReactElement {
+function NewCategory({ name, ...saving }: NewCategoryProps): ReactElement {
   const form = useCategoryForm(name);
-  const { submit, failure } = useSubmit(form, async (input) =>
-    onCreated(await addCategory(input.name)),
-  );
   return (
-    <>
-      <DialogBody>
+    <DialogForm {...saving} form={form} inputOf={(output) => output.name}>
+      {(submit) => (
         <TextField
           autoFocus
           control={form.control}
@@ -42,58 +40,52 @@ function NewCategory({ name, onCreated, onCancel }: NewCategoryProps): ReactElem
           label={t("common.name")}
           onSubmit={submit}
         />
-      </DialogBody>
-      <Problem message={failure} />
-      <ButtonRow>
-        <AppButton grow look="plain" label={t("common.cancel")} onPress={onCancel} />
-        <AppButton grow label={t("common.save")} onPress={submit} />
-      </ButtonRow>
-    </>
+      )}
+    </DialogForm>
   );
 }
 
 export function CategoryPicker(props: CategoryPickerProps): ReactElement {
-  const {
-    title = t("categories.choose"),
-    exceptId,
-    canCreate,
-    onChoose,
-    onClose,
-    ...choice
-  } = props;
+  const { title, exceptId, canCreate, onClose, ...choice } = props;
   const [search, setSearch] = useState("");
   const [newName, setNewName] = useState<string | null>(null);
   const list = useCategoryList(search);
-  const { run: choose, failure } = useAction(onChoose);
+  const check = useNewCategoryCheck();
 
   if (newName !== null) {
-    const created = (category: Option): void => {
-      setNewName(null);
-      void choose(category);
-    };
     return (
-      <AppDialog holdsInput title={t("categories.newTitle")} onDismiss={onClose}>
-        <NewCategory name={newName} onCreated={created} onCancel={() => setNewName(null)} />
+      <AppDialog
+        key="new"
+        holdsInput
+        title={t("categories.newTitle")}
+        isBusy={check.isBusy}
+        onDismiss={onClose}
+      >
+        <NewCategory
+          name={newName}
+          write={check}
+          onSaved={choice.onChoose}
+          onCancel={() => setNewName(null)}
+        />
       </AppDialog>
     );
   }
 
   function startCreating(): void {
+    check.reset();
     setNewName(search);
     setSearch("");
   }
 
   return (
-    <AppDialog title={title} onDismiss={onClose}>
+    <AppDialog title={title ?? t("categories.choose")} onDismiss={onClose}>
       <OptionList
         {...choice}
         list={{ ...list, rows: list.rows?.filter(({ id }) => id !== exceptId) }}
         isSearching={search !== "" || list.filter !== ""}
         emptyHint={t(exceptId ? "categories.noOthers" : "categories.empty")}
         onSearch={setSearch}
-        onChoose={choose}
       />
-      <Problem message={failure} />
       <ButtonRow>
         <AppButton grow look="plain" label={t("common.cancel")} onPress={onClose} />
         {canCreate && <AppButton grow label={t("categories.create")} onPress={startCreating} />}

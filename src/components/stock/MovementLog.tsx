@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/src/components/ui/text/AppText";
@@ -9,18 +9,13 @@ import { formatMoment } from "@/src/utils/dates";
 import { t } from "@/src/utils/i18n";
 import { groupDigits } from "@/src/utils/money";
 
-const MovementRow = memo(function MovementRow({
-  delta,
-  reason,
-  quantityAfter,
-  createdAt,
-}: Movement): ReactElement {
+function MovementRow({ delta, reason, quantityAfter, createdAt }: Movement): ReactElement {
   const when = formatMoment(createdAt, useToday());
   return (
     <View
       accessible
       role="listitem"
-      className="min-h-control flex-row flex-wrap content-center items-center justify-end gap-x-3 border-b border-hairline py-2"
+      className="min-h-control flex-row flex-wrap content-center items-center justify-end gap-x-3 border-b border-edge py-2"
     >
       <AppText figures weight="semibold" tone={delta > 0 ? "gain" : "danger"} className="min-w-8">
         {(delta > 0 ? "+" : "−") + groupDigits(Math.abs(delta))}
@@ -38,7 +33,7 @@ const MovementRow = memo(function MovementRow({
       </AppText>
     </View>
   );
-});
+}
 
 export function MovementLog({ movements }: { movements: Movement[] }): ReactElement {
   return (

@@ -1,14 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useMemo, useState, type ComponentType, type ReactElement } from "react";
+import { useState, type ComponentProps, type ComponentType, type ReactElement } from "react";
 import { useController, useForm, useWatch, type Control } from "react-hook-form";
 
 import { DetailPanel } from "@/src/components/ui/cards/DetailPanel";
 import type { FieldLabel } from "@/src/components/ui/fields/FieldFrame";
 import { PickerField } from "@/src/components/ui/fields/PickerField";
 import { TextField } from "@/src/components/ui/fields/TextField";
-import type { Choice } from "@/src/components/ui/lists/OptionList";
 import { FormScreen } from "@/src/components/ui/screens/FormScreen";
-import { addProduct, editProduct } from "@/src/hooks/data/products";
+import { useProductSave } from "@/src/hooks/data/products";
 import { usePriceFormat } from "@/src/hooks/data/settings";
 import type { Category } from "@/src/types/category";
 import type { Product, ProductInput } from "@/src/types/product";
@@ -26,22 +25,32 @@ import { CategoryPicker } from "./CategoryPicker";
 import { SupplierPicker } from "./SupplierPicker";
 
 type ProductControl = Control<ProductFormValues, unknown, ProductInput>;
-type PickerProps = Choice & { onClose(): void };
+type PickerProps = Pick<ComponentProps<typeof CategoryPicker>, "chosenId" | "onChoose" | "onClose">;
 
 /** A product to edit, or the category that a new one starts in. */
 type ProductFormProps =
   { product: Product; category?: undefined } | { product?: undefined; category: Category };
 
+// Stands in the form for a category that has been named in the picker, and is not stored yet.
+const NEW_CATEGORY = "new";
+
 interface LinkFieldProps extends FieldLabel {
   control: ProductControl;
   name: "categoryId" | "supplierId";
-  initialName?: string | null;
+  chosen?: string | null;
+  onChosen(name?: string): void;
   Picker: ComponentType<PickerProps>;
 }
 
-function LinkField({ control, name, initialName, Picker, ...label }: LinkFieldProps): ReactElement {
+function LinkField({
+  control,
+  name,
+  chosen,
+  onChosen,
+  Picker,
+  ...label
+}: LinkFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  const [chosen, setChosen] = useState(initialName);
   return (
     <PickerField {...label} chosen={chosen ?? t("common.none")} problem={fieldState.error?.message}>
       {(close) => (
@@ -49,8 +58,8 @@ function LinkField({ control, name, initialName, Picker, ...label }: LinkFieldPr
           chosenId={field.value}
           onClose={close}
           onChoose={(option) => {
-            field.onChange(option?.id ?? null);
-            setChosen(option?.name);
+            field.onChange(option && (option.id ?? NEW_CATEGORY));
+            onChosen(option?.name);
             close();
           }}
         />
@@ -91,33 +100,34 @@ function startingValues(
 }
 
 export function ProductForm(props: ProductFormProps): ReactElement {
-  // As it was when the form opened, whatever happens to the stock meanwhile.
-  const [product] = useState(props.product);
+  const { product, category } = props;
   const format = usePriceFormat();
-  const resolver = useMemo(() => zodResolver(productFormSchema(format)), [format]);
-  const form = useForm({ resolver, defaultValues: startingValues(props, format.decimals) });
+  const form = useForm({
+    resolver: zodResolver(productFormSchema(format)),
+    defaultValues: startingValues(props, format.decimals),
+  });
   const { control } = form;
-
-  function save({ quantity, ...details }: ProductInput): Promise<void> {
-    if (!product) return addProduct({ ...details, quantity });
-    return editProduct(
-      product.id,
-      quantity === product.quantity ? details : { ...details, quantity },
-    );
-  }
+  const [categoryName, setCategoryName] = useState(product?.categoryName ?? category?.name);
+  const [supplierName, setSupplierName] = useState(product?.supplierName);
 
   return (
     <FormScreen
       title={t(product ? "products.editTitle" : "products.newTitle")}
       form={form}
-      onSave={save}
+      write={useProductSave()}
+      inputOf={(all, edited) => ({
+        id: product?.id,
+        fields: product ? edited : all,
+        newCategory: all.categoryId === NEW_CATEGORY ? categoryName : undefined,
+      })}
     >
       <TextField autoFocus={!product} control={control} name="name" label={t("common.name")} />
       <LinkField
         control={control}
         name="categoryId"
         label={t("products.category")}
-        initialName={product?.categoryName ?? props.category?.name}
+        chosen={categoryName}
+        onChosen={setCategoryName}
         Picker={CreatingCategoryPicker}
       />
       <TextField optional control={control} name="sku" kind="code" label={t("products.sku")} />
@@ -141,7 +151,8 @@ export function ProductForm(props: ProductFormProps): ReactElement {
         control={control}
         name="supplierId"
         label={t("products.supplier")}
-        initialName={product?.supplierName}
+        chosen={supplierName}
+        onChosen={setSupplierName}
         Picker={SupplierPicker}
       />
       <TextField

@@ -1,17 +1,17 @@
-import { memo, useCallback, type ReactElement } from "react";
-import type { ListRenderItem } from "react-native";
+import type { ReactElement } from "react";
 
 import { PagedList } from "@/src/components/ui/lists/PagedList";
 import { RowCard } from "@/src/components/ui/lists/RowCard";
 import { useProductList } from "@/src/hooks/data/products";
 import { useCurrency } from "@/src/hooks/data/settings";
-import { useOpenInTab } from "@/src/hooks/ui/navigation";
+import { useOpen } from "@/src/hooks/ui/navigation";
 import type { ProductFilter, ProductSummary } from "@/src/types/product";
 import type { Currency } from "@/src/types/settings";
+import { dotted } from "@/src/utils/lines";
 import { formatMoney, groupDigits } from "@/src/utils/money";
-import { isLow, lineValue } from "@/src/utils/stock";
+import { lineValue } from "@/src/utils/stock";
 
-import { LowPill } from "./LowPill";
+import { StockPills } from "./StockPills";
 
 interface ProductRowProps {
   product: ProductSummary;
@@ -20,40 +20,46 @@ interface ProductRowProps {
   onOpen(id: string): void;
 }
 
-const ProductRow = memo(function ProductRow({
-  product,
-  currency,
-  showsCategory,
-  onOpen,
-}: ProductRowProps): ReactElement {
-  const stock = `${groupDigits(product.quantity)} × ${formatMoney(product.unitPriceMinor, currency)}`;
+function ProductRow({ product, currency, showsCategory, onOpen }: ProductRowProps): ReactElement {
+  const price = formatMoney(product.unitPriceMinor, currency);
   return (
     <RowCard
       title={product.name}
-      pill={isLow(product) && <LowPill />}
-      detail={showsCategory ? `${product.categoryName}\n${stock}` : stock}
+      pills={<StockPills product={product} />}
+      detail={dotted(product.sku, price, showsCategory && product.categoryName)}
+      figure={groupDigits(product.quantity)}
       value={formatMoney(lineValue(product), currency)}
       onPress={() => onOpen(product.id)}
     />
   );
-});
+}
 
 interface ProductListProps {
   filter: ProductFilter;
   empty: ReactElement;
   header?: ReactElement;
+  showsSaved?: boolean;
+  onSavedHidden?(): void;
 }
 
-export function ProductList({ filter, empty, header }: ProductListProps): ReactElement {
+export function ProductList({ filter, ...frame }: ProductListProps): ReactElement {
   const list = useProductList(filter);
   const currency = useCurrency();
-  const open = useOpenInTab("product");
+  const open = useOpen();
+  const openProduct = (id: string): void => open(`/product/${id}`);
   const showsCategory = filter.kind !== "category";
-  const renderItem = useCallback<ListRenderItem<ProductSummary>>(
-    ({ item }) => (
-      <ProductRow product={item} currency={currency} showsCategory={showsCategory} onOpen={open} />
-    ),
-    [currency, showsCategory, open],
+  return (
+    <PagedList
+      {...frame}
+      list={list}
+      renderItem={({ item }) => (
+        <ProductRow
+          product={item}
+          currency={currency}
+          showsCategory={showsCategory}
+          onOpen={openProduct}
+        />
+      )}
+    />
   );
-  return <PagedList list={list} renderItem={renderItem} empty={empty} header={header} />;
 }

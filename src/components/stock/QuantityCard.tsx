@@ -1,46 +1,39 @@
-import { memo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppButton } from "@/src/components/ui/buttons/AppButton";
 import { AppText } from "@/src/components/ui/text/AppText";
 import { FitText } from "@/src/components/ui/text/FitText";
-import { adjustStock } from "@/src/hooks/data/products";
-import { showFailure } from "@/src/stores/toast";
+import { useQuantityStep } from "@/src/hooks/data/products";
 import type { Product } from "@/src/types/product";
 import { t } from "@/src/utils/i18n";
 import { groupDigits } from "@/src/utils/money";
-import { isLow } from "@/src/utils/stock";
 
 import { AdjustDialog } from "./AdjustDialog";
-import { LowPill } from "./LowPill";
+import { StockPills } from "./StockPills";
 
 /** Never disabled or busy: every tap joins the queue, and the stored quantity decides. */
-const StepButton = memo(function StepButton({
-  id,
-  delta,
-}: {
-  id: string;
-  delta: 1 | -1;
-}): ReactElement {
+function StepButton({ id, delta }: { id: string; delta: 1 | -1 }): ReactElement {
+  const step = useQuantityStep(id);
   return (
     <AppButton
       look="plain"
       label={delta > 0 ? "+1" : "−1"}
       accessibleName={t(delta > 0 ? "products.addOne" : "products.removeOne")}
-      onPress={() => adjustStock(id, delta).catch(showFailure)}
+      onPress={() => step(delta)}
     />
   );
-});
+}
 
 export function QuantityCard({ product }: { product: Product }): ReactElement {
   const [isAdjusting, setAdjusting] = useState(false);
   return (
-    <View className="gap-2 rounded-control border border-hairline px-4 py-3">
+    <View className="gap-2 rounded-control border border-edge px-4 py-3">
       <View className="min-h-5 flex-row items-center justify-center gap-2">
         <AppText size="caption" tone="quiet">
           {t("products.inStock")}
         </AppText>
-        {isLow(product) && <LowPill />}
+        <StockPills product={product} />
       </View>
       <View className="flex-row items-center gap-2">
         <StepButton id={product.id} delta={-1} />

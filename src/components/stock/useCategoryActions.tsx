@@ -1,14 +1,14 @@
-import { useCallback, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import { MenuDialog } from "@/src/components/ui/dialogs/MenuDialog";
-import type { RowAction } from "@/src/components/ui/lists/RowCard";
+import type { RowAction } from "@/src/components/ui/lists/rowActions";
 import { useOpen } from "@/src/hooks/ui/navigation";
 import type { Category } from "@/src/types/category";
 import { t } from "@/src/utils/i18n";
 
 import { DeleteCategoryDialog } from "./DeleteCategoryDialog";
 
-export interface CategoryActions {
+interface CategoryActions {
   actionsFor(category: Category): RowAction[];
   showMenu(category: Category): void;
   dialog: ReactElement | null;
@@ -20,13 +20,19 @@ export function useCategoryActions(onDeleted?: () => void): CategoryActions {
   const [inMenu, showMenu] = useState<Category | null>(null);
   const [toDelete, setToDelete] = useState<Category | null>(null);
 
-  const actionsFor = useCallback(
-    (category: Category): RowAction[] => [
-      { label: t("categories.rename"), run: () => open(`/category-form/${category.id}`) },
-      { label: t("common.delete"), run: () => setToDelete(category) },
-    ],
-    [open],
-  );
+  const actionsFor = (category: Category): RowAction[] => [
+    {
+      name: "rename",
+      label: t("categories.rename"),
+      run: () => open(`/category-form/${category.id}`),
+    },
+    {
+      name: "delete",
+      label: t("common.delete"),
+      isDestructive: true,
+      run: () => setToDelete(category),
+    },
+  ];
 
   const dialog = inMenu ? (
     <MenuDialog title={inMenu.name} actions={actionsFor(inMenu)} onClose={() => showMenu(null)} />

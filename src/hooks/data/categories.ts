@@ -1,49 +1,49 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
 import { repository } from "@/src/services/repository";
-import type { Category, Report } from "@/src/types/category";
+import { markSaved } from "@/src/stores/justSaved";
+import type { Category, CategoryChoice, Report } from "@/src/types/category";
 
-import { cacheKeys, dropRow, expireRecord, patchRow, refresh, setRecord } from "./cache";
-import { usePagedRows, useShownQuery, type PagedRows } from "./useReads";
+import { recordKey } from "./cache";
+import { usePagedRows, type PagedRows } from "./usePagedRows";
+import { useOpeningQuery, useShownQuery } from "./useReads";
+import { useWrite, type Write } from "./useWrite";
+
+const { categories } = repository;
 
 export function useCategoryList(search = ""): PagedRows<Category, string> {
-  return usePagedRows(cacheKeys.categoryLists, search, repository.categories.list);
+  return usePagedRows("categories", search, categories.list);
 }
 
 export function useCategory(id: string): UseQueryResult<Category | null> {
-  return useShownQuery([...cacheKeys.category, id], () => repository.categories.get(id));
+  return useShownQuery(recordKey("categories", id), () => categories.get(id));
+}
+
+export function useCategoryForForm(id: string): UseQueryResult<Category | null> {
+  return useOpeningQuery(recordKey("categories", id), () => categories.get(id));
 }
 
 export function useReport(): UseQueryResult<Report> {
-  return useShownQuery(cacheKeys.report, repository.categories.report);
+  return useShownQuery(recordKey("report"), categories.report);
 }
 
-export function refreshTotals(): void {
-  refresh(cacheKeys.categoryLists, cacheKeys.category, cacheKeys.report);
+/** Renames the category with this id or, without one, adds a category. */
+export function useCategorySave(id?: string): Write<string> {
+  return useWrite(
+    (name: string) => (id ? categories.update(id, name) : categories.insert(name)),
+    (category) => markSaved("categories", category),
+  );
 }
 
-export async function addCategory(name: string): Promise<Category> {
-  const category = await repository.categories.insert(name);
-  refresh(cacheKeys.categoryLists, cacheKeys.report);
-  return category;
+/** Checks a name for a category that a later write will create. */
+export function useNewCategoryCheck(): Write<string, CategoryChoice> {
+  return useWrite((name: string) => categories.checkName(name).then(() => ({ name })));
 }
 
-export async function renameCategory(id: string, name: string): Promise<void> {
-  const category = await repository.categories.update(id, name);
-  setRecord(cacheKeys.category, category);
-  patchRow(cacheKeys.categoryLists, category);
-  refresh(cacheKeys.report, cacheKeys.productLists, cacheKeys.product);
+export function useProductsMove(fromId: string): Write<CategoryChoice> {
+  return useWrite((to: CategoryChoice) => categories.moveProducts(fromId, to));
 }
 
-export async function moveAllProducts(fromId: string, toId: string): Promise<void> {
-  await repository.categories.moveProducts(fromId, toId);
-  refreshTotals();
-  refresh(cacheKeys.productLists, cacheKeys.product);
-}
-
-export async function deleteCategory(id: string): Promise<void> {
-  await repository.categories.delete(id);
-  dropRow(cacheKeys.categoryLists, id);
-  expireRecord(cacheKeys.category, id);
-  refresh(cacheKeys.report);
+export function useCategoryDeletion(id: string): Write {
+  return useWrite(() => categories.delete(id));
 }

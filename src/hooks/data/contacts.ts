@@ -2,6 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 
 import { openDialer, openMail } from "@/src/services/device/links";
 import { repository } from "@/src/services/repository";
+import { markSaved } from "@/src/stores/justSaved";
 import { showToast } from "@/src/stores/toast";
 import type {
   Contact,
@@ -12,37 +13,40 @@ import type {
 } from "@/src/types/contact";
 import { t } from "@/src/utils/i18n";
 
-import { cacheKeys, dropRow, expireRecord, patchRow, refresh, setRecord } from "./cache";
-import { usePagedRows, useShownQuery, type PagedRows } from "./useReads";
+import { recordKey } from "./cache";
+import { usePagedRows, type PagedRows } from "./usePagedRows";
+import { useOpeningQuery, useShownQuery } from "./useReads";
+import { useTapWrite, useWrite, type Write } from "./useWrite";
+
+const { contacts } = repository;
 
 export function useContactList(filter: ContactFilter): PagedRows<ContactSummary, ContactFilter> {
-  return usePagedRows(cacheKeys.contactLists, filter, repository.contacts.list);
+  return usePagedRows("contacts", filter, contacts.list);
 }
 
 export function useContact(id: string): UseQueryResult<Contact | null> {
-  return useShownQuery([...cacheKeys.contact, id], () => repository.contacts.get(id));
+  return useShownQuery(recordKey("contacts", id), () => contacts.get(id));
 }
 
-export async function addContact(kind: ContactKind, input: ContactInput): Promise<void> {
-  await repository.contacts.insert(kind, input);
-  refresh(cacheKeys.contactLists);
+export function useContactForForm(id: string): UseQueryResult<Contact | null> {
+  return useOpeningQuery(recordKey("contacts", id), () => contacts.get(id));
 }
 
-export async function editContact(id: string, input: ContactInput): Promise<void> {
-  const contact = await repository.contacts.update(id, input);
-  setRecord(cacheKeys.contact, contact);
-  patchRow(cacheKeys.contactLists, contact);
-  refresh(cacheKeys.product);
+/** Edits the contact with this id or, without one, adds a contact of this kind. */
+export function useContactSave(kind: ContactKind, id?: string): Write<Partial<ContactInput>> {
+  return useWrite(
+    (fields: Partial<ContactInput>) =>
+      id ? contacts.update(id, fields) : contacts.insert(kind, fields),
+    (contact) => markSaved("contacts", contact),
+  );
 }
 
-export async function deleteContact(id: string): Promise<void> {
-  await repository.contacts.delete(id);
-  dropRow(cacheKeys.contactLists, id);
-  expireRecord(cacheKeys.contact, id);
-  refresh(cacheKeys.product);
+export function useContactDeletion(id: string): Write {
+  return useWrite(() => contacts.delete(id));
 }
 
-export async function reachContact(way: "phone" | "email", address: string): Promise<void> {
-  const opened = await (way === "phone" ? openDialer(address) : openMail(address));
-  if (!opened) showToast(t("contacts.noApp"));
+export function useReach(way: "phone" | "email"): (address: string) => void {
+  return useTapWrite(way === "phone" ? openDialer : openMail, (isOpened) => {
+    if (!isOpened) showToast(t("contacts.noApp"));
+  });
 }

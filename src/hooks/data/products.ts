@@ -1,62 +1,50 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
 import { repository } from "@/src/services/repository";
+import { markSaved } from "@/src/stores/justSaved";
 import type {
+  Movement,
   Product,
-  ProductEdit,
   ProductFilter,
-  ProductInput,
+  ProductSave,
   ProductSummary,
 } from "@/src/types/product";
 
-import { cacheKeys, dropRow, expireRecord, patchRow, refresh, setRecord } from "./cache";
-import { refreshTotals } from "./categories";
-import { usePagedRows, useShownQuery, type PagedRows } from "./useReads";
+import { recordKey } from "./cache";
+import { usePagedRows, type PagedRows } from "./usePagedRows";
+import { useOpeningQuery, useShownQuery } from "./useReads";
+import { useTapWrite, useWrite, type Write } from "./useWrite";
+
+const { products } = repository;
+
+type Adjustment = Pick<Movement, "delta" | "reason">;
 
 export function useProductList(filter: ProductFilter): PagedRows<ProductSummary, ProductFilter> {
-  return usePagedRows(cacheKeys.productLists, filter, repository.products.list);
+  return usePagedRows("products", filter, products.list);
 }
 
 export function useProduct(id: string): UseQueryResult<Product | null> {
-  return useShownQuery([...cacheKeys.product, id], () => repository.products.get(id));
+  return useShownQuery(recordKey("products", id), () => products.get(id));
 }
 
-function showStored(product: Product): void {
-  const { id, name, categoryName, quantity, unitPriceMinor, lowStockLevel } = product;
-  setRecord(cacheKeys.product, product);
-  patchRow<ProductSummary>(cacheKeys.productLists, {
-    id,
-    name,
-    categoryName,
-    quantity,
-    unitPriceMinor,
-    lowStockLevel,
+export function useProductForForm(id: string): UseQueryResult<Product | null> {
+  return useOpeningQuery(recordKey("products", id), () => products.get(id));
+}
+
+export function useProductSave(): Write<ProductSave, Product> {
+  return useWrite(products.save, (product, { id }) => {
+    if (!id) markSaved("products", product);
   });
-  refreshTotals();
 }
 
-export async function addProduct(input: ProductInput): Promise<void> {
-  showStored(await repository.products.insert(input));
-  refresh(cacheKeys.contact);
+export function useAdjustment(id: string): Write<Adjustment> {
+  return useWrite(({ delta, reason }: Adjustment) => products.adjustStock(id, delta, reason));
 }
 
-export async function editProduct(id: string, edit: ProductEdit): Promise<void> {
-  showStored(await repository.products.update(id, edit));
-  refresh(cacheKeys.contact);
+export function useQuantityStep(id: string): (delta: 1 | -1) => void {
+  return useTapWrite((delta: 1 | -1) => products.adjustStock(id, delta));
 }
 
-export async function adjustStock(
-  id: string,
-  delta: number,
-  reason?: string | null,
-): Promise<void> {
-  showStored(await repository.products.adjustStock(id, delta, reason));
-}
-
-export async function deleteProduct(id: string): Promise<void> {
-  await repository.products.delete(id);
-  dropRow(cacheKeys.productLists, id);
-  expireRecord(cacheKeys.product, id);
-  refreshTotals();
-  refresh(cacheKeys.contact);
+export function useProductDeletion(id: string): Write {
+  return useWrite(() => products.delete(id));
 }

@@ -1,18 +1,19 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useMemo } from "react";
 
 import { deviceUsesDecimalComma } from "@/src/services/device/locale";
 import { repository } from "@/src/services/repository";
 import type { Currency, Settings } from "@/src/types/settings";
 import { t } from "@/src/utils/i18n";
+import { inBackground } from "@/src/utils/logger";
 import { formatMoney } from "@/src/utils/money";
 import type { PriceFormat } from "@/src/validations/product";
 
-import { cache, cacheKeys } from "./cache";
+import { cache, recordKey } from "./cache";
+import { useWrite, type Write } from "./useWrite";
 
 const settingsQuery = {
-  queryKey: cacheKeys.settings,
-  queryFn: repository.settings.get,
+  queryKey: recordKey("settings"),
+  queryFn: () => repository.settings.get(),
   gcTime: Infinity,
 };
 
@@ -23,7 +24,7 @@ const currencyOf = ({ currencySymbol, decimals }: Settings): Currency => ({
 
 /** The first read opens the database, so starting it early lets that overlap the first drawing. */
 export function openStorage(): void {
-  void cache.prefetchQuery(settingsQuery);
+  inBackground("task", cache.prefetchQuery(settingsQuery));
 }
 
 /** No screen is shown until this has succeeded, so the hooks below always have their data. */
@@ -40,16 +41,15 @@ export function useLastExportAt(): string | null {
 }
 
 export function usePriceFormat(): PriceFormat {
-  const currency = useCurrency();
-  return useMemo(() => ({ ...currency, deviceUsesComma: deviceUsesDecimalComma() }), [currency]);
+  return { ...useCurrency(), deviceUsesComma: deviceUsesDecimalComma() };
 }
 
-export async function saveCurrency(currency: Currency): Promise<void> {
-  cache.setQueryData(cacheKeys.settings, await repository.settings.update(currency));
+export function useCurrencySave(): Write<Currency> {
+  return useWrite(repository.settings.update);
 }
 
 /** What a change of decimal places would do to one of the owner's prices, if there are any. */
-export async function decimalsWarning(before: Currency, after: Currency): Promise<string | null> {
+async function decimalsWarning(before: Currency, after: Currency): Promise<string | null> {
   const example =
     before.decimals === after.decimals ? null : await repository.products.priceExample();
   if (!example) return null;
@@ -58,4 +58,9 @@ export async function decimalsWarning(before: Currency, after: Currency): Promis
     before: formatMoney(example.unitPriceMinor, before),
     after: formatMoney(example.unitPriceMinor, after),
   });
+}
+
+export function useDecimalsCheck(): Write<Currency, string | null> {
+  const before = useCurrency();
+  return useWrite((after: Currency) => decimalsWarning(before, after));
 }

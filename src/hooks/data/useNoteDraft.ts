@@ -1,10 +1,11 @@
-import { useCallback, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 
 import { createNoteDraft, type NoteDraft } from "@/src/services/noteDraft";
 import { showToast } from "@/src/stores/toast";
 import type { Note } from "@/src/types/note";
+import { inBackground } from "@/src/utils/logger";
 
 import { noteWriter } from "./notes";
 
@@ -19,16 +20,18 @@ const RETRY_MS = 2000;
 async function finishInBackground(draft: NoteDraft, isFirstTry = true): Promise<void> {
   if (await draft.finish()) return;
   if (isFirstTry) showToast(draft.state.getState().failure ?? "");
-  setTimeout(() => void finishInBackground(draft, false), RETRY_MS);
+  setTimeout(() => inBackground("task", finishInBackground(draft, false)), RETRY_MS);
 }
 
 /** Saves after a pause, during typing, on leaving the foreground, and again after a failure. */
 export function useNoteDraft(id: string, opened: Note | null): NoteDraft {
   const [draft] = useState(() => createNoteDraft(id, opened, noteWriter));
-  const flush = useCallback(() => void draft.flush(), [draft]);
-  const flushSoon = useDebouncedCallback(flush, PAUSE_MS, { maxWait: LONGEST_WAIT_MS });
+  const afterPause = useDebouncedCallback((act: () => void) => act(), PAUSE_MS, {
+    maxWait: LONGEST_WAIT_MS,
+  });
 
   useEffect(() => {
+    const flush = (): void => inBackground("task", draft.flush());
     let retry: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = draft.state.subscribe((now, before) => {
       const isEdit = now.title !== before.title || now.body !== before.body;
@@ -37,7 +40,7 @@ export function useNoteDraft(id: string, opened: Note | null): NoteDraft {
         ? AppState.currentState === "background"
         : now.pinned !== before.pinned;
       if (isUrgent) flush();
-      else if (isEdit) flushSoon();
+      else if (isEdit) afterPause(flush);
       clearTimeout(retry);
       if (now.failure) retry = setTimeout(flush, RETRY_MS);
     });
@@ -48,9 +51,9 @@ export function useNoteDraft(id: string, opened: Note | null): NoteDraft {
       unsubscribe();
       appState.remove();
       clearTimeout(retry);
-      void finishInBackground(draft);
+      inBackground("task", finishInBackground(draft));
     };
-  }, [draft, flush, flushSoon]);
+  }, [draft, afterPause]);
 
   return draft;
 }

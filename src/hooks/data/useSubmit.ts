@@ -1,35 +1,55 @@
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
 
 import { Refusal } from "@/src/utils/errors";
+import { inBackground } from "@/src/utils/logger";
 
-import { useAction } from "./useAction";
+import type { Write } from "./useWrite";
+
+export interface Submission<Values extends FieldValues, Output, Input, Result> {
+  form: UseFormReturn<Values, unknown, Output>;
+  write: Write<Input, Result>;
+  /** `edited` has only the fields that the owner changed, so the rest cannot overwrite newer ones. */
+  inputOf(output: Output, edited: Partial<Output>): NoInfer<Input>;
+  onSaved?(result: Result): void;
+}
 
 interface Submit {
   submit(): void;
   /** A failure that belongs to no one field. */
-  failure: string | null;
+  error: Error | null;
 }
 
 /** Validates and saves a form that closes afterwards. It saves once, however often it is asked. */
-export function useSubmit<Values extends FieldValues, Output>(
-  form: UseFormReturn<Values, unknown, Output>,
-  save: (output: Output) => Promise<void>,
-): Submit {
+export function useSubmit<Values extends FieldValues, Output extends object, Input, Result>({
+  form,
+  write,
+  inputOf,
+  onSaved,
+}: Submission<Values, Output, Input, Result>): Submit {
   const isSaved = useRef(false);
+  const { error } = write;
+  const field = error instanceof Refusal ? error.field : undefined;
+  const isOfField = field !== undefined && field in form.getValues();
 
-  async function saveValid(output: Output): Promise<void> {
+  // In an effect, so that the field has been unlocked and can take the focus.
+  useEffect(() => {
+    if (!isOfField) return;
+    form.setError(field as Path<Values>, { message: error?.message }, { shouldFocus: true });
+  }, [form, error, field, isOfField]);
+
+  function save(output: Output): void {
     if (isSaved.current) return;
-    try {
-      await save(output);
+    const [typed, opened] = [form.getValues(), form.formState.defaultValues];
+    const edited = Object.entries(output).filter(([name]) => typed[name] !== opened?.[name]);
+    write.run(inputOf(output, Object.fromEntries(edited) as Partial<Output>), (result) => {
       isSaved.current = true;
-    } catch (error) {
-      if (!(error instanceof Refusal && error.field && error.field in form.getValues()))
-        throw error;
-      form.setError(error.field as Path<Values>, { message: error.message }, { shouldFocus: true });
-    }
+      onSaved?.(result);
+    });
   }
 
-  const { run, failure } = useAction(() => form.handleSubmit(saveValid)());
-  return { submit: () => void run(), failure };
+  return {
+    submit: () => inBackground("task", form.handleSubmit(save)()),
+    error: isOfField ? null : error,
+  };
 }

@@ -1,19 +1,32 @@
 export type SqlValue = string | number | null;
 
-/** What a repository task may do with the connection. */
-export interface Sql {
+interface Statements {
   runAsync(source: string, params: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
   getFirstAsync<Row>(source: string, params: SqlValue[]): Promise<Row | null>;
 }
 
+/** What a repository step works with. It cannot start or end a transaction, so steps compose. */
+export interface Sql extends Statements {
+  newId(): string;
+}
+
 /** The part of expo-sqlite's database that the app uses. */
-export interface Connection extends Sql {
+export interface Connection extends Statements {
   execAsync(source: string): Promise<void>;
   closeAsync(): Promise<void>;
 }
 
-export async function readPragma<Value>(sql: Sql, pragma: string): Promise<Value> {
+export function sqlOn(connection: Connection, newId: () => string): Sql {
+  return {
+    runAsync: (source, params) => connection.runAsync(source, params),
+    getAllAsync: (source, params) => connection.getAllAsync(source, params),
+    getFirstAsync: (source, params) => connection.getFirstAsync(source, params),
+    newId,
+  };
+}
+
+export async function readPragma<Value>(sql: Statements, pragma: string): Promise<Value> {
   const row = await sql.getFirstAsync<Record<string, Value>>(`PRAGMA ${pragma}`, []);
   return Object.values(row ?? {})[0] as Value;
 }

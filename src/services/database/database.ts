@@ -1,8 +1,9 @@
 import { Mutex } from "async-mutex";
 
 import { Refusal, StorageError } from "@/src/utils/errors";
+import { logFailure } from "@/src/utils/logger";
 
-import { inTransaction, type Connection, type Sql } from "./connection";
+import { inTransaction, sqlOn, type Connection, type Sql } from "./connection";
 import { isDamaged, toStorageError } from "./faults";
 import { prepareConnection } from "./prepare";
 
@@ -13,6 +14,8 @@ export interface Database {
   read<Result>(task: Task<Result>): Promise<Result>;
   /** All of the task's statements are stored, or none. */
   write<Result>(task: Task<Result>): Promise<Result>;
+  /** The listener hears of each commit before its write resolves. */
+  onCommit(listener: () => void): void;
   close(): Promise<void>;
 }
 
@@ -21,8 +24,9 @@ export interface Database {
  * used: one has no lock, and the other opens a second connection with foreign keys off.
  * The first task opens the file; if that fails, the next task tries again.
  */
-export function createDatabase(connect: () => Promise<Connection>): Database {
+export function createDatabase(connect: () => Promise<Connection>, newId: () => string): Database {
   const queue = new Mutex();
+  const commitListeners: (() => void)[] = [];
   let current: Connection | null = null;
   let damaged = false;
 
@@ -33,6 +37,7 @@ export function createDatabase(connect: () => Promise<Connection>): Database {
       await prepareConnection(connection);
       return connection;
     } catch (error) {
+      logFailure("storage", error);
       await connection?.closeAsync().catch(() => undefined);
       throw toStorageError(error);
     }
@@ -45,6 +50,7 @@ export function createDatabase(connect: () => Promise<Connection>): Database {
         return await task(current);
       } catch (error) {
         if (error instanceof Refusal) throw error;
+        logFailure("storage", error);
         damaged ||= await isDamaged(current);
         throw new StorageError(damaged ? "damaged" : "failed", error);
       }
@@ -52,13 +58,16 @@ export function createDatabase(connect: () => Promise<Connection>): Database {
   }
 
   return {
-    read: enqueue,
+    read: (task) => enqueue((connection) => task(sqlOn(connection, newId))),
     write: (task) =>
-      enqueue((connection) => {
+      enqueue(async (connection) => {
         // Writing could spread the damage. Reading stays possible, so that stock can be exported.
         if (damaged) throw new StorageError("damaged");
-        return inTransaction(connection, () => task(connection));
+        const result = await inTransaction(connection, () => task(sqlOn(connection, newId)));
+        for (const listener of commitListeners) listener();
+        return result;
       }),
+    onCommit: (listener) => commitListeners.push(listener),
     close: () =>
       queue.runExclusive(async () => {
         await current?.closeAsync();

@@ -1,7 +1,8 @@
 import { StorageError } from "@/src/utils/errors";
 
-import { inTransaction, type Connection } from "./connection";
+import type { Connection } from "./connection";
 import { isDamaged } from "./faults";
+import { migrate } from "./migrate";
 import { migrations } from "./migrations";
 
 // 2 MB. Checking more would hold up the start, so a larger file is checked when a query fails.
@@ -37,9 +38,5 @@ export async function prepareConnection(connection: Connection): Promise<void> {
 
   // A rollback journal works on every platform and leaves all data in the one file.
   await connection.execAsync("PRAGMA journal_mode = TRUNCATE; PRAGMA synchronous = FULL");
-  if (version === migrations.length) return;
-  await inTransaction(connection, async () => {
-    for (const migrate of migrations.slice(version)) await migrate(connection);
-    await connection.execAsync(`PRAGMA user_version = ${migrations.length}`);
-  });
+  if (version < migrations.length) await migrate(connection, version, migrations);
 }

@@ -1,12 +1,15 @@
 import { canOpenURL, openURL } from "expo-linking";
 
+import { logFailure } from "@/src/utils/logger";
+
 /** Resolves to whether an app took the link. */
 async function handOff(url: string): Promise<boolean> {
   try {
     if (!(await canOpenURL(url))) return false;
     await openURL(url);
     return true;
-  } catch {
+  } catch (error) {
+    logFailure("handOff", error);
     return false;
   }
 }

@@ -1,5 +1,5 @@
-import type { Category, Report, Totals } from "@/src/types/category";
-import type { Cursor, Page } from "@/src/types/paging";
+import type { Category, CategoryChoice, Report, Totals } from "@/src/types/category";
+import type { Page, PageRange } from "@/src/types/paging";
 import { Refusal } from "@/src/utils/errors";
 import { sortKey, uniqueKey } from "@/src/utils/fold";
 import { t } from "@/src/utils/i18n";
@@ -10,6 +10,7 @@ import { accept } from "@/src/validations/fields";
 import type { Sql } from "../database/connection";
 
 import { matching, readPage } from "./paging";
+import { selectRecords } from "./records";
 import {
   creationStamps,
   deleteRow,
@@ -18,23 +19,19 @@ import {
   timestamp,
   updateRow,
   type Columns,
-  type RepositoryContext,
 } from "./rows";
-
-export interface CategoryRepository {
-  list(search: string, cursor: Cursor | null): Promise<Page<Category>>;
-  get(id: string): Promise<Category | null>;
-  report(): Promise<Report>;
-  insert(name: string): Promise<Category>;
-  update(id: string, name: string): Promise<Category>;
-  moveProducts(fromId: string, toId: string): Promise<void>;
-  delete(id: string): Promise<void>;
-}
 
 type CategoryRow = Omit<Category, "valueMinor"> & { high: string; low: string };
 
-const COLUMNS = `id, name, product_count AS productCount, units, low_count AS lowCount,
-  CAST(value_high AS TEXT) AS high, CAST(value_low AS TEXT) AS low`;
+const FIELDS = {
+  id: "id",
+  name: "name",
+  productCount: "product_count",
+  units: "units",
+  lowCount: "low_count",
+  high: "CAST(value_high AS TEXT)",
+  low: "CAST(value_low AS TEXT)",
+};
 const NAME_ORDER = ["sort_key", "name_key"];
 const NO_STOCK: Totals = { productCount: 0, units: 0, lowCount: 0, valueMinor: 0n };
 
@@ -52,86 +49,82 @@ function addTotals(sum: Totals, more: Totals): Totals {
 }
 
 async function findCategory(sql: Sql, id: string): Promise<Category | null> {
-  const row = await sql.getFirstAsync<CategoryRow>(
-    `SELECT ${COLUMNS} FROM categories WHERE id = ?`,
-    [id],
-  );
-  return row && toCategory(row);
+  const [row] = await selectRecords<CategoryRow>(sql, FIELDS, ["FROM categories WHERE id = ?", id]);
+  return row ? toCategory(row) : null;
 }
 
 export async function requireCategory(sql: Sql, id: string): Promise<Category> {
   return mustExist(await findCategory(sql, id), "category");
 }
 
-async function nameColumns(sql: Sql, id: string, typedName: string): Promise<Columns> {
-  const { name } = accept(categorySchema, { name: typedName });
-  const key = uniqueKey(name);
-  if (
-    await sql.getFirstAsync("SELECT 1 FROM categories WHERE name_key = ? AND id <> ?", [key, id])
-  ) {
+async function listCategories(
+  sql: Sql,
+  search: string,
+  range?: PageRange,
+): Promise<Page<Category>> {
+  const where = matching("search_text", search);
+  const query = { fields: FIELDS, from: "categories", where, order: NAME_ORDER };
+  const page = await readPage<CategoryRow>(sql, query, range);
+  return { ...page, rows: page.rows.map(toCategory) };
+}
+
+async function readReport(sql: Sql): Promise<Report> {
+  const rows = await selectRecords<CategoryRow>(sql, FIELDS, [
+    `FROM categories
+     ORDER BY value_high + value_low / 1000000000 DESC, value_low % 1000000000 DESC, ${NAME_ORDER}`,
+  ]);
+  const categories = rows.map(toCategory);
+  return { categories, totals: categories.reduce(addTotals, NO_STOCK) };
+}
+
+/** Refuses a name that a category has, other than the one with this id. */
+async function checkName(sql: Sql, name: string, id = ""): Promise<void> {
+  const source = "SELECT 1 FROM categories WHERE name_key = ? AND id <> ?";
+  if (await sql.getFirstAsync(source, [uniqueKey(name), id])) {
     throw new Refusal("duplicateCategory", t("refusal.duplicateCategory"), "name");
   }
-  return { name, name_key: key, sort_key: sortKey(name), search_text: searchText(name) };
 }
 
-export function createCategoryRepository({
-  database,
-  newId,
-}: RepositoryContext): CategoryRepository {
+async function nameColumns(sql: Sql, id: string, typedName: string): Promise<Columns> {
+  const { name } = accept(categorySchema, { name: typedName });
+  await checkName(sql, name, id);
   return {
-    list: (search, cursor) =>
-      database.read(async (sql) => {
-        const where = matching("search_text", search);
-        const page = await readPage<CategoryRow>(
-          sql,
-          { select: [COLUMNS], from: "categories", where, order: NAME_ORDER },
-          cursor,
-        );
-        return { ...page, rows: page.rows.map(toCategory) };
-      }),
-
-    get: (id) => database.read((sql) => findCategory(sql, id)),
-
-    report: () =>
-      database.read(async (sql) => {
-        const rows = await sql.getAllAsync<CategoryRow>(
-          `SELECT ${COLUMNS} FROM categories
-           ORDER BY value_high + value_low / 1000000000 DESC, value_low % 1000000000 DESC, ${NAME_ORDER}`,
-          [],
-        );
-        const categories = rows.map(toCategory);
-        return { categories, totals: categories.reduce(addTotals, NO_STOCK) };
-      }),
-
-    insert: (name) =>
-      database.write(async (sql) => {
-        const id = newId();
-        const columns = await nameColumns(sql, id, name);
-        await insertRow(sql, "categories", { id, ...columns, ...creationStamps() });
-        return requireCategory(sql, id);
-      }),
-
-    update: (id, name) =>
-      database.write(async (sql) => {
-        const columns = await nameColumns(sql, id, name);
-        await updateRow(sql, "categories", id, { ...columns, updated_at: timestamp() });
-        return requireCategory(sql, id);
-      }),
-
-    moveProducts: (fromId, toId) =>
-      database.write(async (sql) => {
-        await requireCategory(sql, toId);
-        await sql.runAsync(
-          "UPDATE products SET category_id = ?, updated_at = ? WHERE category_id = ?",
-          [toId, timestamp(), fromId],
-        );
-      }),
-
-    delete: (id) =>
-      database.write(async (sql) => {
-        const count = (await findCategory(sql, id))?.productCount;
-        if (count) throw new Refusal("categoryNotEmpty", t("refusal.categoryNotEmpty", { count }));
-        await deleteRow(sql, "categories", id);
-      }),
+    name,
+    name_key: uniqueKey(name),
+    sort_key: sortKey(name),
+    search_text: searchText(name),
   };
 }
+
+export async function insertCategory(sql: Sql, name: string): Promise<Category> {
+  const id = sql.newId();
+  const columns = await nameColumns(sql, id, name);
+  await insertRow(sql, "categories", { id, ...columns, ...creationStamps() });
+  return requireCategory(sql, id);
+}
+
+async function renameCategory(sql: Sql, id: string, name: string): Promise<Category> {
+  const columns = await nameColumns(sql, id, name);
+  await updateRow(sql, "categories", id, { ...columns, updated_at: timestamp() });
+  return requireCategory(sql, id);
+}
+
+async function moveProducts(sql: Sql, fromId: string, to: CategoryChoice): Promise<void> {
+  const target = await (to.id ? requireCategory(sql, to.id) : insertCategory(sql, to.name));
+  await sql.runAsync("UPDATE products SET category_id = ?, updated_at = ? WHERE category_id = ?", [
+    target.id,
+    timestamp(),
+    fromId,
+  ]);
+}
+
+async function deleteCategory(sql: Sql, id: string): Promise<void> {
+  const count = (await findCategory(sql, id))?.productCount;
+  if (count) throw new Refusal("categoryNotEmpty", t("refusal.categoryNotEmpty", { count }));
+  await deleteRow(sql, "categories", id);
+}
+
+export const categorySteps = {
+  reads: { list: listCategories, get: findCategory, report: readReport, checkName },
+  writes: { insert: insertCategory, update: renameCategory, moveProducts, delete: deleteCategory },
+};

@@ -5,7 +5,7 @@ import type {
   ContactKind,
   ContactSummary,
 } from "@/src/types/contact";
-import type { Cursor, Page } from "@/src/types/paging";
+import type { Page, PageRange } from "@/src/types/paging";
 import { sortKey } from "@/src/utils/fold";
 import { searchText } from "@/src/utils/search";
 import { contactSchema } from "@/src/validations/contact";
@@ -22,25 +22,20 @@ import {
   timestamp,
   updateRow,
   type Columns,
-  type RepositoryContext,
 } from "./rows";
 
-export interface ContactRepository {
-  list(filter: ContactFilter, cursor: Cursor | null): Promise<Page<ContactSummary>>;
-  get(id: string): Promise<Contact | null>;
-  insert(kind: ContactKind, input: ContactInput): Promise<Contact>;
-  update(id: string, input: ContactInput): Promise<Contact>;
-  /** The foreign key unlinks a supplier's products in the same transaction. */
-  delete(id: string): Promise<void>;
-}
-
-function listQuery({ kind, search }: ContactFilter): ListQuery {
-  return {
-    select: ["id, name, company, phone"],
+function listContacts(
+  sql: Sql,
+  { kind, search }: ContactFilter,
+  range?: PageRange,
+): Promise<Page<ContactSummary>> {
+  const query: ListQuery<ContactSummary> = {
+    fields: { id: "id", name: "name", company: "company", phone: "phone" },
     from: "contacts",
     where: [["kind = ?", kind], ...matching("search_text", search)],
     order: ["sort_key", "seq"],
   };
+  return readPage(sql, query, range);
 }
 
 function findContact(sql: Sql, id: string): Promise<Contact | null> {
@@ -52,7 +47,7 @@ function findContact(sql: Sql, id: string): Promise<Contact | null> {
   );
 }
 
-function columnsOf(input: ContactInput): Columns {
+function columnsOf(input: Partial<ContactInput>): Columns {
   const contact = accept(contactSchema, input);
   const { name, company, phone } = contact;
   // People search for a number without its spaces and brackets.
@@ -64,25 +59,29 @@ function columnsOf(input: ContactInput): Columns {
   };
 }
 
-export function createContactRepository({ database, newId }: RepositoryContext): ContactRepository {
-  return {
-    list: (filter, cursor) => database.read((sql) => readPage(sql, listQuery(filter), cursor)),
-
-    get: (id) => database.read((sql) => findContact(sql, id)),
-
-    insert: (kind, input) =>
-      database.write(async (sql) => {
-        const id = newId();
-        await insertRow(sql, "contacts", { id, kind, ...columnsOf(input), ...creationStamps() });
-        return mustExist(await findContact(sql, id), "contact");
-      }),
-
-    update: (id, input) =>
-      database.write(async (sql) => {
-        await updateRow(sql, "contacts", id, { ...columnsOf(input), updated_at: timestamp() });
-        return mustExist(await findContact(sql, id), "contact");
-      }),
-
-    delete: (id) => database.write((sql) => deleteRow(sql, "contacts", id)),
-  };
+async function insertContact(
+  sql: Sql,
+  kind: ContactKind,
+  input: Partial<ContactInput>,
+): Promise<Contact> {
+  const id = sql.newId();
+  await insertRow(sql, "contacts", { id, kind, ...columnsOf(input), ...creationStamps() });
+  return mustExist(await findContact(sql, id), "contact");
 }
+
+/** A field that is left out stays as it is stored. */
+async function updateContact(sql: Sql, id: string, edit: Partial<ContactInput>): Promise<Contact> {
+  const columns = columnsOf({ ...mustExist(await findContact(sql, id), "contact"), ...edit });
+  await updateRow(sql, "contacts", id, { ...columns, updated_at: timestamp() });
+  return mustExist(await findContact(sql, id), "contact");
+}
+
+/** The foreign key unlinks a supplier's products. */
+function deleteContact(sql: Sql, id: string): Promise<void> {
+  return deleteRow(sql, "contacts", id);
+}
+
+export const contactSteps = {
+  reads: { list: listContacts, get: findContact },
+  writes: { insert: insertContact, update: updateContact, delete: deleteContact },
+};

@@ -20,14 +20,14 @@ export function latestMovements(sql: Sql, productId: string): Promise<Movement[]
 export async function recordMovement(
   sql: Sql,
   productId: string,
-  { id, delta, reason, quantityAfter }: Omit<Movement, "createdAt">,
+  { delta, reason, quantityAfter }: Omit<Movement, "id" | "createdAt">,
 ): Promise<void> {
   const problem = quantityProblem(quantityAfter);
   if (problem) throw new Refusal("quantityOutOfRange", problem, "amount");
   const now = timestamp();
   await updateRow(sql, "products", productId, { quantity: quantityAfter, updated_at: now });
   await insertRow(sql, "movements", {
-    id,
+    id: sql.newId(),
     product_id: productId,
     delta,
     reason,

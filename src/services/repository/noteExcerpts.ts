@@ -3,7 +3,7 @@
 import { countCharacters } from "@/src/utils/characters";
 import { fold, foldCluster, splitClusters } from "@/src/utils/fold";
 
-import type { Clause } from "./paging";
+import type { Clause } from "./records";
 import type { Columns } from "./rows";
 
 // Part of the stored format.
@@ -38,7 +38,7 @@ export function excerptColumn(words: string[]): Clause {
         SELECT coalesce(anchors ->> max(step - 1, 0), ${PAST_THE_END}) AS start,
           coalesce(anchors ->> (step + ${stepsAfter}), ${PAST_THE_END}) AS finish
         FROM (SELECT (min(${positions}, ${PAST_THE_END}) - 1) / ${STEP} AS step LIMIT 1) LIMIT 1
-      )) AS excerpt`,
+      ))`,
     ...words,
   ];
 }

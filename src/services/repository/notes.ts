@@ -1,5 +1,5 @@
 import type { Note, NoteFilter, NoteInput, NoteSummary } from "@/src/types/note";
-import type { Cursor, Page } from "@/src/types/paging";
+import type { Page, PageRange } from "@/src/types/paging";
 import { leadingLines, matchingPassage, previewWithPassage } from "@/src/utils/noteText";
 import { searchWords } from "@/src/utils/search";
 import { accept } from "@/src/validations/fields";
@@ -9,36 +9,19 @@ import type { Sql } from "../database/connection";
 
 import { excerptColumn, searchColumns } from "./noteExcerpts";
 import { matching, readPage, type ListQuery } from "./paging";
-import {
-  deleteRow,
-  insertRow,
-  mustExist,
-  timestamp,
-  updateRow,
-  type RepositoryContext,
-} from "./rows";
-
-export interface NoteRepository {
-  list(filter: NoteFilter, cursor: Cursor | null): Promise<Page<NoteSummary>>;
-  get(id: string): Promise<Note | null>;
-  /** Inserts or updates. Only a change of text moves the edit date and the note's place. */
-  save(input: NoteInput): Promise<Note>;
-  setPinned(id: string, pinned: boolean): Promise<Note>;
-  /** Resolves to what was deleted, for `restore`. */
-  delete(id: string): Promise<Note | null>;
-  restore(note: Note): Promise<void>;
-}
+import { selectRecords } from "./records";
+import { deleteRow, insertRow, mustExist, timestamp, updateRow } from "./rows";
 
 type Stored<Row> = Omit<Row, "pinned"> & { pinned: number };
 type SummaryRow = Stored<NoteSummary> & { excerpt: string };
 
-const STATE = "id, pinned, updated_at AS updatedAt, edit_order AS editOrder";
+const STATE = { id: "id", pinned: "pinned", updatedAt: "updated_at", editOrder: "edit_order" };
 
-function listQuery({ pinnedOnly, search }: NoteFilter, words: string[]): ListQuery {
-  const [excerpt, ...params] = words.length > 0 ? excerptColumn(words) : ["'' AS excerpt"];
+function listQuery({ pinnedOnly, search }: NoteFilter, words: string[]): ListQuery<SummaryRow> {
+  const excerpt = words.length > 0 ? excerptColumn(words) : "''";
   const where = matching("search_text", search);
   return {
-    select: [`${STATE}, heading, preview, ${excerpt}`, ...params],
+    fields: { ...STATE, heading: "heading", preview: "preview", excerpt },
     from: "notes",
     where: pinnedOnly ? [["pinned"], ...where] : where,
     order: ["edit_order", "seq"],
@@ -52,11 +35,9 @@ function toSummary({ excerpt, ...row }: SummaryRow, words: string[]): NoteSummar
 }
 
 async function findNote(sql: Sql, id: string): Promise<Note | null> {
-  const row = await sql.getFirstAsync<Stored<Note>>(
-    `SELECT ${STATE}, title, body, created_at AS createdAt FROM notes WHERE id = ?`,
-    [id],
-  );
-  return row && { ...row, pinned: row.pinned === 1 };
+  const fields = { ...STATE, title: "title", body: "body", createdAt: "created_at" };
+  const [row] = await selectRecords<Stored<Note>>(sql, fields, ["FROM notes WHERE id = ?", id]);
+  return row ? { ...row, pinned: row.pinned === 1 } : null;
 }
 
 async function nextEditOrder(sql: Sql): Promise<number> {
@@ -88,41 +69,42 @@ async function pin(sql: Sql, note: Note, pinned: boolean): Promise<Note> {
   return { ...note, pinned };
 }
 
-export function createNoteRepository({ database }: RepositoryContext): NoteRepository {
-  return {
-    list: (filter, cursor) =>
-      database.read(async (sql) => {
-        const words = searchWords(filter.search);
-        const page = await readPage<SummaryRow>(sql, listQuery(filter, words), cursor);
-        return { ...page, rows: page.rows.map((row) => toSummary(row, words)) };
-      }),
-
-    get: (id) => database.read((sql) => findNote(sql, id)),
-
-    save: (input) =>
-      database.write(async (sql) => {
-        const edit = accept(noteSchema, input);
-        const stored = await findNote(sql, edit.id);
-        if (stored?.title === edit.title && stored.body === edit.body) {
-          return pin(sql, stored, edit.pinned);
-        }
-        const updatedAt = timestamp();
-        const createdAt = stored?.createdAt ?? updatedAt;
-        const note = { ...edit, createdAt, updatedAt, editOrder: await nextEditOrder(sql) };
-        await replaceNote(sql, note);
-        return note;
-      }),
-
-    setPinned: (id, pinned) =>
-      database.write(async (sql) => pin(sql, mustExist(await findNote(sql, id), "note"), pinned)),
-
-    delete: (id) =>
-      database.write(async (sql) => {
-        const note = await findNote(sql, id);
-        await deleteRow(sql, "notes", id);
-        return note;
-      }),
-
-    restore: (note) => database.write((sql) => replaceNote(sql, note)),
-  };
+async function listNotes(
+  sql: Sql,
+  filter: NoteFilter,
+  range?: PageRange,
+): Promise<Page<NoteSummary>> {
+  const words = searchWords(filter.search);
+  const page = await readPage(sql, listQuery(filter, words), range);
+  return { ...page, rows: page.rows.map((row) => toSummary(row, words)) };
 }
+
+/** Inserts or updates. Only a change of text moves the edit date and the note's place. */
+async function saveNote(sql: Sql, input: NoteInput): Promise<Note> {
+  const edit = accept(noteSchema, input);
+  const stored = await findNote(sql, edit.id);
+  if (stored?.title === edit.title && stored.body === edit.body) {
+    return pin(sql, stored, edit.pinned);
+  }
+  const updatedAt = timestamp();
+  const createdAt = stored?.createdAt ?? updatedAt;
+  const note = { ...edit, createdAt, updatedAt, editOrder: await nextEditOrder(sql) };
+  await replaceNote(sql, note);
+  return note;
+}
+
+async function setPinned(sql: Sql, id: string, pinned: boolean): Promise<Note> {
+  return pin(sql, mustExist(await findNote(sql, id), "note"), pinned);
+}
+
+/** Resolves to what was deleted, for `restore`. */
+async function deleteNote(sql: Sql, id: string): Promise<Note | null> {
+  const note = await findNote(sql, id);
+  await deleteRow(sql, "notes", id);
+  return note;
+}
+
+export const noteSteps = {
+  reads: { list: listNotes, get: findNote },
+  writes: { save: saveNote, setPinned, delete: deleteNote, restore: replaceNote },
+};

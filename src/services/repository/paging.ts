@@ -1,15 +1,12 @@
-import type { Cursor, Page } from "@/src/types/paging";
+import { PAGE_SIZE, type Page, type PageRange } from "@/src/types/paging";
 import { searchWords } from "@/src/utils/search";
 
-import type { Sql, SqlValue } from "../database/connection";
+import type { Sql } from "../database/connection";
 
-const PAGE_SIZE = 40;
+import { joinClauses, selectRecords, type Clause, type Fields } from "./records";
 
-/** A piece of SQL followed by the values of its placeholders. */
-export type Clause = [source: string, ...params: SqlValue[]];
-
-export interface ListQuery {
-  select: Clause;
+export interface ListQuery<Row> {
+  fields: Fields<Row> & { id: string };
   from: string;
   where: Clause[];
   /** Columns that are unique together, so that ties neither repeat nor skip a row. */
@@ -25,26 +22,27 @@ export function matching(column: string, search: string): Clause[] {
 /** Seeks to the row after the cursor, so a late page costs no more than the first. */
 export async function readPage<Row>(
   sql: Sql,
-  query: ListQuery,
-  cursor: Cursor | null,
+  query: ListQuery<Row>,
+  { after, size = PAGE_SIZE, id, signal }: PageRange = {},
 ): Promise<Page<Row>> {
-  const { select, from, order, descending } = query;
-  const where = [...query.where];
-  if (cursor !== null) {
-    const after = `(${order}) ${descending ? "<" : ">"} (${order.map(() => "?")})`;
-    where.push([after, ...(JSON.parse(cursor) as string[])]);
+  if (signal?.aborted) return { rows: [], next: null };
+  const { fields, from, order, descending } = query;
+  const conditions = [...query.where];
+  if (id) conditions.push([`${fields.id} = ?`, id]);
+  if (after) {
+    const isLater = `(${order}) ${descending ? "<" : ">"} (${order.map(() => "?")})`;
+    conditions.push([isLater, ...after]);
   }
+  const [where, ...params] = joinClauses(conditions, " AND ");
   // Keys travel as text, since a phone rounds integers above 2^53. Column affinity converts back.
-  const keys = order.map((column) => `CAST(${column} AS TEXT)`);
-  const found = await sql.getAllAsync<Row & { cursor: Cursor }>(
-    `SELECT ${select[0]}, json_array(${keys}) AS cursor FROM ${from}
-     WHERE ${where.map(([source]) => source).join(" AND ") || "1"}
-     ORDER BY ${order.map((column) => (descending ? `${column} DESC` : column))}
-     LIMIT ${PAGE_SIZE}`,
-    [select, ...where].flatMap(([, ...params]) => params),
-  );
+  const cursor = `json_array(${order.map((column) => `CAST(${column} AS TEXT)`)})`;
+  const found = await selectRecords<{ cursor: string[] }>(sql, { ...fields, cursor }, [
+    `FROM ${from} WHERE ${where || "1"}
+     ORDER BY ${order.map((column) => (descending ? `${column} DESC` : column))} LIMIT ${size}`,
+    ...params,
+  ]);
   return {
     rows: found.map(({ cursor: _, ...row }) => row as Row),
-    next: found[PAGE_SIZE - 1]?.cursor ?? null,
+    next: found[size - 1]?.cursor ?? null,
   };
 }

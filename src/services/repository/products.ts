@@ -1,11 +1,10 @@
-import type { Cursor, Page } from "@/src/types/paging";
+import type { Page, PageRange } from "@/src/types/paging";
 import type {
   Product,
-  ProductEdit,
   ProductFilter,
   ProductInput,
+  ProductSave,
   ProductSummary,
-  StockLine,
 } from "@/src/types/product";
 import { Refusal } from "@/src/utils/errors";
 import { sortKey, uniqueKey } from "@/src/utils/fold";
@@ -17,7 +16,7 @@ import { productEditSchema, productSchema } from "@/src/validations/product";
 
 import type { Sql } from "../database/connection";
 
-import { requireCategory } from "./categories";
+import { insertCategory, requireCategory } from "./categories";
 import { recordMovement } from "./movements";
 import { readPage } from "./paging";
 import { findProduct, productListQuery, readStockLines } from "./productQueries";
@@ -29,22 +28,9 @@ import {
   timestamp,
   updateRow,
   type Columns,
-  type RepositoryContext,
 } from "./rows";
 
 type PriceExample = Pick<Product, "name" | "unitPriceMinor">;
-
-export interface ProductRepository {
-  list(filter: ProductFilter, cursor: Cursor | null): Promise<Page<ProductSummary>>;
-  get(id: string): Promise<Product | null>;
-  stockLines(categoryId: string | null): Promise<StockLine[]>;
-  /** One of the owner's own prices, not zero if there is another. */
-  priceExample(): Promise<PriceExample | null>;
-  insert(input: ProductInput): Promise<Product>;
-  update(id: string, edit: ProductEdit): Promise<Product>;
-  adjustStock(productId: string, delta: number, reason?: string | null): Promise<Product>;
-  delete(id: string): Promise<void>;
-}
 
 async function requireProduct(sql: Sql, id: string): Promise<Product> {
   return mustExist(await findProduct(sql, id), "product");
@@ -68,81 +54,108 @@ async function unusedSkuKey(sql: Sql, id: string, sku: string): Promise<string> 
   return key;
 }
 
-/** Every column but the quantity, once the links and the SKU have been checked. */
-async function detailColumns(sql: Sql, id: string, product: ProductEdit): Promise<Columns> {
-  await requireCategory(sql, product.categoryId);
-  if (product.supplierId !== null) {
+/** The columns of the fields given, once their links and SKU have been checked. */
+async function checkedColumns(sql: Sql, id: string, edit: Partial<ProductInput>): Promise<Columns> {
+  if (edit.categoryId) await requireCategory(sql, edit.categoryId);
+  if (edit.supplierId) {
     const source = "SELECT 1 FROM contacts WHERE id = ? AND kind = 'supplier'";
-    mustExist(await sql.getFirstAsync(source, [product.supplierId]), "supplier");
+    mustExist(await sql.getFirstAsync(source, [edit.supplierId]), "supplier");
   }
-  return {
-    category_id: product.categoryId,
-    name: product.name,
-    sku: product.sku,
-    sku_key: product.sku === null ? null : await unusedSkuKey(sql, id, product.sku),
-    unit_price_minor: product.unitPriceMinor,
-    low_stock_level: product.lowStockLevel,
-    supplier_id: product.supplierId,
-    description: product.description,
-    sort_key: sortKey(product.name),
-    search_text: searchText(product.name, product.sku),
+  const columns = {
+    category_id: edit.categoryId,
+    name: edit.name,
+    sku: edit.sku,
+    sku_key: edit.sku && (await unusedSkuKey(sql, id, edit.sku)),
+    unit_price_minor: edit.unitPriceMinor,
+    low_stock_level: edit.lowStockLevel,
+    supplier_id: edit.supplierId,
+    description: edit.description,
   };
+  const given = Object.entries(columns).filter(([, value]) => value !== undefined);
+  return Object.fromEntries(given) as Columns;
 }
 
-export function createProductRepository({ database, newId }: RepositoryContext): ProductRepository {
-  return {
-    list: (filter, cursor) =>
-      database.read((sql) => readPage(sql, productListQuery(filter), cursor)),
-
-    get: (id) => database.read((sql) => findProduct(sql, id)),
-
-    stockLines: (categoryId) => database.read((sql) => readStockLines(sql, categoryId)),
-
-    priceExample: () =>
-      database.read((sql) =>
-        sql.getFirstAsync(
-          `SELECT name, unit_price_minor AS unitPriceMinor FROM products
-           ORDER BY unit_price_minor = 0, seq LIMIT 1`,
-          [],
-        ),
-      ),
-
-    insert: (input) =>
-      database.write(async (sql) => {
-        const id = newId();
-        const product = accept(productSchema, input);
-        const columns = await detailColumns(sql, id, product);
-        await insertRow(sql, "products", {
-          id,
-          quantity: product.quantity,
-          ...columns,
-          ...creationStamps(),
-        });
-        return requireProduct(sql, id);
-      }),
-
-    update: (id, edit) =>
-      database.write(async (sql) => {
-        const product = accept(productEditSchema, edit);
-        const before = await storedQuantity(sql, id);
-        const columns = await detailColumns(sql, id, product);
-        await updateRow(sql, "products", id, { ...columns, updated_at: timestamp() });
-        const quantityAfter = product.quantity ?? before;
-        if (quantityAfter !== before) {
-          const delta = quantityAfter - before;
-          await recordMovement(sql, id, { id: newId(), delta, reason: null, quantityAfter });
-        }
-        return requireProduct(sql, id);
-      }),
-
-    adjustStock: (productId, delta, reason = null) =>
-      database.write(async (sql) => {
-        const movement = accept(movementSchema, { delta, reason });
-        const quantityAfter = (await storedQuantity(sql, productId)) + delta;
-        await recordMovement(sql, productId, { id: newId(), ...movement, quantityAfter });
-        return requireProduct(sql, productId);
-      }),
-
-    delete: (id) => database.write((sql) => deleteRow(sql, "products", id)),
-  };
+function keyColumns(name: string, sku: string | null): Columns {
+  return { sort_key: sortKey(name), search_text: searchText(name, sku) };
 }
+
+function listProducts(
+  sql: Sql,
+  filter: ProductFilter,
+  range?: PageRange,
+): Promise<Page<ProductSummary>> {
+  return readPage(sql, productListQuery(filter), range);
+}
+
+/** One of the owner's own prices, not zero if there is another. */
+function priceExample(sql: Sql): Promise<PriceExample | null> {
+  return sql.getFirstAsync(
+    `SELECT name, unit_price_minor AS unitPriceMinor FROM products
+     ORDER BY unit_price_minor = 0, seq LIMIT 1`,
+    [],
+  );
+}
+
+async function insertProduct(sql: Sql, input: Partial<ProductInput>): Promise<Product> {
+  const id = sql.newId();
+  const product = accept(productSchema, input);
+  await insertRow(sql, "products", {
+    id,
+    quantity: product.quantity,
+    ...(await checkedColumns(sql, id, product)),
+    ...keyColumns(product.name, product.sku),
+    ...creationStamps(),
+  });
+  return requireProduct(sql, id);
+}
+
+/** A field that is left out stays as it is stored. */
+async function updateProduct(sql: Sql, id: string, input: Partial<ProductInput>): Promise<Product> {
+  const edit = accept(productEditSchema, input);
+  const stored = await requireProduct(sql, id);
+  const { name = stored.name, sku = stored.sku, quantity = stored.quantity } = edit;
+  await updateRow(sql, "products", id, {
+    ...(await checkedColumns(sql, id, edit)),
+    ...keyColumns(name, sku),
+    updated_at: timestamp(),
+  });
+  if (quantity !== stored.quantity) await adjustStock(sql, id, quantity - stored.quantity);
+  return requireProduct(sql, id);
+}
+
+/** A category that was made in the form's picker is stored with the product, or not at all. */
+async function saveProduct(sql: Sql, { id, fields, newCategory }: ProductSave): Promise<Product> {
+  const input = newCategory
+    ? { ...fields, categoryId: (await insertCategory(sql, newCategory)).id }
+    : fields;
+  return id ? updateProduct(sql, id, input) : insertProduct(sql, input);
+}
+
+/** Resolves to the quantity that is left. */
+async function adjustStock(
+  sql: Sql,
+  productId: string,
+  delta: number,
+  reason: string | null = null,
+): Promise<number> {
+  const movement = accept(movementSchema, { delta, reason });
+  const quantityAfter = (await storedQuantity(sql, productId)) + delta;
+  await recordMovement(sql, productId, { ...movement, quantityAfter });
+  return quantityAfter;
+}
+
+/** The foreign key deletes its movements. */
+function deleteProduct(sql: Sql, id: string): Promise<void> {
+  return deleteRow(sql, "products", id);
+}
+
+export const productSteps = {
+  reads: { list: listProducts, get: findProduct, stockLines: readStockLines, priceExample },
+  writes: {
+    insert: insertProduct,
+    update: updateProduct,
+    save: saveProduct,
+    adjustStock,
+    delete: deleteProduct,
+  },
+};

@@ -1,33 +1,31 @@
 import type { Connection } from "../database/connection";
-import { createDatabase } from "../database/database";
+import { createDatabase, type Database } from "../database/database";
 
-import { createCategoryRepository, type CategoryRepository } from "./categories";
-import { createContactRepository, type ContactRepository } from "./contacts";
-import { createNoteRepository, type NoteRepository } from "./notes";
-import { createProductRepository, type ProductRepository } from "./products";
-import { createSettingsRepository, type SettingsRepository } from "./settings";
+import { categorySteps } from "./categories";
+import { contactSteps } from "./contacts";
+import { noteSteps } from "./notes";
+import { productSteps } from "./products";
+import { settingsSteps } from "./settings";
+import { callsOf, type EntityCalls } from "./steps";
+
+const ENTITIES = {
+  categories: categorySteps,
+  products: productSteps,
+  contacts: contactSteps,
+  notes: noteSteps,
+  settings: settingsSteps,
+};
 
 /** Calls run in the order made. Each resolves once stored, or rejects with a Refusal or StorageError. */
-export interface Repository {
-  categories: CategoryRepository;
-  products: ProductRepository;
-  contacts: ContactRepository;
-  notes: NoteRepository;
-  settings: SettingsRepository;
-  close(): Promise<void>;
-}
+export type Repository = Database & {
+  [Name in keyof typeof ENTITIES]: EntityCalls<(typeof ENTITIES)[Name]>;
+};
 
 export function createRepository(
   connect: () => Promise<Connection>,
   newId: () => string,
 ): Repository {
-  const context = { database: createDatabase(connect), newId };
-  return {
-    categories: createCategoryRepository(context),
-    products: createProductRepository(context),
-    contacts: createContactRepository(context),
-    notes: createNoteRepository(context),
-    settings: createSettingsRepository(context),
-    close: context.database.close,
-  };
+  const database = createDatabase(connect, newId);
+  const calls = Object.entries(ENTITIES).map(([name, steps]) => [name, callsOf(database, steps)]);
+  return { ...database, ...Object.fromEntries(calls) };
 }

@@ -2,17 +2,10 @@ import { Refusal } from "@/src/utils/errors";
 import { t } from "@/src/utils/i18n";
 
 import type { Sql, SqlValue } from "../database/connection";
-import type { Database } from "../database/database";
-
-export interface RepositoryContext {
-  database: Database;
-  newId(): string;
-}
 
 type Entity = "category" | "product" | "supplier" | "contact" | "note";
-type Table = "categories" | "products" | "movements" | "contacts" | "notes";
 
-/** Keys are column names written in our code. Values are always bound. */
+/** Table names and these keys are written in our code. Values are always bound. */
 export type Columns = Record<string, SqlValue>;
 
 export function timestamp(): string {
@@ -24,7 +17,7 @@ export function mustExist<Row>(row: Row | null, entity: Entity): Row {
   return row;
 }
 
-export async function insertRow(sql: Sql, table: Table, columns: Columns): Promise<void> {
+export async function insertRow(sql: Sql, table: string, columns: Columns): Promise<void> {
   const names = Object.keys(columns);
   const marks = names.map(() => "?");
   await sql.runAsync(`INSERT INTO ${table} (${names}) VALUES (${marks})`, Object.values(columns));
@@ -32,7 +25,7 @@ export async function insertRow(sql: Sql, table: Table, columns: Columns): Promi
 
 export async function updateRow(
   sql: Sql,
-  table: Table,
+  table: string,
   id: string,
   columns: Columns,
 ): Promise<void> {
@@ -41,7 +34,7 @@ export async function updateRow(
   await sql.runAsync(`UPDATE ${table} SET ${assignments} WHERE id = ?`, params);
 }
 
-export async function deleteRow(sql: Sql, table: Table, id: string): Promise<void> {
+export async function deleteRow(sql: Sql, table: string, id: string): Promise<void> {
   await sql.runAsync(`DELETE FROM ${table} WHERE id = ?`, [id]);
 }
 

@@ -4,13 +4,7 @@ import { currencySchema } from "@/src/validations/settings";
 
 import type { Sql } from "../database/connection";
 
-import { timestamp, type RepositoryContext } from "./rows";
-
-export interface SettingsRepository {
-  get(): Promise<Settings>;
-  update(currency: Currency): Promise<Settings>;
-  recordExport(): Promise<Settings>;
-}
+import { timestamp } from "./rows";
 
 async function readSettings(sql: Sql): Promise<Settings> {
   const settings = await sql.getFirstAsync<Settings>(
@@ -21,24 +15,19 @@ async function readSettings(sql: Sql): Promise<Settings> {
   return settings as Settings;
 }
 
-export function createSettingsRepository({ database }: RepositoryContext): SettingsRepository {
-  return {
-    get: () => database.read(readSettings),
-
-    update: (currency) =>
-      database.write(async (sql) => {
-        const { currencySymbol, decimals } = accept(currencySchema, currency);
-        await sql.runAsync("UPDATE settings SET currency_symbol = ?, decimals = ?", [
-          currencySymbol,
-          decimals,
-        ]);
-        return readSettings(sql);
-      }),
-
-    recordExport: () =>
-      database.write(async (sql) => {
-        await sql.runAsync("UPDATE settings SET last_export_at = ?", [timestamp()]);
-        return readSettings(sql);
-      }),
-  };
+async function updateCurrency(sql: Sql, currency: Currency): Promise<void> {
+  const { currencySymbol, decimals } = accept(currencySchema, currency);
+  await sql.runAsync("UPDATE settings SET currency_symbol = ?, decimals = ?", [
+    currencySymbol,
+    decimals,
+  ]);
 }
+
+async function recordExport(sql: Sql): Promise<void> {
+  await sql.runAsync("UPDATE settings SET last_export_at = ?", [timestamp()]);
+}
+
+export const settingsSteps = {
+  reads: { get: readSettings },
+  writes: { update: updateCurrency, recordExport },
+};

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "react-native-paper";
 
+import { useLocked } from "@/src/hooks/ui/useLocked";
 import { paperText } from "@/src/theme/paper";
 import { colors, radii, sizes } from "@/src/theme/tokens";
 
@@ -30,6 +31,7 @@ export function AppButton({
   grow,
   onPress,
 }: AppButtonProps): ReactElement {
+  const isLocked = useLocked();
   return (
     <Button
       mode="contained"
@@ -37,6 +39,7 @@ export function AppButton({
       {...LOOKS[look]}
       accessibilityLabel={accessibleName}
       loading={isBusy}
+      disabled={isLocked && !isBusy}
       onPress={() => onPress()}
       style={[styles.button, grow && styles.grow]}
       contentStyle={styles.content}

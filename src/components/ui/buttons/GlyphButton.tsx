@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 
 import { Glyph, type GlyphName } from "@/src/components/ui/text/Glyph";
+import { useLocked } from "@/src/hooks/ui/useLocked";
 import type { ColorName } from "@/src/theme/tokens";
 
 interface GlyphButtonProps {
@@ -16,8 +17,9 @@ export function GlyphButton({ glyph, label, color, onPress }: GlyphButtonProps):
     <Pressable
       role="button"
       aria-label={label}
+      disabled={useLocked()}
       onPress={() => onPress()}
-      className="h-target w-target items-center justify-center rounded-full active:bg-hairline"
+      className="h-target w-target items-center justify-center rounded-full active:bg-edge"
     >
       <Glyph name={glyph} color={color} />
     </Pressable>

@@ -6,6 +6,7 @@ import { AboveKeyboard } from "@/src/components/ui/screens/keyboard";
 import { raiseTapShield } from "@/src/components/ui/screens/TapShield";
 import { AppText } from "@/src/components/ui/text/AppText";
 import { useDialogFocus } from "@/src/hooks/ui/useDialogFocus";
+import { Locked } from "@/src/hooks/ui/useLocked";
 import { useChrome } from "@/src/stores/chrome";
 import { radii } from "@/src/theme/tokens";
 
@@ -15,6 +16,8 @@ interface AppDialogProps {
   title: string;
   /** A tap beside the dialog leaves it open, so that typed text is not lost by a slip. */
   holdsInput?: boolean;
+  /** Its write is under way, so it can be neither edited nor closed. */
+  isBusy?: boolean;
   onDismiss(): void;
   /** Drawn in a portal. Keep an input's state in a child, or its cursor lags behind the typing. */
   children: ReactNode;
@@ -25,9 +28,16 @@ function countDialog(change: 1 | -1): void {
   useChrome.setState(({ openDialogs }) => ({ openDialogs: openDialogs + change }));
 }
 
-function DialogCard({ title, holdsInput, onDismiss, children }: AppDialogProps): ReactElement {
+function DialogCard({
+  title,
+  holdsInput,
+  isBusy = false,
+  onDismiss,
+  children,
+}: AppDialogProps): ReactElement {
+  const dismiss = (): void => (isBusy ? undefined : onDismiss());
   const { width } = useWindowDimensions();
-  const card = useDialogFocus(onDismiss);
+  const card = useDialogFocus(dismiss);
   return (
     <View className="absolute inset-0">
       <AboveKeyboard>
@@ -35,7 +45,7 @@ function DialogCard({ title, holdsInput, onDismiss, children }: AppDialogProps):
           visible
           dismissable={!holdsInput}
           dismissableBackButton
-          onDismiss={onDismiss}
+          onDismiss={dismiss}
           style={[styles.dialog, { width: Math.min(width - 32, WIDEST) }]}
         >
           <View
@@ -49,7 +59,7 @@ function DialogCard({ title, holdsInput, onDismiss, children }: AppDialogProps):
             <AppText role="heading" size="heading" weight="semibold" numberOfLines={3}>
               {title}
             </AppText>
-            {children}
+            <Locked value={isBusy}>{children}</Locked>
           </View>
         </Dialog>
       </AboveKeyboard>

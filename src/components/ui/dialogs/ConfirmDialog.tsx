@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
 import { AppButton } from "@/src/components/ui/buttons/AppButton";
-import { Problem } from "@/src/components/ui/feedback/Problem";
+import { Failure } from "@/src/components/ui/feedback/Problem";
 import { AppText } from "@/src/components/ui/text/AppText";
-import { useAction } from "@/src/hooks/data/useAction";
+import type { WriteState } from "@/src/hooks/data/useWrite";
 import { t } from "@/src/utils/i18n";
 
 import { AppDialog, ButtonRow, DialogBody } from "./AppDialog";
@@ -13,23 +13,23 @@ interface ConfirmDialogProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  /** If it rejects, the dialog stays and says why. */
-  onConfirm(): Promise<void> | void;
+  /** The write that confirming starts. If it fails, the dialog says why. */
+  write?: WriteState;
+  onConfirm(): void;
   onCancel(): void;
 }
 
 export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
-  const { title, message, confirmLabel, cancelLabel = t("common.cancel"), onCancel } = props;
-  const { run, failure } = useAction(props.onConfirm);
+  const { title, message, confirmLabel, cancelLabel, write, onConfirm, onCancel } = props;
   return (
-    <AppDialog title={title} onDismiss={onCancel}>
+    <AppDialog title={title} isBusy={write?.isBusy} onDismiss={onCancel}>
       <DialogBody>
         <AppText tone="quiet">{message}</AppText>
       </DialogBody>
-      <Problem message={failure} />
+      <Failure error={write?.error} />
       <ButtonRow>
-        <AppButton grow look="plain" label={cancelLabel} onPress={onCancel} />
-        <AppButton grow label={confirmLabel} onPress={run} />
+        <AppButton grow look="plain" label={cancelLabel ?? t("common.cancel")} onPress={onCancel} />
+        <AppButton grow label={confirmLabel} isBusy={write?.isBusy} onPress={onConfirm} />
       </ButtonRow>
     </AppDialog>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { AppButton } from "@/src/components/ui/buttons/AppButton";
-import type { RowAction } from "@/src/components/ui/lists/RowCard";
+import type { RowAction } from "@/src/components/ui/lists/rowActions";
 import { t } from "@/src/utils/i18n";
 
 import { AppDialog, DialogBody } from "./AppDialog";
@@ -16,11 +16,11 @@ export function MenuDialog({ title, actions, onClose }: MenuDialogProps): ReactE
   return (
     <AppDialog title={title} onDismiss={onClose}>
       <DialogBody>
-        {actions.map(({ label, run }) => (
+        {actions.map(({ name, label, isDestructive, run }) => (
           <AppButton
-            key={label}
+            key={name}
             label={label}
-            look={label === t("common.delete") ? "danger" : "plain"}
+            look={isDestructive ? "danger" : "plain"}
             onPress={() => {
               onClose();
               run();

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppButton } from "@/src/components/ui/buttons/AppButton";
@@ -12,9 +12,17 @@ interface EmptyStateProps {
   title: string;
   hint?: string;
   action?: { label: string; onPress(): void };
+  /** Quieter ways on, under the action. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ glyph, title, hint, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  glyph,
+  title,
+  hint,
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-6">
       <Glyph name={glyph} size={60} color="faint" />
@@ -27,8 +35,9 @@ export function EmptyState({ glyph, title, hint, action }: EmptyStateProps): Rea
         </AppText>
       )}
       {action && (
-        <View className="mt-3 min-w-[220px] max-w-full">
+        <View className="mt-3 min-w-[220px] max-w-full gap-2">
           <AppButton {...action} />
+          {children}
         </View>
       )}
     </View>

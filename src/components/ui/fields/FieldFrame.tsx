@@ -10,7 +10,7 @@ export interface FieldLabel {
   optional?: boolean;
 }
 
-interface FieldFrameProps extends FieldLabel {
+interface FieldFrameProps extends Partial<FieldLabel> {
   problem?: string;
   children: ReactNode;
 }
@@ -18,9 +18,11 @@ interface FieldFrameProps extends FieldLabel {
 export function FieldFrame({ label, optional, problem, children }: FieldFrameProps): ReactElement {
   return (
     <View className="gap-1">
-      <AppText aria-hidden size="caption" weight="medium" tone="quiet">
-        {optional ? t("common.optional", { label }) : label}
-      </AppText>
+      {label !== undefined && (
+        <AppText aria-hidden size="caption" weight="medium" tone="quiet">
+          {optional ? t("common.optional", { label }) : label}
+        </AppText>
+      )}
       {children}
       <Problem message={problem} />
     </View>

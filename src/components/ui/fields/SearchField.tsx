@@ -1,62 +1,95 @@
-import { useState, type ReactElement } from "react";
+import { useIsFocused } from "expo-router";
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from "react";
 import { TextInput, View } from "react-native";
 
 import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
 import { Problem } from "@/src/components/ui/feedback/Problem";
 import { Glyph } from "@/src/components/ui/text/Glyph";
+import { useScans } from "@/src/hooks/ui/useScans";
+import { CARET } from "@/src/theme/caret";
 import { colors } from "@/src/theme/tokens";
 import { t } from "@/src/utils/i18n";
 import { searchProblem } from "@/src/validations/search";
 
 import { PasteGuard } from "./PasteGuard";
+import { selectAll } from "./selectAll";
 
 interface SearchFieldProps {
   hint: string;
+  /** A screen that sets this back to "" empties the box. */
+  search?: string;
   onSearch(search: string): void;
+  /** Takes each code that ends in Enter, and the box is emptied. Without it, the code stays. */
+  onScan?(code: string): void;
 }
 
-export function SearchField({ hint, onSearch }: SearchFieldProps): ReactElement {
+export function SearchField({ hint, search, onSearch, onScan }: SearchFieldProps): ReactElement {
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
   const [text, setText] = useState("");
   const [isFocused, setFocused] = useState(false);
+  const [lastScan, setLastScan] = useState<{ length: number } | null>(null);
+  const isInFront = useIsFocused();
+  const problem = searchProblem(text);
+  const isEmpty = text === "" || (search === "" && text.trim() !== "" && !problem);
 
   function change(typed: string): void {
     setText(typed);
+    setLastScan(null);
     if (!searchProblem(typed)) onSearch(typed.trim());
   }
+
+  function clear(): void {
+    input.current?.clear();
+    change("");
+  }
+
+  const scanning = useScans(change, (code, length) => {
+    if (!onScan) return setLastScan({ length });
+    clear();
+    onScan(code);
+  });
+
+  useEffect(() => {
+    if (isEmpty && text !== "") input.current?.clear();
+  }, [isEmpty, text]);
+  // A scanned code stays selected, also after a visit to its product, so the next one replaces it.
+  useEffect(() => {
+    if (!lastScan || !isInFront || !input.current) return;
+    input.current.focus();
+    selectAll(input.current, lastScan.length);
+  }, [lastScan, isInFront]);
 
   return (
     <View className="gap-1">
       <PasteGuard>
         <View
-          className={`flex-row items-center rounded-control border pl-3 ${isFocused ? "border-accent" : "border-hairline"}`}
+          className={`flex-row items-center rounded-control border pl-3 ${isFocused ? "border-ink" : "border-edge"}`}
         >
           <Glyph name="magnify" color="quiet" />
           <TextInput
+            {...CARET}
+            {...scanning}
+            ref={input}
             aria-label={t("common.search")}
             placeholder={hint}
             placeholderTextColor={colors.quiet}
-            cursorColor={colors.accent}
             autoCapitalize="none"
             autoComplete="off"
             autoCorrect={false}
             returnKeyType="search"
-            value={text}
-            onChangeText={change}
+            // Enter keeps the focus: a phone follows the first of these, and a browser the second.
+            submitBehavior="submit"
+            blurOnSubmit={false}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
             className="min-h-[50px] min-w-0 flex-1 px-2 font-regular text-[0.9375rem] text-ink web:text-ellipsis web:outline-none"
           />
-          {text !== "" && (
-            <GlyphButton
-              glyph="close"
-              color="quiet"
-              label={t("common.clearSearch")}
-              onPress={() => change("")}
-            />
+          {!isEmpty && (
+            <GlyphButton glyph="close" label={t("common.clearSearch")} onPress={clear} />
           )}
         </View>
       </PasteGuard>
-      <Problem message={searchProblem(text)} />
+      <Problem message={problem} />
     </View>
   );
 }

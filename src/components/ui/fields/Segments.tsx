@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SegmentedButtons } from "react-native-paper";
 
+import { useLocked } from "@/src/hooks/ui/useLocked";
 import { paperText } from "@/src/theme/paper";
 import { colors, sizes } from "@/src/theme/tokens";
 
@@ -18,15 +19,17 @@ export function Segments<Value extends string>({
   selected,
   onSelect,
 }: SegmentsProps<Value>): ReactElement {
+  const disabled = useLocked();
   const buttons = values.map((value) => ({
     value,
+    disabled,
     label: labelOf(value),
     uncheckedColor: colors.quiet,
     style: [styles.segment, { minWidth: `${88 / values.length}%` as const }],
     labelStyle: [paperText("body", value === selected ? "semibold" : "medium"), styles.label],
   }));
   return (
-    <View className="rounded-control border border-hairline p-[3px]">
+    <View className="rounded-control border border-edge p-[3px]">
       <SegmentedButtons
         value={selected}
         onValueChange={onSelect}

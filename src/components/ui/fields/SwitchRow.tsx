@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/text/AppText";
+import { useLocked } from "@/src/hooks/ui/useLocked";
 
 interface SwitchRowProps {
   label: string;
@@ -15,8 +16,9 @@ export function SwitchRow({ label, isOn, onChange }: SwitchRowProps): ReactEleme
     <Pressable
       role="switch"
       aria-checked={isOn}
+      disabled={useLocked()}
       onPress={() => onChange(!isOn)}
-      className="min-h-target flex-row items-center gap-3 active:opacity-60"
+      className="min-h-control flex-row items-center gap-3 rounded-control border border-edge px-4 py-2 active:bg-panel"
     >
       <AppText className="flex-1">{label}</AppText>
       <View

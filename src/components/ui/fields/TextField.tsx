@@ -3,8 +3,10 @@ import { useController, type Control, type FieldValues, type Path } from "react-
 import { StyleSheet, type TextInputProps } from "react-native";
 import { TextInput } from "react-native-paper";
 
+import { useLocked } from "@/src/hooks/ui/useLocked";
+import { CARET } from "@/src/theme/caret";
 import { paperText } from "@/src/theme/paper";
-import { sizes } from "@/src/theme/tokens";
+import { colors, sizes } from "@/src/theme/tokens";
 
 import { FieldFrame, type FieldLabel } from "./FieldFrame";
 import { PasteGuard } from "./PasteGuard";
@@ -59,11 +61,14 @@ export function TextField<Values extends FieldValues, Output>(
       <PasteGuard>
         <TextInput
           {...KINDS[kind]}
+          {...CARET}
+          activeOutlineColor={colors.ink}
           ref={ref}
           mode="outlined"
           accessibilityLabel={label}
           autoComplete="off"
           autoFocus={autoFocus}
+          editable={!useLocked()}
           value={value ?? ""}
           error={fieldState.invalid}
           onBlur={onBlur}

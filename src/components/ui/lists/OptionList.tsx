@@ -4,7 +4,7 @@ import { Pressable } from "react-native";
 import { SearchField } from "@/src/components/ui/fields/SearchField";
 import { AppText } from "@/src/components/ui/text/AppText";
 import { Glyph } from "@/src/components/ui/text/Glyph";
-import type { PagedRows } from "@/src/hooks/data/useReads";
+import type { PagedRows } from "@/src/hooks/data/usePagedRows";
 import { t } from "@/src/utils/i18n";
 
 import { PagedList } from "./PagedList";
@@ -29,7 +29,7 @@ function OptionRow({ name, company, isChosen, onPress }: OptionRowProps): ReactE
       role="button"
       accessibilityState={{ selected: isChosen }}
       onPress={onPress}
-      className="min-h-12 flex-row items-center gap-2 border-b border-hairline py-2 active:bg-panel"
+      className="min-h-12 flex-row items-center gap-2 border-b border-edge py-2 active:bg-panel"
     >
       <AppText weight={isChosen ? "semibold" : "regular"} className="flex-1">
         {name}

@@ -1,59 +1,87 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, View, type PressableProps } from "react-native";
 
-import { AppText } from "@/src/components/ui/text/AppText";
-import { Glyph } from "@/src/components/ui/text/Glyph";
+import { AppText, type AppTextProps } from "@/src/components/ui/text/AppText";
+import { Glyph, type GlyphName } from "@/src/components/ui/text/Glyph";
 
-export interface RowAction {
-  label: string;
-  run(): void;
-}
-
-/** Offers a screen reader what a long press or a swipe offers. */
-export function screenReaderActions(actions: RowAction[]): PressableProps {
-  return {
-    accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
-    onAccessibilityAction: ({ nativeEvent }) =>
-      actions.find(({ label }) => label === nativeEvent.actionName)?.run(),
-  };
-}
-
-interface RowCardProps extends Omit<PressableProps, "children"> {
+interface RowTextProps {
   title: string;
-  detail: string;
-  pill?: ReactNode;
+  pills?: ReactNode;
+  detail?: string;
+  /** The large figure at the right, and the quiet one under it. */
+  figure?: string;
+  figureTone?: AppTextProps["tone"];
   value?: string;
 }
 
-export function RowCard({ title, detail, pill, value, ...pressable }: RowCardProps): ReactElement {
+interface RowCardProps extends RowTextProps, Omit<PressableProps, "children"> {
+  glyph?: GlyphName;
+  /** A control of its own at the row's end, in place of the chevron. */
+  control?: ReactNode;
+}
+
+const CARD = "mb-2 rounded-control border border-edge";
+const ROW = "min-h-[68px] flex-row items-center gap-1 py-2.5 pl-4";
+
+function RowText({ title, pills, detail, figure, figureTone, value }: RowTextProps): ReactElement {
   return (
-    <Pressable
-      role="button"
-      className="mb-2 min-h-[68px] flex-row items-center gap-1 rounded-control border border-hairline py-3 pl-4 pr-2 active:bg-panel"
-      {...pressable}
-    >
-      {/* A long value drops to a line of its own rather than squeezing the name. */}
-      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
-        <View className="grow basis-[124px] gap-0.5">
-          <View className="flex-row items-center gap-2">
-            <AppText size="strong" weight="semibold" className="shrink">
-              {title}
-            </AppText>
-            {pill}
-          </View>
-          {detail !== "" && (
-            <AppText size="caption" tone="quiet">
-              {detail}
+    // Long figures drop to a line of their own rather than squeezing the name.
+    <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
+      <View className="grow basis-[124px] gap-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <AppText size="strong" weight="semibold" className="shrink">
+            {title}
+          </AppText>
+          {pills}
+        </View>
+        {detail ? (
+          <AppText size="caption" tone="quiet">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {figure !== undefined && (
+        <View className="shrink items-end">
+          <AppText figures size="heading" weight="bold" tone={figureTone}>
+            {figure}
+          </AppText>
+          {value !== undefined && (
+            <AppText figures size="caption" tone="quiet" className="max-w-full">
+              {value}
             </AppText>
           )}
         </View>
-        {value !== undefined && (
-          <AppText figures weight="semibold" className="shrink">
-            {value}
-          </AppText>
-        )}
-      </View>
-      <Glyph name="chevron-right" color="quiet" />
+      )}
+    </View>
+  );
+}
+
+/** Without `onPress`, the row only shows its text. */
+export function RowCard(props: RowCardProps): ReactElement {
+  const { title, pills, detail, figure, figureTone, value, glyph, control, ...pressable } = props;
+  const look = `${ROW} ${control ? "flex-1 rounded-control" : CARD}`;
+  const text = <RowText {...{ title, pills, detail, figure, figureTone, value }} />;
+  const row = pressable.onPress ? (
+    <Pressable role="button" className={`${look} pr-2 active:bg-panel`} {...pressable}>
+      {glyph && (
+        <View className="pr-2">
+          <Glyph name={glyph} />
+        </View>
+      )}
+      {text}
+      {!control && <Glyph name="chevron-right" color="quiet" />}
     </Pressable>
+  ) : (
+    <View accessible className={`${look} ${control ? "pr-2" : "pr-4"}`}>
+      {text}
+    </View>
+  );
+  return control ? (
+    <View className={`${CARD} flex-row items-center pr-2`}>
+      {row}
+      {control}
+    </View>
+  ) : (
+    row
   );
 }

@@ -1,18 +1,20 @@
+import type { Href } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
 import { ConfirmDialog } from "@/src/components/ui/dialogs/ConfirmDialog";
-import { useLeave } from "@/src/hooks/ui/navigation";
+import type { Write } from "@/src/hooks/data/useWrite";
+import { useLeave, useOpen } from "@/src/hooks/ui/navigation";
 import { showToast } from "@/src/stores/toast";
 import { t } from "@/src/utils/i18n";
 
 interface RecordActionsProps {
-  name: string;
+  name?: string;
+  form: Href;
+  deletion: Write;
   /** What else the deletion does. */
   consequence: string;
   deletedMessage: string;
-  onEdit(): void;
-  onDelete(): Promise<void>;
 }
 
 /** Edit and Delete in a detail screen's header. Delete asks first, and then leaves the screen. */
@@ -20,14 +22,18 @@ export function RecordActions({
   name,
   consequence,
   deletedMessage,
-  onEdit,
-  onDelete,
+  form,
+  deletion,
 }: RecordActionsProps): ReactElement {
   const [isAsking, setAsking] = useState(false);
-  const leave = useLeave();
+  const [open, leave] = [useOpen(), useLeave()];
 
-  async function deleteAndLeave(): Promise<void> {
-    await onDelete();
+  function cancel(): void {
+    setAsking(false);
+    deletion.reset();
+  }
+
+  function finish(): void {
     setAsking(false);
     showToast(deletedMessage);
     leave();
@@ -35,7 +41,7 @@ export function RecordActions({
 
   return (
     <>
-      <GlyphButton glyph="pencil-outline" label={t("common.edit")} onPress={onEdit} />
+      <GlyphButton glyph="pencil-outline" label={t("common.edit")} onPress={() => open(form)} />
       <GlyphButton
         glyph="trash-can-outline"
         color="accent"
@@ -47,8 +53,9 @@ export function RecordActions({
           title={t("common.deleteTitle", { name })}
           message={consequence}
           confirmLabel={t("common.delete")}
-          onConfirm={deleteAndLeave}
-          onCancel={() => setAsking(false)}
+          write={deletion}
+          onConfirm={() => deletion.run(undefined, finish)}
+          onCancel={cancel}
         />
       )}
     </>

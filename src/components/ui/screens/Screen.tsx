@@ -36,7 +36,7 @@ function useInFront(add: AddAction | undefined): boolean {
 function BackHeader({ title, actions }: ScreenProps): ReactElement {
   const leave = useLeave();
   return (
-    <View className="min-h-control flex-row items-center border-b border-hairline px-1">
+    <View className="min-h-control flex-row items-center border-b border-edge px-1">
       <GlyphButton glyph="arrow-left" label={t("common.back")} onPress={leave} />
       <View className="flex-1 px-1 py-1">
         {title !== undefined && (

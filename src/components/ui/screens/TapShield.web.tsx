@@ -8,14 +8,32 @@ export function raiseTapShield(): void {
 
 // A browser counts the clicks of a double tap itself, so no timer has to guess.
 function absorbRepeat(event: MouseEvent): void {
-  if (event.detail <= 1) isRaised = false;
-  else if (isRaised) event.stopPropagation();
+  if (event.detail > 1) event.stopPropagation();
+}
+
+function absorbWhileRaised(event: MouseEvent): void {
+  isRaised &&= event.detail > 1;
+  if (isRaised) absorbRepeat(event);
+}
+
+/** As on a phone, a tapped control takes no focus. A scanner's Enter would press it again. */
+function leaveFocus(event: MouseEvent): void {
+  const control = (event.target as Element).closest("[role=button], [role=tab], [role=switch]");
+  if (control) event.preventDefault();
 }
 
 export function TapShield({ children }: PropsWithChildren): ReactElement {
   return (
-    <main className="flex min-h-0 flex-1 flex-col" onClickCapture={absorbRepeat}>
+    <main
+      className="flex min-h-0 flex-1 flex-col"
+      onClickCapture={absorbWhileRaised}
+      onMouseDown={leaveFocus}
+    >
       {children}
     </main>
   );
+}
+
+export function ArrivalShield({ children }: PropsWithChildren): ReactElement {
+  return <div onClickCapture={absorbRepeat}>{children}</div>;
 }

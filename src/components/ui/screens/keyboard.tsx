@@ -14,8 +14,10 @@ const BELOW_FIELD = 120;
 
 /** Fills its parent down to the keyboard. The parent must start at the top of the window. */
 export function AboveKeyboard({ children }: PropsWithChildren): ReactElement {
+  // The keyboard covers the home bar, so the room that the children keep for it is given back.
+  const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
       <View style={styles.fill}>{children}</View>
     </KeyboardAvoidingView>
   );

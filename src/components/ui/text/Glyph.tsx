@@ -1,11 +1,9 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ReactElement } from "react";
 
-import type glyphs from "@/src/theme/glyphs.json";
 import { colors, type ColorName } from "@/src/theme/tokens";
 
-/** Only these icons are bundled. To use another, copy its entry from the library's glyph map. */
-export type GlyphName = keyof typeof glyphs;
+export type GlyphName = keyof typeof MaterialCommunityIcons.glyphMap;
 export const glyphFont = MaterialCommunityIcons.font;
 
 interface GlyphProps {

@@ -1,0 +1,11 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+
+import { colors } from "@/src/theme/tokens";
+
+// Each screen draws its own header.
+const OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.canvas } };
+
+export function ScreenStack(): ReactElement {
+  return <Stack screenOptions={OPTIONS} />;
+}

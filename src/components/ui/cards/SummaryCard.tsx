@@ -1,0 +1,59 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { Pressable, View } from "react-native";
+
+import { AppText } from "@/src/components/ui/text/AppText";
+import { FitText } from "@/src/components/ui/text/FitText";
+
+const TINTS = {
+  gain: "border-gain-edge bg-gain-tint",
+  info: "border-info-edge bg-info-tint",
+  ink: "border-edge bg-panel",
+  caution: "border-caution-edge bg-caution-tint",
+};
+
+interface SummaryCardProps {
+  label: string;
+  figure: string;
+  tone: keyof typeof TINTS;
+  isWide?: boolean;
+  onPress?(): void;
+}
+
+export function SummaryCard({
+  label,
+  figure,
+  tone,
+  isWide,
+  onPress,
+}: SummaryCardProps): ReactElement {
+  const look = `items-center justify-center rounded-control border px-2 py-3 ${TINTS[tone]} ${isWide ? "w-full" : "min-w-[5rem] flex-1"}`;
+  const name = `${label}: ${figure}`;
+  const content = (
+    <>
+      <FitText tone={tone} fontSize={isWide ? 30 : 20}>
+        {figure}
+      </FitText>
+      <AppText size="caption" tone={tone} className="text-center">
+        {onPress ? `${label}\u00a0›` : label}
+      </AppText>
+    </>
+  );
+  return onPress ? (
+    <Pressable
+      role="button"
+      aria-label={name}
+      onPress={onPress}
+      className={`${look} active:opacity-60`}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View accessible role="group" aria-label={name} className={look}>
+      {content}
+    </View>
+  );
+}
+
+export function CardGrid({ children }: PropsWithChildren): ReactElement {
+  return <View className="flex-row flex-wrap gap-2">{children}</View>;
+}

@@ -1,0 +1,6 @@
+import type { ComponentRef } from "react";
+import type { TextInput } from "react-native";
+
+export function selectAll(input: ComponentRef<typeof TextInput>, length: number): void {
+  input.setSelection(0, length);
+}
