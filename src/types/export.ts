@@ -1,7 +1,8 @@
 export interface ExportFile {
   name: string;
   subject: string;
-  content: string;
+  format: "csv" | "xlsx" | "database";
+  bytes: Uint8Array<ArrayBuffer>;
 }
 
 /** No more than the platform reports: only the iOS mail composer tells what became of a mail. */

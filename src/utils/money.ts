@@ -22,3 +22,17 @@ export function formatShare(part: bigint, whole: bigint): string {
   const tenths = whole === 0n ? 0n : (part * 2000n + whole) / (whole * 2n);
   return `${formatDecimal(tenths, 1)}%`;
 }
+
+function withSign(change: number | bigint, format: (size: bigint) => string): string {
+  const amount = BigInt(change);
+  return amount < 0n ? `−${format(-amount)}` : (amount > 0n ? "+" : "") + format(amount);
+}
+
+/** A change of units, with its sign: "+6" or "−1,200". */
+export function formatChange(units: number | bigint): string {
+  return withSign(units, groupDigits);
+}
+
+export function formatMoneyChange(minor: number | bigint, currency: Currency): string {
+  return withSign(minor, (size) => formatMoney(size, currency));
+}

@@ -18,7 +18,7 @@ const line = (changes = {}) => ({
   ...changes,
 });
 const csvOf = async (lines, decimals = 2) =>
-  (await buildStockCsv(lines, decimals, new Date())).content;
+  Buffer.from((await buildStockCsv(lines, decimals, new Date())).bytes).toString();
 
 test.each([
   [{ name: 'Shirt, "Blue"' }, 'Tools,"Shirt, ""Blue""",,2,1.50,3.00,,'],

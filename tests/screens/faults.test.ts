@@ -37,7 +37,11 @@ test("a list that cannot be read is not shown as empty", async () => {
 
 test.each([
   ["/product/gone", "This product no longer exists", "No categories yet"],
-  ["/(2-report)/category/gone", "This category no longer exists", "Add products to see your report"],
+  [
+    "/(2-report)/category/gone",
+    "This category no longer exists",
+    "Add products to see your report",
+  ],
   ["/contacts/gone", "This contact no longer exists", "No suppliers yet"],
   ["/product-form/gone", "This product no longer exists", "No categories yet"],
   ["/note/gone", "This note no longer exists", "No categories yet"],

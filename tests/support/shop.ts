@@ -75,3 +75,13 @@ export function everyRow(shop) {
   const tables = shop.select("SELECT name FROM sqlite_schema WHERE type = 'table'");
   return Object.fromEntries(tables.map(({ name }) => [name, shop.select(`SELECT * FROM ${name}`)]));
 }
+
+export async function openFullShop() {
+  const shop = await openToolShop();
+  const spare = await shop.categories.insert("Spare");
+  const supplier = await shop.contacts.insert("supplier", contactInput());
+  const product = await shop.add({ supplierId: supplier.id, sku: "H-1" });
+  await shop.products.adjustStock(product.id, 1);
+  const note = await shop.notes.save(noteInput({ title: "Bills" }));
+  return { ...shop, spare, supplier, product, note };
+}

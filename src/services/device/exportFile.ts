@@ -6,17 +6,18 @@ import { Platform } from "react-native";
 
 import type { ExportFile, ExportOutcome } from "@/src/types/export";
 
+import { FILE_TYPES } from "./fileTypes";
+
 const EXPORTS_FOLDER = "exports";
 
-async function writeToCache({ name, content }: ExportFile): Promise<string> {
+async function writeToCache({ name, bytes }: ExportFile): Promise<string> {
   // A folder of its own, since two exports in one minute have the same name.
   const folder = new Directory(Paths.cache, EXPORTS_FOLDER, uuid.v4());
   folder.create({ intermediates: true });
   try {
     const file = new File(folder, name);
     file.create();
-    // As bytes, since a native string may drop the byte order mark on the way.
-    await file.write(new TextEncoder().encode(content));
+    await file.write(bytes);
     return file.uri;
   } catch (error) {
     folder.delete();
@@ -32,8 +33,7 @@ export async function deliverExport(file: ExportFile, byEmail: boolean): Promise
     return Platform.OS === "ios" && status !== "undetermined" ? status : "mailOpened";
   }
   await shareAsync(uri, {
-    mimeType: "text/csv",
-    UTI: "public.comma-separated-values-text",
+    ...FILE_TYPES[file.format],
     dialogTitle: file.subject,
   });
   return "shared";

@@ -1,11 +1,13 @@
 import type { ExportFile, ExportOutcome } from "@/src/types/export";
 
+import { FILE_TYPES } from "./fileTypes";
+
 const DOWNLOAD_START_MS = 60_000;
 
 /** A browser cannot attach a file to a mail, so the file is downloaded. */
-export async function deliverExport({ name, content }: ExportFile): Promise<ExportOutcome> {
+export async function deliverExport({ name, format, bytes }: ExportFile): Promise<ExportOutcome> {
   const link = document.createElement("a");
-  link.href = URL.createObjectURL(new Blob([content], { type: "text/csv;charset=utf-8" }));
+  link.href = URL.createObjectURL(new Blob([bytes], { type: FILE_TYPES[format].mimeType }));
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);

@@ -45,6 +45,7 @@ export async function buildStockCsv(
   return {
     name: `stock-${dayjs(at).format("YYYYMMDD-HHmm")}.csv`,
     subject: t("export.subject", { date: dayjs(at).format("YYYY-MM-DD") }),
-    content: parts.join(""),
+    format: "csv",
+    bytes: new TextEncoder().encode(parts.join("")),
   };
 }

@@ -1,11 +1,17 @@
 import type { Connection } from "../database/connection";
 import { createDatabase, type Database } from "../database/database";
 
+import { backupSteps } from "./backups";
 import { categorySteps } from "./categories";
 import { contactSteps } from "./contacts";
+import { entrySteps } from "./entries";
+import { importSteps } from "./imports";
 import { noteSteps } from "./notes";
+import { orderSteps } from "./orders";
 import { productSteps } from "./products";
 import { settingsSteps } from "./settings";
+import { sheetSteps } from "./sheets";
+import { statementSteps } from "./statements";
 import { callsOf, type EntityCalls } from "./steps";
 
 const ENTITIES = {
@@ -14,6 +20,12 @@ const ENTITIES = {
   contacts: contactSteps,
   notes: noteSteps,
   settings: settingsSteps,
+  backups: backupSteps,
+  entries: entrySteps,
+  statements: statementSteps,
+  imports: importSteps,
+  sheets: sheetSteps,
+  orders: orderSteps,
 };
 
 /** Calls run in the order made. Each resolves once stored, or rejects with a Refusal or StorageError. */

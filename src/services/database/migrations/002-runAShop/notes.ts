@@ -1,0 +1,3 @@
+import type { Connection } from "../../connection";
+
+export async function migrateNotes(_connection: Connection): Promise<void> {}
