@@ -20,6 +20,7 @@ interface FieldState {
 interface DraftState extends Record<NoteField, FieldState> {
   status: DraftStatus;
   pinned: boolean;
+  edits: number;
   /** Why the last write failed, until one succeeds. */
   failure: string | null;
   updatedAt: string | null;
@@ -37,7 +38,7 @@ export interface NoteDraft {
   type(field: NoteField, text: string): void;
   /** What the field shows, whether or not it fits. */
   typedText(field: NoteField): string;
-  togglePin(): void;
+  togglePin(): Promise<boolean>;
   /** Stores the latest text that fits. */
   flush(): Promise<boolean>;
   /** For leaving: stores the text, or discards a note that was emptied. */
@@ -54,6 +55,7 @@ export function createNoteDraft(id: string, opened: Note | null, writer: NoteWri
   let wanted: NoteInput = { id, title: "", body: "", pinned: false, ...opened };
   let fields = { title: inspect("title", wanted.title), body: inspect("body", wanted.body) };
   let failure: string | null = null;
+  let edits = 0;
   let isWriting = false;
   let isClosed = false;
 
@@ -76,7 +78,7 @@ export function createNoteDraft(id: string, opened: Note | null, writer: NoteWri
 
   function snapshot(): DraftState {
     const updatedAt = stored?.updatedAt ?? null;
-    return { ...fields, status: status(), pinned: wanted.pinned, failure, updatedAt };
+    return { ...fields, status: status(), pinned: wanted.pinned, edits, failure, updatedAt };
   }
 
   const state = createStore<DraftState>(snapshot);
@@ -115,12 +117,14 @@ export function createNoteDraft(id: string, opened: Note | null, writer: NoteWri
     type(field, text) {
       fields = { ...fields, [field]: inspect(field, text) };
       if (!fields[field].problem) wanted = { ...wanted, [field]: text };
+      edits++;
       publish();
     },
     typedText: (field) => fields[field].text,
     togglePin() {
       wanted = { ...wanted, pinned: !wanted.pinned };
       publish();
+      return inTurn(store);
     },
     flush: () => inTurn(store),
     finish: () => inTurn(() => (stored && isBlankNote(wanted) ? remove() : store())),
