@@ -13,6 +13,9 @@ const fresh = () => ({
   handedOver: [],
   hasLinkApps: true,
   openedLinks: [],
+  sharedTexts: [],
+  /** The owner backs out of the call prompt or the share sheet. */
+  cancelsHandOff: false,
   log: [],
 });
 
@@ -80,7 +83,21 @@ export const sharing = {
 
 export const linking = {
   canOpenURL: async () => device.hasLinkApps,
-  openURL: async (url) => device.openedLinks.push(url),
+  async openURL(url) {
+    if (device.cancelsHandOff) throw new Error(`Unable to open URL: ${url}`);
+    device.openedLinks.push(url);
+  },
 };
+
+export const textSharing = {
+  dismissedAction: "dismissedAction",
+  async share({ title, message }) {
+    device.sharedTexts.push({ subject: title, body: message });
+    return { action: device.cancelsHandOff ? "dismissedAction" : "sharedAction" };
+  },
+};
+jest.mock("react-native/Libraries/Share/Share", () => ({
+  default: jest.requireActual("./device").textSharing,
+}));
 
 export const localization = { getLocales: () => [{ decimalSeparator: device.decimalSeparator }] };

@@ -10,13 +10,14 @@ import { Screen } from "@/src/components/ui/screens/Screen";
 import { ScrollingPage } from "@/src/components/ui/screens/ScrollingPage";
 import { AppText } from "@/src/components/ui/text/AppText";
 import { Heading } from "@/src/components/ui/text/Heading";
-import { useContactDeletion, useReach } from "@/src/hooks/data/contacts";
+import { useContactDeletion } from "@/src/hooks/data/contacts";
+import { useDialer, useMail } from "@/src/hooks/data/handOff";
 import type { Contact } from "@/src/types/contact";
 import { t } from "@/src/utils/i18n";
 
 function ContactFacts({ contact }: { contact: Contact }): ReactElement {
   const { phone, email } = contact;
-  const [call, write] = [useReach("phone"), useReach("email")];
+  const [dialer, mail] = [useDialer(), useMail()];
   const none = t("common.none");
   return (
     <View className="gap-2">
@@ -32,10 +33,14 @@ function ContactFacts({ contact }: { contact: Contact }): ReactElement {
       />
       <ButtonRow>
         {phone !== null && (
-          <AppButton grow label={t("contacts.call")} onPress={() => call(phone)} />
+          <AppButton grow label={t("contacts.call")} onPress={() => dialer.run(phone)} />
         )}
         {email !== null && (
-          <AppButton grow label={t("contacts.email")} onPress={() => write(email)} />
+          <AppButton
+            grow
+            label={t("contacts.email")}
+            onPress={() => mail.run({ address: email })}
+          />
         )}
       </ButtonRow>
     </View>

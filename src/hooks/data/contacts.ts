@@ -1,9 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
-import { openDialer, openMail } from "@/src/services/device/links";
 import { repository } from "@/src/services/repository";
 import { markSaved } from "@/src/stores/justSaved";
-import { showToast } from "@/src/stores/toast";
 import type {
   Contact,
   ContactFilter,
@@ -11,12 +9,11 @@ import type {
   ContactKind,
   ContactSummary,
 } from "@/src/types/contact";
-import { t } from "@/src/utils/i18n";
 
 import { recordKey } from "./cache";
 import { usePagedRows, type PagedRows } from "./usePagedRows";
 import { useOpeningQuery, useShownQuery } from "./useReads";
-import { useTapWrite, useWrite, type Write } from "./useWrite";
+import { useWrite, type Write } from "./useWrite";
 
 const { contacts } = repository;
 
@@ -43,10 +40,4 @@ export function useContactSave(kind: ContactKind, id?: string): Write<Partial<Co
 
 export function useContactDeletion(id: string): Write {
   return useWrite(() => contacts.delete(id));
-}
-
-export function useReach(way: "phone" | "email"): (address: string) => void {
-  return useTapWrite(way === "phone" ? openDialer : openMail, (isOpened) => {
-    if (!isOpened) showToast(t("contacts.noApp"));
-  });
 }

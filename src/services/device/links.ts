@@ -1,26 +1,32 @@
 import { canOpenURL, openURL } from "expo-linking";
+import { Platform } from "react-native";
 
+import type { HandOffOutcome, TextMessage } from "@/src/types/handOff";
 import { logFailure } from "@/src/utils/logger";
 
-/** Resolves to whether an app took the link. */
-async function handOff(url: string): Promise<boolean> {
-  try {
-    if (!(await canOpenURL(url))) return false;
-    await openURL(url);
-    return true;
-  } catch (error) {
-    logFailure("handOff", error);
-    return false;
-  }
+/** The outcome of a hand-off that the system turned down. */
+export function noApp(error: unknown): HandOffOutcome {
+  logFailure("handOff", error);
+  return "noApp";
 }
 
-export function openDialer(phone: string): Promise<boolean> {
+function openLink(url: string, onRejected = noApp): Promise<HandOffOutcome> {
+  const open = (): Promise<HandOffOutcome> => openURL(url).then(() => "opened", onRejected);
+  return canOpenURL(url).then((hasApp) => (hasApp ? open() : "noApp"), noApp);
+}
+
+export function openDialer(phone: string): Promise<HandOffOutcome> {
   const isInternational = /^\D*\+/.test(phone);
   // In "+44 (0)20…" the bracketed zero is only dialled without the country code.
   const dialled = isInternational ? phone.replace("(0)", "") : phone;
-  return handOff(`tel:${isInternational ? "+" : ""}${dialled.replace(/\D/g, "")}`);
+  const url = `tel:${isInternational ? "+" : ""}${dialled.replace(/\D/g, "")}`;
+  // iOS asks before it dials, and rejects if the owner cancels.
+  return openLink(url, Platform.OS === "ios" ? () => "cancelled" : noApp);
 }
 
-export function openMail(address: string): Promise<boolean> {
-  return handOff(`mailto:${address.split("@").map(encodeURIComponent).join("@")}`);
+export function openMail(address: string, message?: TextMessage): Promise<HandOffOutcome> {
+  const url = `mailto:${address.split("@").map(encodeURIComponent).join("@")}`;
+  if (!message) return openLink(url);
+  const body = encodeURIComponent(message.body.replace(/\r?\n/g, "\r\n"));
+  return openLink(`${url}?subject=${encodeURIComponent(message.subject)}&body=${body}`);
 }
