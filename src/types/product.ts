@@ -4,6 +4,7 @@ export interface ProductInput {
   sku: string | null;
   quantity: number;
   unitPriceMinor: number;
+  costMinor: number | null;
   lowStockLevel: number | null;
   supplierId: string | null;
   description: string | null;
@@ -50,4 +51,18 @@ export type ProductFilter =
   | { kind: "supplier"; supplierId: string }
   | { kind: "search"; search: string };
 
-export type StockLine = Omit<ProductSummary, "id"> & Pick<Product, "supplierName">;
+export type StockLine = Omit<ProductSummary, "id"> &
+  Pick<Product, "supplierName" | "costMinor" | "description">;
+
+/** A product's price or cost, before and after a change of decimals. */
+export interface PriceChange {
+  name: string;
+  beforeMinor: number;
+  afterMinor: number;
+}
+
+export interface RescalePreview {
+  roundedCount: number;
+  rounded: PriceChange | null;
+  tooLarge: PriceChange | null;
+}

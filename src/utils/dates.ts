@@ -24,3 +24,8 @@ export function formatDay(timestamp: string, today: number): string {
   if (near === "today") return formatMoment(timestamp, today);
   return near ? t("dates.yesterday") : time.format("D MMM YYYY");
 }
+
+/** The local month of a moment, as "2026-12". */
+export function monthOf(time: dayjs.ConfigType): string {
+  return dayjs(time).format("YYYY-MM");
+}

@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import { MOVEMENT_KINDS } from "@/src/types/ledger";
 import { plainNumberText } from "@/src/utils/characters";
 import { t } from "@/src/utils/i18n";
 
@@ -9,7 +10,9 @@ import { MAX_QUANTITY, readCount } from "./product";
 export const DIRECTIONS = ["add", "remove"] as const;
 export type Direction = (typeof DIRECTIONS)[number];
 
-const reason = optionalText(100);
+export const reasonSchema = optionalText(100);
+const kind = z.enum(MOVEMENT_KINDS);
+const delta = z.int({ error: () => t("invalid.count.tooManyDecimals") });
 const SIGN_SPAN = 8;
 
 /** The direction that a typed +, - or − asks for, and the amount without that sign. */
@@ -35,14 +38,20 @@ export function quantityProblem(quantityAfter: number): string | null {
 }
 
 export const movementSchema = z.object({
-  delta: z
-    .int({ error: () => t("invalid.count.tooManyDecimals") })
-    .check(z.refine((delta) => delta !== 0, { error: () => t("invalid.zeroAmount") })),
-  reason,
+  delta: delta.check(z.refine((units) => units !== 0, { error: () => t("invalid.zeroAmount") })),
+  kind,
+  reason: reasonSchema,
+});
+
+export const entrySchema = z.object({
+  kind,
+  lines: z.array(z.object({ productId: z.string(), delta, kind: z.optional(kind) })),
+  contactId: z.nullish(z.string()),
+  reason: z.optional(reasonSchema),
 });
 
 export const adjustmentFormSchema = z.object({
   direction: z.enum(DIRECTIONS),
   amount: textInput(readAmount),
-  reason,
+  reason: reasonSchema,
 });

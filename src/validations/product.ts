@@ -9,7 +9,8 @@ import { readTypedNumber } from "@/src/utils/typedNumber";
 import { optionalText, requiredName, textInput, wholeNumber, type Checked } from "./fields";
 
 export const MAX_QUANTITY = 9_999_999;
-const MAX_PRICE_MINOR = 99_999_999_999;
+export const MAX_PRICE_MINOR = 99_999_999_999;
+export const PRODUCT_LIMITS = { name: 80, sku: 40, description: 500 };
 
 export interface PriceFormat extends Currency {
   deviceUsesComma: boolean;
@@ -38,21 +39,28 @@ export function readPrice(typed: string, format: PriceFormat): Checked<number> {
 }
 
 export const productSchema = z.object({
-  name: requiredName(80),
+  name: requiredName(PRODUCT_LIMITS.name),
   categoryId: textInput<string>((id) =>
     id ? { value: id } : { message: t("invalid.categoryMissing") },
   ),
-  sku: optionalText(40),
+  sku: optionalText(PRODUCT_LIMITS.sku),
   quantity: wholeNumber(MAX_QUANTITY),
   unitPriceMinor: wholeNumber(MAX_PRICE_MINOR),
+  costMinor: z.nullable(wholeNumber(MAX_PRICE_MINOR)),
   lowStockLevel: z.nullable(wholeNumber(MAX_QUANTITY)),
   supplierId: z.nullable(z.string()),
-  description: optionalText(500),
+  description: optionalText(PRODUCT_LIMITS.description),
 });
 
 export const productEditSchema = z.partial(productSchema);
 
 export type ProductFormValues = Record<keyof z.input<typeof productSchema>, string | null>;
+
+function optionalNumber(
+  read: (typed: string) => Checked<number>,
+): z.ZodMiniType<number | null, string | null> {
+  return textInput<number | null>((typed) => (typed.trim() === "" ? { value: null } : read(typed)));
+}
 
 /** The same rules for a form, where numbers are typed text. */
 export function productFormSchema(
@@ -61,8 +69,7 @@ export function productFormSchema(
   return z.extend(productSchema, {
     quantity: textInput(readCount),
     unitPriceMinor: textInput((typed) => readPrice(typed, format)),
-    lowStockLevel: textInput<number | null>((typed) =>
-      typed.trim() === "" ? { value: null } : readCount(typed),
-    ),
+    costMinor: optionalNumber((typed) => readPrice(typed, format)),
+    lowStockLevel: optionalNumber(readCount),
   });
 }

@@ -87,12 +87,15 @@ function startingValues(
   { product, category }: ProductFormProps,
   decimals: number,
 ): ProductFormValues {
+  const typed = (minor: number | null = null): string =>
+    minor === null ? "" : formatDecimal(minor, decimals);
   return {
     name: product?.name ?? "",
     categoryId: product ? product.categoryId : category.id,
     sku: product?.sku ?? "",
     quantity: String(product?.quantity ?? ""),
-    unitPriceMinor: product ? formatDecimal(product.unitPriceMinor, decimals) : "",
+    unitPriceMinor: typed(product?.unitPriceMinor),
+    costMinor: typed(product?.costMinor),
     lowStockLevel: String(product?.lowStockLevel ?? ""),
     supplierId: product?.supplierId ?? null,
     description: product?.description ?? "",
@@ -139,6 +142,13 @@ export function ProductForm(props: ProductFormProps): ReactElement {
         label={t("products.unitPrice")}
       />
       <ValuePreview control={control} />
+      <TextField
+        optional
+        control={control}
+        name="costMinor"
+        kind="price"
+        label={t("products.cost")}
+      />
       <TextField
         optional
         control={control}

@@ -1,37 +1,84 @@
+import type { MovementKind } from "@/src/types/ledger";
 import type { Movement } from "@/src/types/product";
-import { Refusal } from "@/src/utils/errors";
+import { t } from "@/src/utils/i18n";
+import { ProductRefusal } from "@/src/utils/stock";
 import { quantityProblem } from "@/src/validations/movement";
 
 import type { Sql } from "../database/connection";
 
-import { insertRow, timestamp, updateRow } from "./rows";
+import { batchesOf } from "./batches";
+import { readInputs } from "./productInputs";
 
 const MOVEMENTS_SHOWN = 20;
+
+export interface Line {
+  productId: string;
+  delta: number;
+  kind: MovementKind;
+  /** The product's own unless given. A movement from before the ledger has no price to give. */
+  unitPriceMinor?: number | null;
+  costMinor?: number | null;
+}
+
+export interface PlannedMovement extends Required<Line> {
+  quantityAfter: number;
+}
 
 export function latestMovements(sql: Sql, productId: string): Promise<Movement[]> {
   return sql.getAllAsync<Movement>(
     `SELECT id, delta, reason, quantity_after AS quantityAfter, created_at AS createdAt
-     FROM movements WHERE product_id = ? ORDER BY seq DESC LIMIT ${MOVEMENTS_SHOWN}`,
+     FROM movements WHERE product_id = ? ORDER BY entry_seq DESC, seq DESC LIMIT ${MOVEMENTS_SHOWN}`,
     [productId],
   );
 }
 
-/** The only way in which a stored quantity changes. Call it inside a write. */
-export async function recordMovement(
-  sql: Sql,
-  productId: string,
-  { delta, reason, quantityAfter }: Omit<Movement, "id" | "createdAt">,
-): Promise<void> {
-  const problem = quantityProblem(quantityAfter);
-  if (problem) throw new Refusal("quantityOutOfRange", problem, "amount");
-  const now = timestamp();
-  await updateRow(sql, "products", productId, { quantity: quantityAfter, updated_at: now });
-  await insertRow(sql, "movements", {
-    id: sql.newId(),
-    product_id: productId,
-    delta,
-    reason,
-    quantity_after: quantityAfter,
-    created_at: now,
+/** What each line would leave in stock, and at which price. Refuses the first that cannot be. */
+export async function planMovements(sql: Sql, lines: Line[]): Promise<PlannedMovement[]> {
+  const stock = await readInputs(
+    sql,
+    lines.map(({ productId }) => productId),
+  );
+  return lines.map((line) => {
+    const product = stock.get(line.productId);
+    if (!product) throw new ProductRefusal("missing", t("missing.product"), line.productId);
+    product.quantity += line.delta;
+    const problem = quantityProblem(product.quantity);
+    if (problem) {
+      throw new ProductRefusal(
+        "quantityOutOfRange",
+        problem,
+        line.productId,
+        product.name,
+        "amount",
+      );
+    }
+    return {
+      costMinor: product.costMinor,
+      ...line,
+      unitPriceMinor: line.unitPriceMinor ?? product.unitPriceMinor,
+      quantityAfter: product.quantity,
+    };
   });
+}
+
+/** The only way in which a stored quantity changes: a trigger applies each movement. */
+export async function insertMovements(
+  sql: Sql,
+  entryId: string,
+  movements: PlannedMovement[],
+): Promise<void> {
+  for (const batch of batchesOf(movements)) {
+    const rows = batch.map((line) => [
+      ...[sql.newId(), line.productId, line.kind, line.delta],
+      ...[line.quantityAfter, line.unitPriceMinor, line.costMinor],
+    ]);
+    await sql.runAsync(
+      `INSERT INTO movements (entry_seq, created_at, reason, id, product_id, kind, delta,
+         quantity_after, unit_price_minor, cost_minor)
+       SELECT e.seq, e.created_at, e.reason, value->>0, value->>1, value->>2, value->>3,
+         value->>4, value->>5, value->>6
+       FROM entries e CROSS JOIN json_each(?) WHERE e.id = ?`,
+      [JSON.stringify(rows), entryId],
+    );
+  }
 }

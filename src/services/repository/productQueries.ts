@@ -10,6 +10,7 @@ import type { Sql } from "../database/connection";
 
 import { latestMovements } from "./movements";
 import { matching, type ListQuery } from "./paging";
+import { INPUT_FIELDS } from "./productInputs";
 import { selectRecords, type Clause } from "./records";
 
 const LINE = {
@@ -56,9 +57,7 @@ export async function findProduct(sql: Sql, id: string): Promise<Product | null>
   const fields = {
     id: "p.id",
     ...LINE,
-    description: "p.description",
-    categoryId: "p.category_id",
-    supplierId: "p.supplier_id",
+    ...INPUT_FIELDS,
     supplierName: "s.name",
   };
   const [row] = await selectRecords<Omit<Product, "movements">>(sql, fields, [
@@ -70,7 +69,9 @@ export async function findProduct(sql: Sql, id: string): Promise<Product | null>
 
 /** Every product, or those of one category, in category and name order. */
 export function readStockLines(sql: Sql, categoryId: string | null): Promise<StockLine[]> {
-  return selectRecords<StockLine>(sql, { ...LINE, supplierName: "s.name" }, [
+  const { costMinor, description } = INPUT_FIELDS;
+  const fields = { ...LINE, costMinor, description, supplierName: "s.name" };
+  return selectRecords<StockLine>(sql, fields, [
     `FROM categories c CROSS JOIN products p ON p.category_id = c.id ${WITH_SUPPLIER}
      WHERE c.id = coalesce(?, c.id) ORDER BY c.sort_key, c.name_key, ${ORDERS.name}`,
     categoryId,

@@ -6,77 +6,22 @@ import type {
   ProductSave,
   ProductSummary,
 } from "@/src/types/product";
-import { Refusal } from "@/src/utils/errors";
-import { sortKey, uniqueKey } from "@/src/utils/fold";
-import { t } from "@/src/utils/i18n";
-import { searchText } from "@/src/utils/search";
-import { accept } from "@/src/validations/fields";
-import { movementSchema } from "@/src/validations/movement";
-import { productEditSchema, productSchema } from "@/src/validations/product";
 
 import type { Sql } from "../database/connection";
 
-import { insertCategory, requireCategory } from "./categories";
-import { recordMovement } from "./movements";
+import { insertCategory } from "./categories";
+import { adjustStock } from "./entries";
+import { openMonth } from "./months";
 import { readPage } from "./paging";
 import { findProduct, productListQuery, readStockLines } from "./productQueries";
-import {
-  creationStamps,
-  deleteRow,
-  insertRow,
-  mustExist,
-  timestamp,
-  updateRow,
-  type Columns,
-} from "./rows";
+import { insertProducts, updateProducts } from "./productWrites";
+import { previewRescale } from "./repricing";
+import { deleteRow, mustExist } from "./rows";
 
 type PriceExample = Pick<Product, "name" | "unitPriceMinor">;
 
 async function requireProduct(sql: Sql, id: string): Promise<Product> {
   return mustExist(await findProduct(sql, id), "product");
-}
-
-async function storedQuantity(sql: Sql, id: string): Promise<number> {
-  const row = await sql.getFirstAsync<{ quantity: number }>(
-    "SELECT quantity FROM products WHERE id = ?",
-    [id],
-  );
-  return mustExist(row, "product").quantity;
-}
-
-async function unusedSkuKey(sql: Sql, id: string, sku: string): Promise<string> {
-  const key = uniqueKey(sku);
-  const owner = await sql.getFirstAsync<{ name: string }>(
-    "SELECT name FROM products WHERE sku_key = ? AND id <> ?",
-    [key, id],
-  );
-  if (owner) throw new Refusal("duplicateSku", t("refusal.duplicateSku", owner), "sku");
-  return key;
-}
-
-/** The columns of the fields given, once their links and SKU have been checked. */
-async function checkedColumns(sql: Sql, id: string, edit: Partial<ProductInput>): Promise<Columns> {
-  if (edit.categoryId) await requireCategory(sql, edit.categoryId);
-  if (edit.supplierId) {
-    const source = "SELECT 1 FROM contacts WHERE id = ? AND kind = 'supplier'";
-    mustExist(await sql.getFirstAsync(source, [edit.supplierId]), "supplier");
-  }
-  const columns = {
-    category_id: edit.categoryId,
-    name: edit.name,
-    sku: edit.sku,
-    sku_key: edit.sku && (await unusedSkuKey(sql, id, edit.sku)),
-    unit_price_minor: edit.unitPriceMinor,
-    low_stock_level: edit.lowStockLevel,
-    supplier_id: edit.supplierId,
-    description: edit.description,
-  };
-  const given = Object.entries(columns).filter(([, value]) => value !== undefined);
-  return Object.fromEntries(given) as Columns;
-}
-
-function keyColumns(name: string, sku: string | null): Columns {
-  return { sort_key: sortKey(name), search_text: searchText(name, sku) };
 }
 
 function listProducts(
@@ -97,29 +42,17 @@ function priceExample(sql: Sql): Promise<PriceExample | null> {
 }
 
 async function insertProduct(sql: Sql, input: Partial<ProductInput>): Promise<Product> {
-  const id = sql.newId();
-  const product = accept(productSchema, input);
-  await insertRow(sql, "products", {
-    id,
-    quantity: product.quantity,
-    ...(await checkedColumns(sql, id, product)),
-    ...keyColumns(product.name, product.sku),
-    ...creationStamps(),
-  });
-  return requireProduct(sql, id);
+  const [id] = await insertProducts(sql, [input]);
+  return requireProduct(sql, id as string);
 }
 
 /** A field that is left out stays as it is stored. */
-async function updateProduct(sql: Sql, id: string, input: Partial<ProductInput>): Promise<Product> {
-  const edit = accept(productEditSchema, input);
-  const stored = await requireProduct(sql, id);
-  const { name = stored.name, sku = stored.sku, quantity = stored.quantity } = edit;
-  await updateRow(sql, "products", id, {
-    ...(await checkedColumns(sql, id, edit)),
-    ...keyColumns(name, sku),
-    updated_at: timestamp(),
-  });
-  if (quantity !== stored.quantity) await adjustStock(sql, id, quantity - stored.quantity);
+async function updateProduct(
+  sql: Sql,
+  id: string,
+  fields: Partial<ProductInput>,
+): Promise<Product> {
+  await updateProducts(sql, [{ id, fields }]);
   return requireProduct(sql, id);
 }
 
@@ -131,26 +64,20 @@ async function saveProduct(sql: Sql, { id, fields, newCategory }: ProductSave): 
   return id ? updateProduct(sql, id, input) : insertProduct(sql, input);
 }
 
-/** Resolves to the quantity that is left. */
-async function adjustStock(
-  sql: Sql,
-  productId: string,
-  delta: number,
-  reason: string | null = null,
-): Promise<number> {
-  const movement = accept(movementSchema, { delta, reason });
-  const quantityAfter = (await storedQuantity(sql, productId)) + delta;
-  await recordMovement(sql, productId, { ...movement, quantityAfter });
-  return quantityAfter;
-}
-
-/** The foreign key deletes its movements. */
-function deleteProduct(sql: Sql, id: string): Promise<void> {
-  return deleteRow(sql, "products", id);
+/** The foreign key deletes its movements. Its figures stay in the statements. */
+async function deleteProduct(sql: Sql, id: string): Promise<void> {
+  await openMonth(sql);
+  await deleteRow(sql, "products", id);
 }
 
 export const productSteps = {
-  reads: { list: listProducts, get: findProduct, stockLines: readStockLines, priceExample },
+  reads: {
+    list: listProducts,
+    get: findProduct,
+    stockLines: readStockLines,
+    priceExample,
+    previewRescale,
+  },
   writes: {
     insert: insertProduct,
     update: updateProduct,
