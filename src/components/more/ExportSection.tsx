@@ -2,35 +2,33 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { CategoryPicker } from "@/src/components/stock/CategoryPicker";
-import { AppButton } from "@/src/components/ui/buttons/AppButton";
-import { Failure } from "@/src/components/ui/feedback/Problem";
 import { PickerField } from "@/src/components/ui/fields/PickerField";
-import { SwitchRow } from "@/src/components/ui/fields/SwitchRow";
 import { AppText } from "@/src/components/ui/text/AppText";
 import { Heading } from "@/src/components/ui/text/Heading";
 import { useCategory } from "@/src/hooks/data/categories";
 import { useStockExport } from "@/src/hooks/data/export";
-import { useCurrency, useLastExportAt } from "@/src/hooks/data/settings";
+import { useLastExportAt } from "@/src/hooks/data/settings";
 import { useToday } from "@/src/hooks/ui/useToday";
 import { formatMoment } from "@/src/utils/dates";
 import { t } from "@/src/utils/i18n";
 
+import { ExportControls } from "./ExportControls";
+
 export function ExportSection(): ReactElement {
-  const { decimals } = useCurrency();
   const lastExportAt = useLastExportAt();
   const today = useToday();
   const [chosenId, setChosenId] = useState("");
-  const [byEmail, setByEmail] = useState(true);
   // Read, not remembered: the category can be renamed or deleted while this tab waits.
   const category = useCategory(chosenId).data;
   const categoryId = category === null || chosenId === "" ? null : chosenId;
-  const { run, isBusy, error } = useStockExport();
+  const write = useStockExport(categoryId);
 
   return (
-    <View className="gap-3">
-      <Heading>{t("export.title")}</Heading>
+    <View className="gap-2">
+      <Heading>{t("export.action")}</Heading>
       <PickerField
-        label={t("products.category")}
+        isInline
+        label={t("export.include")}
         chosen={categoryId ? (category?.name ?? "") : t("export.allCategories")}
       >
         {(close) => (
@@ -45,13 +43,7 @@ export function ExportSection(): ReactElement {
           />
         )}
       </PickerField>
-      <SwitchRow label={t("export.byEmail")} isOn={byEmail} onChange={setByEmail} />
-      <AppButton
-        label={t("export.action")}
-        isBusy={isBusy}
-        onPress={() => run({ categoryId, byEmail, decimals })}
-      />
-      <Failure error={error} otherwise={t("export.failed")} />
+      <ExportControls write={write} />
       {lastExportAt !== null && (
         <AppText size="caption" tone="quiet">
           {t("export.last", { when: formatMoment(lastExportAt, today) })}

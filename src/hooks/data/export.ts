@@ -1,34 +1,43 @@
 import { deliverExport } from "@/src/services/device/exportFile";
-import { buildStockCsv } from "@/src/services/export/stockCsv";
+import { stockTable } from "@/src/services/export/stockTable";
+import { tableToFile } from "@/src/services/export/tableFile";
 import { repository } from "@/src/services/repository";
 import { showToast } from "@/src/stores/toast";
-import type { ExportOutcome } from "@/src/types/export";
+import type { ExportTable, TableFormat } from "@/src/types/export";
 import { Refusal } from "@/src/utils/errors";
 import { t } from "@/src/utils/i18n";
 import { inBackground } from "@/src/utils/logger";
 
+import { useCurrency } from "./settings";
 import { useWrite, type Write } from "./useWrite";
 
-interface ExportRequest {
-  categoryId: string | null;
+export interface ExportRequest {
+  format: TableFormat;
   byEmail: boolean;
-  decimals: number;
 }
 
-async function exportStock({
-  categoryId,
-  byEmail,
-  decimals,
-}: ExportRequest): Promise<ExportOutcome> {
-  const lines = await repository.products.stockLines(categoryId);
-  if (lines.length === 0) throw new Refusal("nothingToExport", t("refusal.nothingToExport"));
-  return deliverExport(await buildStockCsv(lines, decimals, new Date()), byEmail);
+/** Makes a file of the table, hands it over and says what became of it. */
+export function useTableExport(
+  readTable: (format: TableFormat) => Promise<ExportTable>,
+  onExported?: () => void,
+): Write<ExportRequest> {
+  return useWrite(
+    async ({ format, byEmail }: ExportRequest) =>
+      deliverExport(await tableToFile(await readTable(format), format), byEmail),
+    (outcome) => {
+      showToast(t(`export.outcome.${outcome}`));
+      if (outcome !== "cancelled") onExported?.();
+    },
+  );
 }
 
-export function useStockExport(): Write<ExportRequest> {
-  return useWrite(exportStock, (outcome) => {
-    showToast(t(`export.outcome.${outcome}`));
-    // The file has left, so failing to note the time does not make it a failed export.
-    if (outcome !== "cancelled") inBackground("task", repository.settings.recordExport());
-  });
+export function useStockExport(categoryId: string | null): Write<ExportRequest> {
+  const { decimals } = useCurrency();
+  async function readTable(format: TableFormat): Promise<ExportTable> {
+    const lines = await repository.products.stockLines(categoryId);
+    if (lines.length === 0) throw new Refusal("nothingToExport", t("refusal.nothingToExport"));
+    return stockTable(lines, decimals, new Date(), format);
+  }
+  // The file has left, so failing to note the time does not make it a failed export.
+  return useTableExport(readTable, () => inBackground("task", repository.settings.recordExport()));
 }

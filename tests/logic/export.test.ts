@@ -1,7 +1,9 @@
+import { read, utils } from "@e965/xlsx";
 import { parse } from "csv-parse/sync";
 import * as fc from "fast-check";
 
-import { buildStockCsv } from "@/src/services/export/stockCsv";
+import { stockTable } from "@/src/services/export/stockTable";
+import { tableToFile } from "@/src/services/export/tableFile";
 
 import { contactInput, openToolShop, productInput, SEED } from "../support/shop";
 
@@ -15,10 +17,15 @@ const line = (changes = {}) => ({
   unitPriceMinor: 150,
   lowStockLevel: null,
   supplierName: null,
+  costMinor: null,
+  description: null,
   ...changes,
 });
+const bytesOf = async (table, format) => Buffer.from((await tableToFile(table, format)).bytes);
 const csvOf = async (lines, decimals = 2) =>
-  Buffer.from((await buildStockCsv(lines, decimals, new Date())).bytes).toString();
+  String(await bytesOf(stockTable(lines, decimals, new Date(), "csv"), "csv"));
+const sheetOf = async (table) => read(await bytesOf(table, "xlsx")).Sheets[table.sheet];
+const valuesOf = (sheet) => utils.sheet_to_json(sheet, { header: 1, defval: null });
 
 test.each([
   [{ name: 'Shirt, "Blue"' }, 'Tools,"Shirt, ""Blue""",,2,1.50,3.00,,'],
@@ -67,4 +74,38 @@ test("lines come in category and name order, for all categories or one", async (
     { categoryName: "Tools", name: "Nail 10", unitPriceMinor: 99_999_999_999 },
   ]);
   expect(await shop.products.stockLines(bakery.id)).toHaveLength(1);
+});
+
+test("a workbook types text as text and numbers as numbers, and adds Cost and Description", async () => {
+  const saw = line({ name: "=1+1", sku: "007", costMinor: 123450, description: "a <b> & c\nd" });
+  const sheet = await sheetOf(stockTable([saw], 2, new Date(), "xlsx"));
+  expect(valuesOf(sheet)).toEqual([
+    [...HEADER.trim().split(","), "Cost", "Description"],
+    ["Tools", "=1+1", "007", 2, 1.5, 3, null, null, 1234.5, "a <b> & c\nd"],
+  ]);
+  expect([sheet.B2.f, sheet.I2.w]).toEqual([undefined, "1,234.50"]);
+});
+
+test("no number loses a digit or its sign, in either format", async () => {
+  const row = [
+    -3,
+    { minor: -5 },
+    { minor: 999_999_999_999_999n },
+    { minor: 10n ** 15n + 1n },
+    "-3",
+  ];
+  const table = { sheet: "Statement", decimals: 2, rows: [row] };
+  expect(String(await bytesOf(table, "csv"))).toBe(
+    `\ufeff-3,-0.05,9999999999999.99,10000000000000.01,"'-3"\r\n`,
+  );
+  expect(valuesOf(await sheetOf(table))).toEqual([
+    [-3, -0.05, 9999999999999.99, "10000000000000.01", "-3"],
+  ]);
+});
+
+test("another reader gets any text back from a workbook", async () => {
+  const unit = fc.constantFrom(..."a<>&\"'\t\n\x01 绿😀", "_x0041_", "_x0041", "&amp;");
+  const texts = fc.sample(fc.string({ unit, minLength: 1 }), { seed: SEED, numRuns: 600 });
+  const rows = texts.map((text) => [text]);
+  expect(valuesOf(await sheetOf({ sheet: "Stock", decimals: 0, rows }))).toEqual(rows);
 });

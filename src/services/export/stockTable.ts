@@ -1,0 +1,42 @@
+import dayjs from "dayjs";
+
+import type { ExportCell, ExportTable, TableFormat } from "@/src/types/export";
+import type { StockLine } from "@/src/types/product";
+import { t } from "@/src/utils/i18n";
+import { lineValue } from "@/src/utils/stock";
+
+// Other programs rely on the CSV's columns, so only a workbook has Cost and Description.
+const COLUMN_COUNT: Record<TableFormat, number> = { csv: 8, xlsx: 10 };
+
+function cellsOf(
+  line: StockLine & { costMinor?: number | null; description?: string | null },
+): ExportCell[] {
+  return [
+    line.categoryName,
+    line.name,
+    line.sku,
+    line.quantity,
+    { minor: line.unitPriceMinor },
+    { minor: lineValue(line) },
+    line.lowStockLevel,
+    line.supplierName,
+    line.costMinor == null ? null : { minor: line.costMinor },
+    line.description ?? null,
+  ];
+}
+
+export function stockTable(
+  lines: StockLine[],
+  decimals: number,
+  at: Date,
+  format: TableFormat,
+): ExportTable {
+  const rows = [t("export.columns", { returnObjects: true }), ...lines.map(cellsOf)];
+  return {
+    name: `stock-${dayjs(at).format("YYYYMMDD-HHmm")}`,
+    subject: t("export.subject", { date: dayjs(at).format("YYYY-MM-DD") }),
+    sheet: t("export.sheet"),
+    decimals,
+    rows: rows.map((row) => row.slice(0, COLUMN_COUNT[format])),
+  };
+}
