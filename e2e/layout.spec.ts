@@ -1,7 +1,7 @@
 // Walks every screen at each size, and leaves a screenshot of each in test-results/.
 import { contactInput, noteInput, productInput } from "../tests/support/shop";
 
-import { expect, test } from "./app";
+import { test } from "./app";
 import { SIZES, startAt } from "./look";
 
 const long = (start, length) =>
