@@ -5,7 +5,7 @@ process.env.PORT = process.env.TEST_PORT ?? "8091";
 
 export default defineConfig({
   testDir: "e2e",
-  testIgnore: process.env.CATALOGUE ? [] : ["catalogue.spec.ts"],
+  testIgnore: process.env.CATALOGUE ? [] : ["*catalogue.spec.ts"],
   fullyParallel: true,
   forbidOnly: true,
   timeout: 120_000,
