@@ -1,8 +1,9 @@
-/** Direction marks, zero-width characters and soft hyphens, which come along with a paste. */
-export const INVISIBLE = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-
-/** Every hyphen, dash and minus sign other than the ASCII one. */
-const DASHES = /[\u2010-\u2015\u2212]/g;
+/**
+ * What comes along unseen with a paste or a scan: control codes, soft hyphens, direction marks,
+ * zero-width characters, fillers and variation selectors.
+ */
+export const INVISIBLE =
+  /[\x01-\x08\x0e-\x1f\x7f-\x9f\u00ad\u034f\u061c\u115f\u1160\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\u3164\ufe00-\ufe0f\ufeff\uffa0]/g;
 
 /**
  * Puts a NUL wherever text cannot be stored: SQLite ends text at a NUL, and UTF-8 has no form for
@@ -23,22 +24,36 @@ export function countCharacters(text: string): number {
   return count;
 }
 
-// Arabic, Persian, Devanagari, Bengali and Thai number pads.
-const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0e50-\u0e59]/g;
-const ZEROS = [0x0e50, 0x09e6, 0x0966, 0x06f0, 0x0660];
+const FULL_WIDTH = /[\uff01-\uff5e\uffe0-\uffe6]/g;
+const DIGIT = /\p{Nd}/u;
+const OTHER_DIGITS = /(?![0-9])\p{Nd}/gu;
+const DASHES = /[\u2010-\u2015\u2043\u2212\ufe58\ufe63]/g;
+const SINGLE_QUOTES = /[‘’‚‛‹›ʻʼ′`´]/g;
+const DOUBLE_QUOTES = /[“”„‟«»″]/g;
 
+/** Unicode keeps the digits of every script in runs from 0 to 9. */
 function asciiDigit(digit: string): string {
-  const code = digit.charCodeAt(0);
-  return String(code - (ZEROS.find((zero) => zero <= code) as number));
+  const code = digit.codePointAt(0) as number;
+  let zero = code;
+  while (DIGIT.test(String.fromCodePoint(zero - 1))) zero--;
+  return String((code - zero) % 10);
 }
 
-/** A typed or pasted number with ASCII digits, spaces and hyphens, and nothing invisible. */
-export function plainNumberText(text: string): string {
+/** Text as a plain keyboard types it: ASCII digits, dashes and quotes, and nothing invisible. */
+export function plainCharacters(text: string): string {
+  if (!/[^ -_a-~]/.test(text)) return text;
   return text
     .replace(INVISIBLE, "")
-    .replace(/[\uff01-\uff5e]/g, (fullWidth) => fullWidth.normalize("NFKC"))
+    .replace(FULL_WIDTH, (wide) => wide.normalize("NFKC"))
     .replace(OTHER_DIGITS, asciiDigit)
     .replace(DASHES, "-")
-    .replace(/\s/g, " ")
-    .trim();
+    .replace(SINGLE_QUOTES, "'")
+    .replace(DOUBLE_QUOTES, '"')
+    .replace(/\u066b/g, ".") // Arabic decimal mark
+    .replace(/\u066c/g, "'"); // Arabic thousands mark
+}
+
+/** A typed or pasted number in plain characters and plain spaces. */
+export function plainNumberText(text: string): string {
+  return plainCharacters(text).replace(/\s/g, " ").trim();
 }

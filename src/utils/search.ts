@@ -1,5 +1,5 @@
 import { markUnstorable } from "./characters";
-import { fold, foldCluster, splitClusters } from "./fold";
+import { fold, foldCluster, splitClusters, unpadBarcode } from "./fold";
 
 export interface TextRun {
   text: string;
@@ -12,7 +12,9 @@ export function searchText(...fields: (string | null)[]): string {
 }
 
 export function searchWords(search: string): string[] {
-  const words = fold(markUnstorable(search)).split(/[\s\0]+/);
+  const words = fold(markUnstorable(search))
+    .split(/[\s\0]+/)
+    .map(unpadBarcode);
   return [...new Set(words)].filter((word) => word !== "");
 }
 

@@ -59,9 +59,7 @@ function chooseReading(text: string, rules: NumberRules): Reading | NumberProble
 export function readTypedNumber(typed: string, rules: NumberRules): TypedNumber {
   if (typed.length > LONGEST_TEXT)
     return { problem: /^\d+$/.test(typed) ? "tooLarge" : "notANumber" };
-  const plain = plainNumberText(typed)
-    .replace(/[’\u066c]/g, "'")
-    .replace(/\u066b/g, ".");
+  const plain = plainNumberText(typed);
   if (plain === "") return { problem: "empty" };
   const text = withoutSymbol(plain, rules.symbol ?? "");
   if (text.startsWith("-")) return { problem: "negative" };

@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import type { HandOffOutcome, TextMessage } from "@/src/types/handOff";
 import { logFailure } from "@/src/utils/logger";
+import { dialledForm } from "@/src/utils/phone";
 
 /** The outcome of a hand-off that the system turned down. */
 export function noApp(error: unknown): HandOffOutcome {
@@ -16,12 +17,8 @@ function openLink(url: string, onRejected = noApp): Promise<HandOffOutcome> {
 }
 
 export function openDialer(phone: string): Promise<HandOffOutcome> {
-  const isInternational = /^\D*\+/.test(phone);
-  // In "+44 (0)20…" the bracketed zero is only dialled without the country code.
-  const dialled = isInternational ? phone.replace("(0)", "") : phone;
-  const url = `tel:${isInternational ? "+" : ""}${dialled.replace(/\D/g, "")}`;
   // iOS asks before it dials, and rejects if the owner cancels.
-  return openLink(url, Platform.OS === "ios" ? () => "cancelled" : noApp);
+  return openLink(`tel:${dialledForm(phone)}`, Platform.OS === "ios" ? () => "cancelled" : noApp);
 }
 
 export function openMail(address: string, message?: TextMessage): Promise<HandOffOutcome> {

@@ -7,13 +7,15 @@ import type {
 } from "@/src/types/contact";
 import type { Page, PageRange } from "@/src/types/paging";
 import { sortKey } from "@/src/utils/fold";
-import { searchText } from "@/src/utils/search";
+import { dialledForm, isPhoneLike, phoneForms, subscriberNumber } from "@/src/utils/phone";
+import { searchText, searchWords } from "@/src/utils/search";
 import { contactSchema } from "@/src/validations/contact";
 import { accept } from "@/src/validations/fields";
 
 import type { Sql } from "../database/connection";
 
-import { matching, readPage, type ListQuery } from "./paging";
+import { readPage, type ListQuery } from "./paging";
+import { joinClauses, type Clause } from "./records";
 import {
   creationStamps,
   deleteRow,
@@ -24,6 +26,17 @@ import {
   type Columns,
 } from "./rows";
 
+const HAS = "instr(search_text, ?)";
+
+/** As in any list, but a phone number is also found however it is punctuated or prefixed. */
+function matchingContact(search: string): Clause {
+  const words = searchWords(search).map((word): Clause =>
+    isPhoneLike(word) ? [`(${HAS} OR ${HAS})`, word, dialledForm(word)] : [HAS, word],
+  );
+  const [everyWord, ...params] = joinClauses([["1"], ...words], " AND ");
+  return [`(${everyWord} OR ${HAS})`, ...params, subscriberNumber(search)];
+}
+
 function listContacts(
   sql: Sql,
   { kind, search }: ContactFilter,
@@ -32,7 +45,7 @@ function listContacts(
   const query: ListQuery<ContactSummary> = {
     fields: { id: "id", name: "name", company: "company", phone: "phone" },
     from: "contacts",
-    where: [["kind = ?", kind], ...matching("search_text", search)],
+    where: [["kind = ?", kind], matchingContact(search)],
     order: ["sort_key", "seq"],
   };
   return readPage(sql, query, range);
@@ -50,12 +63,10 @@ function findContact(sql: Sql, id: string): Promise<Contact | null> {
 function columnsOf(input: Partial<ContactInput>): Columns {
   const contact = accept(contactSchema, input);
   const { name, company, phone } = contact;
-  // People search for a number without its spaces and brackets.
-  const digits = phone?.replace(/[^\d+]/g, "") ?? null;
   return {
     ...contact,
     sort_key: sortKey(name),
-    search_text: searchText(name, company, phone, digits),
+    search_text: searchText(name, company, ...phoneForms(phone)),
   };
 }
 
