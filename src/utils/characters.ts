@@ -5,6 +5,11 @@
 export const INVISIBLE =
   /[\x01-\x08\x0e-\x1f\x7f-\x9f\u00ad\u034f\u061c\u115f\u1160\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\u3164\ufe00-\ufe0f\ufeff\uffa0]/g;
 
+/** Whether the text has nothing to see. */
+export function isBlank(text: string): boolean {
+  return !/[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u.test(text);
+}
+
 /**
  * Puts a NUL wherever text cannot be stored: SQLite ends text at a NUL, and UTF-8 has no form for
  * half of a surrogate pair. No `u` flag: compiled for a phone, it also takes the character before.

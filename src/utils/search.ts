@@ -35,7 +35,8 @@ export function markMatches(text: string, words: string[]): TextRun[] {
   let offset = 0;
   clusters.forEach((cluster, index) => {
     const end = offset + (pieces[index] as string).length;
-    let matched = false;
+    // What folds to nothing, such as an apostrophe, is marked when it lies inside a match.
+    let matched = hits[offset - 1] === 1 && hits[offset] === 1;
     for (; offset < end; offset++) matched ||= hits[offset] === 1;
     const last = runs[runs.length - 1];
     if (last?.matched === matched) last.text += cluster;

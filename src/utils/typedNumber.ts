@@ -25,7 +25,7 @@ interface Reading {
 }
 
 /** What the text says if `mark` is its decimal mark, or null if it cannot be read that way. */
-function readWith(mark: "." | ",", text: string): Reading | null {
+export function readWith(mark: "." | ",", text: string): Reading | null {
   const [whole = "", fraction = "", ...more] = text.split(mark);
   const isWhole = /^\d*$/.test(whole) || GROUPED.test(whole) || GROUPED_IN_LAKHS.test(whole);
   if (!isWhole || !/^\d*$/.test(fraction) || more.length > 0 || whole + fraction === "")

@@ -5,6 +5,8 @@ import { t } from "@/src/utils/i18n";
 
 import { optionalText, readText, requiredName, textInput, type Checked } from "./fields";
 
+export const CONTACT_NAME_LIMIT = 80;
+
 const PHONE = /^(?=.*\d)[\d +\-()]+$/;
 const EMAIL = /^[^\s@]+@[^\s@.,;<>]+(\.[^\s@.,;<>]+)+$/;
 
@@ -21,7 +23,7 @@ function readMatching(
 }
 
 export const contactSchema = z.object({
-  name: requiredName(80),
+  name: requiredName(CONTACT_NAME_LIMIT),
   company: optionalText(80),
   phone: textInput((typed) => readMatching(plainNumberText(typed), 30, PHONE, t("invalid.phone"))),
   email: textInput((typed) =>

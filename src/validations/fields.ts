@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { countCharacters, INVISIBLE, markUnstorable } from "@/src/utils/characters";
+import { countCharacters, isBlank, markUnstorable } from "@/src/utils/characters";
 import { Refusal } from "@/src/utils/errors";
 import { t } from "@/src/utils/i18n";
 
@@ -36,7 +36,7 @@ export function readText(typed: string, limit: number): Checked<string | null> {
   const text = typed.trim();
   const message = textProblem(text, limit);
   if (message) return { message };
-  return { value: text.replace(INVISIBLE, "").trim() === "" ? null : text };
+  return { value: isBlank(text) ? null : text };
 }
 
 export function optionalText(limit: number): z.ZodMiniType<string | null, string | null> {

@@ -70,7 +70,7 @@ function columnsOf(input: Partial<ContactInput>): Columns {
   };
 }
 
-async function insertContact(
+export async function insertContact(
   sql: Sql,
   kind: ContactKind,
   input: Partial<ContactInput>,
