@@ -7,9 +7,8 @@ import { productFormSchema } from "../src/validations/product";
 import type { CatalogueRow } from "./catalogue";
 import { connectTo, openMemoryFile } from "./memoryConnection";
 import { CATEGORIES, createDice, productName, prose, tradeName, type Dice } from "./sampleText";
+import { tradeForTwoYears, type Traders } from "./trading";
 
-// Ten a product up to 10,000 products, and no more in all beyond that.
-const MOST_MOVEMENTS = 100_000;
 const NO_DETAILS = { company: null, phone: null, email: null, address: null, notes: null };
 
 /** The bytes of a database that `fill` has written through the real repository. */
@@ -21,8 +20,8 @@ export async function buildShop(
   return file.export();
 }
 
-async function addContacts(repository: Repository, dice: Dice, count: number): Promise<string[]> {
-  const suppliers: string[] = [];
+async function addContacts(repository: Repository, dice: Dice, count: number): Promise<Traders> {
+  const traders: Traders = { suppliers: [], customers: [] };
   for (let index = 0; index < count; index++) {
     const kind = index % 2 === 0 ? "supplier" : "customer";
     const { id } = await repository.contacts.insert(kind, {
@@ -32,9 +31,9 @@ async function addContacts(repository: Repository, dice: Dice, count: number): P
       phone: `+1 202 555 01${String(dice.below(100)).padStart(2, "0")}`,
       email: `orders${index}@shop.example`,
     });
-    if (kind === "supplier") suppliers.push(id);
+    traders[`${kind}s`].push(id);
   }
-  return suppliers;
+  return traders;
 }
 
 /** Half of the products go into Groceries. There are a tenth as many contacts. */
@@ -45,32 +44,24 @@ export async function addProducts(
 ): Promise<void> {
   if (count === 0) return;
   const dice = createDice(seed);
-  const suppliers = await addContacts(repository, dice, Math.ceil(count / 10));
+  const traders = await addContacts(repository, dice, Math.ceil(count / 10));
   const categories: string[] = [];
   for (const name of CATEGORIES) categories.push((await repository.categories.insert(name)).id);
-  const movementsEach = Math.min(10, Math.floor(MOST_MOVEMENTS / count));
-
-  for (let index = 0; index < count; index++) {
-    let product = await repository.products.insert({
+  const products = Array.from({ length: count }, (_, index) => {
+    const unitPriceMinor = 25 * (1 + dice.below(400));
+    return {
       name: productName(dice),
       categoryId: index % 2 === 0 ? (categories[0] as string) : dice.pick(categories.slice(1)),
       sku: `SKU-${String(index).padStart(6, "0")}`,
       quantity: dice.below(200),
-      unitPriceMinor: 25 * (1 + dice.below(400)),
+      unitPriceMinor,
+      costMinor: dice.below(10) === 0 ? null : Math.floor(unitPriceMinor * 0.6),
       lowStockLevel: dice.below(3) === 0 ? null : dice.below(40),
-      supplierId: dice.below(5) === 0 ? null : dice.pick(suppliers),
+      supplierId: dice.below(5) === 0 ? null : dice.pick(traders.suppliers),
       description: dice.below(4) === 0 ? prose(dice, 80) : null,
-    });
-    for (let step = 0; step < movementsEach; step++) {
-      const amount = 1 + dice.below(12);
-      const isSale = amount <= product.quantity && dice.below(2) === 0;
-      product = await repository.products.adjustStock(
-        product.id,
-        isSale ? -amount : amount,
-        isSale ? "Sold" : "Received",
-      );
-    }
-  }
+    };
+  });
+  await repository.write((sql) => tradeForTwoYears(sql, dice, products, traders));
 }
 
 /** One note in fifty, the newest among them, has 20,000 characters. */
