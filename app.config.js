@@ -38,6 +38,9 @@ module.exports = {
       "expo-splash-screen",
       { image: "./src/assets/splash.png", imageWidth: 120, backgroundColor: colors.canvas },
     ],
+    // The screens are in English. This plugin also keeps the app open when the language changes.
+    ["expo-localization", { supportsRTL: false }],
+    ["./plugins/withoutRestart", ["fontScale", "fontWeightAdjustment", "density", "navigation"]],
     ["./plugins/withLinkSchemes", ["tel", "mailto"]],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

@@ -41,3 +41,21 @@ test("both platforms may ask whether a dialer or a mail app exists", () => {
     expect.arrayContaining(["tel", "mailto"]),
   );
 });
+
+test("a right-to-left phone does not mirror the English screens", () => {
+  expect(release.manifest.application[0].$["android:supportsRtl"]).toBe("false");
+  expect(release.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+});
+
+test("Android does not restart the app for a new font size, display size or language", () => {
+  const changes = release.manifest.application[0].activity[0].$["android:configChanges"];
+  expect(changes.split("|")).toEqual(
+    expect.arrayContaining([
+      "fontScale",
+      "density",
+      "smallestScreenSize",
+      "locale",
+      "layoutDirection",
+    ]),
+  );
+});

@@ -9,7 +9,9 @@ import { useWrite, type Write } from "./useWrite";
 type HandOff<Input> = Write<Input, HandOffOutcome>;
 
 /** One at a time. Where no other app opens, a toast says what happened instead. */
-function useHandOff<Input>(handOff: (input: Input) => Promise<HandOffOutcome>): HandOff<Input> {
+export function useHandOff<Input>(
+  handOff: (input: Input) => Promise<HandOffOutcome>,
+): HandOff<Input> {
   return useWrite(handOff, (outcome) => {
     if (outcome === "copied" || outcome === "noApp") showToast(t(`handOff.${outcome}`));
   });

@@ -5,6 +5,7 @@ import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
 import type { ExportFile, ExportOutcome } from "@/src/types/export";
+import { logFailure } from "@/src/utils/logger";
 
 import { FILE_TYPES } from "./fileTypes";
 
@@ -25,17 +26,24 @@ async function writeToCache({ name, bytes }: ExportFile): Promise<string> {
   }
 }
 
-export async function deliverExport(file: ExportFile, byEmail: boolean): Promise<ExportOutcome> {
-  const uri = await writeToCache(file);
-  if (byEmail && (await isMailAvailable())) {
-    const { status } = await composeAsync({ subject: file.subject, attachments: [uri] });
+/** Null if there is no mail account, or if the composer would not open. */
+async function composeMail(subject: string, uri: string): Promise<ExportOutcome | null> {
+  try {
+    if (!(await isMailAvailable())) return null;
+    const { status } = await composeAsync({ subject, attachments: [uri] });
     // Android answers "sent" whatever happened.
     return Platform.OS === "ios" && status !== "undetermined" ? status : "mailOpened";
+  } catch (error) {
+    logFailure("handOff", error);
+    return null;
   }
-  await shareAsync(uri, {
-    ...FILE_TYPES[file.format],
-    dialogTitle: file.subject,
-  });
+}
+
+export async function deliverExport(file: ExportFile, byEmail: boolean): Promise<ExportOutcome> {
+  const uri = await writeToCache(file);
+  const mailed = byEmail && (await composeMail(file.subject, uri));
+  if (mailed) return mailed;
+  await shareAsync(uri, { ...FILE_TYPES[file.format], dialogTitle: file.subject });
   return "shared";
 }
 
