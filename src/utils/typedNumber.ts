@@ -1,4 +1,5 @@
 import { plainNumberText } from "./characters";
+import { numberStyle } from "./numberStyle";
 
 type NumberProblem =
   "empty" | "negative" | "notANumber" | "ambiguous" | "tooManyDecimals" | "tooLarge";
@@ -43,16 +44,17 @@ function withoutSymbol(text: string, symbol: string): string {
   return /\p{L}$/u.test(sought) && rest.startsWith(".") ? text : rest.trim();
 }
 
-function chooseReading(text: string, rules: NumberRules): Reading | NumberProblem {
+function chooseReading(text: string, decimals: number): Reading | NumberProblem {
   const [byPoint, byComma] = [readWith(".", text), readWith(",", text)];
   if (!byPoint || !byComma || byPoint.whole === byComma.whole) {
     return byPoint ?? byComma ?? "notANumber";
   }
   // Left are the likes of 1,234 and 1.234: a thousand, or three decimals.
   const [asDecimals, asThousands] = byPoint.fraction ? [byPoint, byComma] : [byComma, byPoint];
-  if (rules.decimals === 0) return asThousands;
-  const marksDecimals = asDecimals === byPoint || rules.deviceUsesComma;
-  return rules.decimals === 3 && marksDecimals ? asDecimals : "ambiguous";
+  const mark = byPoint.fraction ? "." : ",";
+  const { decimalMark, groupMark } = numberStyle();
+  if (decimals === 3) return mark === decimalMark ? asDecimals : "ambiguous";
+  return decimals === 0 || mark === groupMark ? asThousands : "ambiguous";
 }
 
 /** Reads a number as people type it into whole units of 10^-decimals, never through a float. */
@@ -64,7 +66,7 @@ export function readTypedNumber(typed: string, rules: NumberRules): TypedNumber 
   const text = withoutSymbol(plain, rules.symbol ?? "");
   if (text.startsWith("-")) return { problem: "negative" };
 
-  const reading = chooseReading(text, rules);
+  const reading = chooseReading(text, rules.decimals);
   if (typeof reading === "string") return { problem: reading };
   const fraction = reading.fraction.replace(/0+$/, "");
   if (fraction.length > rules.decimals) return { problem: "tooManyDecimals" };

@@ -1,18 +1,25 @@
 import * as fc from "fast-check";
 
 import { chartBars } from "@/src/utils/chartBars";
-import { formatDecimal, formatMoney, formatShare } from "@/src/utils/money";
+import {
+  formatAsTyped,
+  formatChange,
+  formatDecimal,
+  formatMoney,
+  formatMoneyChange,
+  formatShare,
+  groupDigits,
+} from "@/src/utils/money";
+import { followRegion } from "@/src/utils/numberStyle";
 import { readAmount, splitSign } from "@/src/validations/movement";
 import { readCount, readPrice } from "@/src/validations/product";
 
+import { regionOf, REGIONS } from "../support/regions";
 import { SEED } from "../support/shop";
 
-const format = (decimals, more = {}) => ({
-  decimals,
-  currencySymbol: "$",
-  deviceUsesComma: false,
-  ...more,
-});
+afterEach(() => followRegion(REGIONS.US));
+
+const format = (decimals, currencySymbol = "$") => ({ decimals, currencySymbol });
 const message = (pattern) => ({ message: expect.stringMatching(pattern) });
 
 test.each([
@@ -33,6 +40,7 @@ test.each([
   ["1\u202f234,50", 123450],
   ["1’234.50", 123450],
   ["1,23,456.50", 12345650],
+  ["1,234", 123400],
   ["1,234,567", 123456700],
   ["999999999.99", 99_999_999_999],
 ])("the price %j is %d at 2 decimals", (typed, value) => {
@@ -40,9 +48,9 @@ test.each([
 });
 
 test.each([
-  ["1,234", /ambiguous. Write 1234 for thousands, or 1.23 for decimals/],
-  ["1.234", /ambiguous/],
-  ["0.001", /at most 2 decimal places/],
+  ["1.999", /^This currency has two decimals. Write 1.99, or 1999 if you mean thousands.$/],
+  ["1.500", /Write 1.50, or 1500/],
+  ["0.001", /^This currency has two decimals/],
   ["-1", /negative/],
   ["−1", /negative/],
   ["$-1", /negative/],
@@ -60,28 +68,72 @@ test.each([
   expect(readPrice(typed, format(2))).toEqual(message(pattern));
 });
 
-test("three digits after a lone mark depend on the decimals and the device", () => {
-  expect(readPrice("1.005", format(3))).toEqual({ value: 1005 });
-  expect(readPrice("1,005", format(3, { deviceUsesComma: true }))).toEqual({ value: 1005 });
-  expect(readPrice("1,005", format(3))).toEqual(message(/ambiguous/));
-  expect(readPrice("15.000", format(0))).toEqual({ value: 15000 });
-  expect(readPrice("12.50", format(0))).toEqual(message(/no decimal places/));
+test.each([
+  ["en-US", 0, 1005, 1005],
+  ["en-US", 2, null, 100500],
+  ["en-US", 3, 1005, null],
+  ["de-DE", 2, 100500, null],
+  ["de-DE", 3, null, 1005],
+  ["fr-FR", 2, null, null],
+])("in %s at %d decimals, 1.005 is %j and 1,005 is %j", (tag, decimals, ...values) => {
+  followRegion(regionOf(tag));
+  const read = ["1.005", "1,005"].map((typed) => readPrice(typed, format(decimals)).value ?? null);
+  expect(read).toEqual(values);
+});
+
+test("a full-width symbol is the symbol", () => {
+  expect(readPrice("￥1,500", format(0, "¥"))).toEqual({ value: 1500 });
+  expect(readPrice("¥１，５００", format(2, "￥"))).toEqual({ value: 150000 });
+  expect(readPrice("￥12.50", format(0, "¥"))).toEqual(message(/has no decimals/));
+});
+
+test.each([
+  ["en-US", "$", 123450, "$1,234.50"],
+  ["en-US", "$", -5, "−$0.05"],
+  ["en-US", "", -123450, "−1,234.50"],
+  ["en-US", "CHF", 1200, "CHF 12.00"],
+  ["en-US", "$", 10n ** 24n + 1n, "$10,000,000,000,000,000,000,000.01"],
+  ["de-DE", "€", 123450, "1.234,50 €"],
+  ["en-DE", "€", -123450, "−1.234,50 €"],
+  ["fr-FR", "€", 123450, "1 234,50 €"],
+  ["nl-NL", "€", 123450, "€ 1.234,50"],
+  ["de-CH", "CHF", 123450, "CHF 1’234.50"],
+  ["pt-BR", "R$", 123450, "R$ 1.234,50"],
+  ["tr-TR", "₺", 123450, "₺1.234,50"],
+  ["en-IN", "₹", 123456700, "₹12,34,567.00"],
+  ["en-IN", "₹", 99900, "₹999.00"],
+  ["ar-EG", "ج.م", 123450, "\u200e\u2068ج.م\u2069 1,234.50"],
+])("in %s, with the symbol %j, %s reads %s", (tag, symbol, minor, shown) => {
+  followRegion(regionOf(tag));
+  expect(formatMoney(minor, format(2, symbol))).toBe(shown.replace(/ /g, "\u00a0"));
+});
+
+test("counts, changes, shares and fields follow the region, and files do not", () => {
+  followRegion(REGIONS.DE);
+  expect([-1200, 0, 6n].map(formatChange)).toEqual(["−1.200", "0", "+6"]);
+  expect(formatMoneyChange(5, format(2, ""))).toBe("+0,05");
+  expect([formatShare(1n, 8n), formatAsTyped(123450, 2)]).toEqual(["12,5%", "1234,50"]);
+  expect([123450, -5].map((minor) => formatDecimal(minor, 2))).toEqual(["1234.50", "-0.05"]);
 });
 
 test("a dot after a lettered symbol is not taken for a decimal mark", () => {
-  expect(readPrice("Rs.5", format(2, { currencySymbol: "Rs." }))).toEqual({ value: 500 });
-  expect(readPrice("Rs.5", format(2, { currencySymbol: "Rs" }))).toEqual(message(/not a number/));
+  expect(readPrice("Rs.5", format(2, "Rs."))).toEqual({ value: 500 });
+  expect(readPrice("Rs.5", format(2, "Rs"))).toEqual(message(/not a number/));
 });
 
-test("a prefilled price reads back unchanged, and a shown one is never misread", () => {
+test("in any region, what a field or a row shows can be typed back", () => {
   const prices = fc.oneof(fc.nat(2_000_000), fc.integer({ min: 0, max: 99_999_999_999 }));
+  const tags = fc.constantFrom("en-US", "de-DE", "fr-FR", "de-CH", "en-IN", "ar-EG", "nl-NL");
+  const symbols = fc.constantFrom("$", "", "CHF", "kr.", "R$", "￥", "د.إ", "zł");
   fc.assert(
-    fc.property(prices, fc.nat(3), fc.boolean(), (value, decimals, deviceUsesComma) => {
-      const rules = format(decimals, { deviceUsesComma });
-      expect(readPrice(formatDecimal(value, decimals), rules)).toEqual({ value });
-      expect(readPrice(formatMoney(value, rules), rules)).toEqual({ value });
+    fc.property(prices, fc.nat(3), tags, symbols, (value, decimals, tag, symbol) => {
+      followRegion(regionOf(tag));
+      const currency = format(decimals, symbol);
+      expect(readPrice(formatAsTyped(value, decimals), currency)).toEqual({ value });
+      expect(readPrice(formatMoney(value, currency), currency)).toEqual({ value });
+      expect(readCount(groupDigits(value % 1e7))).toEqual({ value: value % 1e7 });
     }),
-    { seed: SEED, numRuns: 1000 },
+    { seed: SEED, numRuns: 3000 },
   );
 });
 

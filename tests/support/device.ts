@@ -1,15 +1,18 @@
 // Stand-ins for the phone's native modules. Each records what the app asked of it.
 import { connectTo } from "@/scripts/memoryConnection";
 
+import { REGIONS } from "./regions";
+
 const fresh = () => ({
   database: null,
   /** May delay or fail any statement. */
   beforeStatement: null,
-  decimalSeparator: ".",
+  region: REGIONS.US,
   files: new Map(),
   isDiskFull: false,
   hasMail: true,
   mailStatus: "sent",
+  isComposerBroken: false,
   handedOver: [],
   hasLinkApps: true,
   openedLinks: [],
@@ -70,6 +73,7 @@ export const fileSystem = {
 export const mail = {
   isAvailableAsync: async () => device.hasMail,
   async composeAsync({ subject, attachments: [path] }) {
+    if (device.isComposerBroken) throw new Error("No activity found to handle the intent");
     device.handedOver.push({ route: "mail", path, subject });
     return { status: device.mailStatus };
   },
@@ -100,4 +104,4 @@ jest.mock("react-native/Libraries/Share/Share", () => ({
   default: jest.requireActual("./device").textSharing,
 }));
 
-export const localization = { getLocales: () => [{ decimalSeparator: device.decimalSeparator }] };
+export const localization = { getLocales: () => [device.region] };

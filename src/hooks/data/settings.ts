@@ -1,15 +1,16 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import { deviceUsesDecimalComma } from "@/src/services/device/locale";
+import { followDeviceRegion } from "@/src/services/device/locale";
 import { repository } from "@/src/services/repository";
 import type { Currency, Settings } from "@/src/types/settings";
 import { t } from "@/src/utils/i18n";
 import { inBackground } from "@/src/utils/logger";
 import { formatMoney } from "@/src/utils/money";
-import type { PriceFormat } from "@/src/validations/product";
 
 import { cache, recordKey } from "./cache";
 import { useWrite, type Write } from "./useWrite";
+
+followDeviceRegion();
 
 const settingsQuery = {
   queryKey: recordKey("settings"),
@@ -40,8 +41,8 @@ export function useLastExportAt(): string | null {
   return useSettingsQuery().data?.lastExportAt ?? null;
 }
 
-export function usePriceFormat(): PriceFormat {
-  return { ...useCurrency(), deviceUsesComma: deviceUsesDecimalComma() };
+export function usePriceFormat(): Currency & { deviceUsesComma: boolean } {
+  return { ...useCurrency(), deviceUsesComma: false };
 }
 
 export function useCurrencySave(): Write<Currency> {

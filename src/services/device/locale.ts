@@ -1,5 +1,7 @@
 import { getLocales } from "expo-localization";
 
-export function deviceUsesDecimalComma(): boolean {
-  return getLocales()[0].decimalSeparator === ",";
+import { followRegion } from "@/src/utils/numberStyle";
+
+export function followDeviceRegion(): void {
+  followRegion(getLocales()[0]);
 }
