@@ -10,7 +10,7 @@ export default function EditProduct(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Loaded query={useProductForForm(id)} missing={t("missing.product")}>
-      {(product) => <ProductForm product={product} />}
+      {(product) => <ProductForm preset={product} />}
     </Loaded>
   );
 }

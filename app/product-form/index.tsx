@@ -10,7 +10,7 @@ export default function NewProduct(): ReactElement {
   const { categoryId = "" } = useLocalSearchParams<{ categoryId?: string }>();
   return (
     <Loaded query={useCategoryForForm(categoryId)} missing={t("missing.category")}>
-      {(category) => <ProductForm category={category} />}
+      {({ name }) => <ProductForm preset={{ categoryId, categoryName: name }} />}
     </Loaded>
   );
 }

@@ -46,8 +46,9 @@ export interface Product extends ProductInput, ProductSummary {
 export type ProductSort = "name" | "quantity" | "value";
 
 export type ProductFilter =
-  | { kind: "category"; categoryId: string; sort: ProductSort }
+  | { kind: "category"; categoryId: string; sort: ProductSort; search?: string }
   | { kind: "low"; sort: ProductSort }
+  | { kind: "withoutCost" }
   | { kind: "supplier"; supplierId: string }
   | { kind: "search"; search: string };
 

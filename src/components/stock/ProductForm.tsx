@@ -9,7 +9,6 @@ import { TextField } from "@/src/components/ui/fields/TextField";
 import { FormScreen } from "@/src/components/ui/screens/FormScreen";
 import { useProductSave } from "@/src/hooks/data/products";
 import { usePriceFormat } from "@/src/hooks/data/settings";
-import type { Category } from "@/src/types/category";
 import type { Product, ProductInput } from "@/src/types/product";
 import { t } from "@/src/utils/i18n";
 import { formatDecimal, formatMoney } from "@/src/utils/money";
@@ -27,9 +26,11 @@ import { SupplierPicker } from "./SupplierPicker";
 type ProductControl = Control<ProductFormValues, unknown, ProductInput>;
 type PickerProps = Pick<ComponentProps<typeof CategoryPicker>, "chosenId" | "onChoose" | "onClose">;
 
-/** A product to edit, or the category that a new one starts in. */
-type ProductFormProps =
-  { product: Product; category?: undefined } | { product?: undefined; category: Category };
+interface ProductFormProps {
+  /** What the fields start with. With an `id`, it is the product to edit. */
+  preset: Partial<Product>;
+  onSaved?(product: Product): void;
+}
 
 // Stands in the form for a category that has been named in the picker, and is not stored yet.
 const NEW_CATEGORY = "new";
@@ -83,48 +84,46 @@ function ValuePreview({ control }: { control: ProductControl }): ReactElement {
   return <DetailPanel facts={[[t("products.stockValue"), value]]} />;
 }
 
-function startingValues(
-  { product, category }: ProductFormProps,
-  decimals: number,
-): ProductFormValues {
+function startingValues(preset: Partial<Product>, decimals: number): ProductFormValues {
   const typed = (minor: number | null = null): string =>
     minor === null ? "" : formatDecimal(minor, decimals);
   return {
-    name: product?.name ?? "",
-    categoryId: product ? product.categoryId : category.id,
-    sku: product?.sku ?? "",
-    quantity: String(product?.quantity ?? ""),
-    unitPriceMinor: typed(product?.unitPriceMinor),
-    costMinor: typed(product?.costMinor),
-    lowStockLevel: String(product?.lowStockLevel ?? ""),
-    supplierId: product?.supplierId ?? null,
-    description: product?.description ?? "",
+    name: preset.name ?? "",
+    categoryId: preset.categoryId ?? null,
+    sku: preset.sku ?? "",
+    quantity: String(preset.quantity ?? ""),
+    unitPriceMinor: typed(preset.unitPriceMinor),
+    costMinor: typed(preset.costMinor),
+    lowStockLevel: String(preset.lowStockLevel ?? ""),
+    supplierId: preset.supplierId ?? null,
+    description: preset.description ?? "",
   };
 }
 
-export function ProductForm(props: ProductFormProps): ReactElement {
-  const { product, category } = props;
+export function ProductForm({ preset, onSaved }: ProductFormProps): ReactElement {
+  const { id } = preset;
   const format = usePriceFormat();
   const form = useForm({
     resolver: zodResolver(productFormSchema(format)),
-    defaultValues: startingValues(props, format.decimals),
+    defaultValues: startingValues(preset, format.decimals),
   });
   const { control } = form;
-  const [categoryName, setCategoryName] = useState(product?.categoryName ?? category?.name);
-  const [supplierName, setSupplierName] = useState(product?.supplierName);
+  const [categoryName, setCategoryName] = useState(preset.categoryName);
+  const [supplierName, setSupplierName] = useState(preset.supplierName);
 
   return (
     <FormScreen
-      title={t(product ? "products.editTitle" : "products.newTitle")}
+      title={t(id ? "products.editTitle" : "products.newTitle")}
       form={form}
       write={useProductSave()}
+      onSaved={onSaved}
       inputOf={(all, edited) => ({
-        id: product?.id,
-        fields: product ? edited : all,
+        id,
+        fields: id ? edited : all,
         newCategory: all.categoryId === NEW_CATEGORY ? categoryName : undefined,
       })}
     >
-      <TextField autoFocus={!product} control={control} name="name" label={t("common.name")} />
+      <TextField autoFocus={!id} control={control} name="name" label={t("common.name")} />
       <LinkField
         control={control}
         name="categoryId"

@@ -28,11 +28,6 @@ interface EntryHead {
   undoDepth?: number;
 }
 
-/** An SQL condition: the entry with this id was never undone, or its undo was taken back. */
-export function isInEffect(entryId: string): string {
-  return `(SELECT count(*) % 2 = 0 FROM entries undos WHERE undos.origin_id = ${entryId})`;
-}
-
 async function storeEntry(sql: Sql, head: EntryHead, lines: PlannedMovement[]): Promise<string> {
   const { contactId = null, reason = null, scale = null, originId = null, undoDepth = 0 } = head;
   const [id, createdAt] = [sql.newId(), timestamp()];

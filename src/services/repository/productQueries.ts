@@ -1,3 +1,4 @@
+import type { Page, PageRange } from "@/src/types/paging";
 import type {
   Product,
   ProductFilter,
@@ -12,6 +13,7 @@ import { latestMovements } from "./movements";
 import { matching, type ListQuery } from "./paging";
 import { INPUT_FIELDS } from "./productInputs";
 import { selectRecords, type Clause } from "./records";
+import { readPageSkuFirst } from "./skus";
 
 const LINE = {
   name: "p.name",
@@ -37,20 +39,28 @@ function conditionsOf(filter: ProductFilter): Clause[] {
       return [["p.category_id = ?", filter.categoryId]];
     case "low":
       return [["p.is_low"]];
+    case "withoutCost":
+      return [["p.cost_minor IS NULL"]];
     case "supplier":
       return [["p.supplier_id = ?", filter.supplierId]];
     case "search":
-      return matching("p.search_text", filter.search);
+      return [];
   }
 }
 
-export function productListQuery(filter: ProductFilter): ListQuery<ProductSummary> {
-  return {
+export function listProducts(
+  sql: Sql,
+  filter: ProductFilter,
+  range?: PageRange,
+): Promise<Page<ProductSummary>> {
+  const search = ("search" in filter && filter.search) || "";
+  const query: ListQuery<ProductSummary> = {
     fields: { id: "p.id", ...LINE },
     from: WITH_CATEGORY,
-    where: conditionsOf(filter),
+    where: [...conditionsOf(filter), ...matching("p.search_text", search)],
     order: ORDERS["sort" in filter ? filter.sort : "name"],
   };
+  return readPageSkuFirst(sql, query, search, range);
 }
 
 export async function findProduct(sql: Sql, id: string): Promise<Product | null> {

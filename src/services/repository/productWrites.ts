@@ -1,7 +1,7 @@
 import type { EntryInput } from "@/src/types/ledger";
 import type { ProductInput } from "@/src/types/product";
 import { Refusal } from "@/src/utils/errors";
-import { sortKey, uniqueKey } from "@/src/utils/fold";
+import { skuKey, sortKey } from "@/src/utils/fold";
 import { t } from "@/src/utils/i18n";
 import { searchText } from "@/src/utils/search";
 import { accept } from "@/src/validations/fields";
@@ -35,7 +35,7 @@ function changedColumns(fields: Fields, stored: Fields = {}): Columns {
     name: changed.name,
     sort_key: changed.name && sortKey(changed.name),
     sku: changed.sku,
-    sku_key: changed.sku && uniqueKey(changed.sku),
+    sku_key: changed.sku && skuKey(changed.sku),
     search_text: isRenamed ? searchText(name, sku) : undefined,
     unit_price_minor: changed.unitPriceMinor,
     cost_minor: changed.costMinor,

@@ -1,19 +1,11 @@
-import type { Page, PageRange } from "@/src/types/paging";
-import type {
-  Product,
-  ProductFilter,
-  ProductInput,
-  ProductSave,
-  ProductSummary,
-} from "@/src/types/product";
+import type { Product, ProductInput, ProductSave } from "@/src/types/product";
 
 import type { Sql } from "../database/connection";
 
 import { insertCategory } from "./categories";
 import { adjustStock } from "./entries";
 import { openMonth } from "./months";
-import { readPage } from "./paging";
-import { findProduct, productListQuery, readStockLines } from "./productQueries";
+import { findProduct, listProducts, readStockLines } from "./productQueries";
 import { insertProducts, updateProducts } from "./productWrites";
 import { previewRescale } from "./repricing";
 import { deleteRow, mustExist } from "./rows";
@@ -22,14 +14,6 @@ type PriceExample = Pick<Product, "name" | "unitPriceMinor">;
 
 async function requireProduct(sql: Sql, id: string): Promise<Product> {
   return mustExist(await findProduct(sql, id), "product");
-}
-
-function listProducts(
-  sql: Sql,
-  filter: ProductFilter,
-  range?: PageRange,
-): Promise<Page<ProductSummary>> {
-  return readPage(sql, productListQuery(filter), range);
 }
 
 /** One of the owner's own prices, not zero if there is another. */
