@@ -1,3 +1,5 @@
+import type { MovementKind, UndoState } from "./ledger";
+
 export interface ProductInput {
   name: string;
   categoryId: string;
@@ -19,8 +21,10 @@ export interface ProductSave {
   newCategory?: string;
 }
 
-export interface Movement {
+export interface Movement extends UndoState {
   id: string;
+  entryId: string;
+  kind: MovementKind;
   delta: number;
   reason: string | null;
   quantityAfter: number;

@@ -3,6 +3,7 @@ import type { Category } from "@/src/types/category";
 import { t } from "./i18n";
 
 const MOST_BARS = 10;
+const SHORTEST_PERCENT = 1;
 
 export interface Bar {
   key: string;
@@ -10,6 +11,14 @@ export interface Bar {
   amount: bigint;
   /** Of the longest bar. */
   percent: number;
+}
+
+/** Each amount as a percentage of the largest. Anything above 0 gets a bar that can be seen. */
+export function barPercents(amounts: bigint[]): number[] {
+  const largest = Math.max(...amounts.map(Number));
+  return amounts.map((amount) =>
+    amount > 0n ? Math.max((Number(amount) / largest) * 100, SHORTEST_PERCENT) : 0,
+  );
 }
 
 /** The largest categories, largest first. The rest share the last bar. */
@@ -22,6 +31,6 @@ export function chartBars(categories: Category[], amountOf: (category: Category)
     const amount = rest.reduce((sum, bar) => sum + bar.amount, 0n);
     all.push({ key: "others", label: t("report.others", { count: rest.length }), amount });
   }
-  const longest = Math.max(1, ...all.map(({ amount }) => Number(amount)));
-  return all.map((bar) => ({ ...bar, percent: (Number(bar.amount) / longest) * 100 }));
+  const percents = barPercents(all.map(({ amount }) => amount));
+  return all.map((bar, index) => ({ ...bar, percent: percents[index] as number }));
 }

@@ -10,6 +10,12 @@ import { MAX_QUANTITY, readCount } from "./product";
 export const DIRECTIONS = ["add", "remove"] as const;
 export type Direction = (typeof DIRECTIONS)[number];
 
+/** The kinds that Adjust offers. It starts at the first. */
+export const KINDS_BY_DIRECTION = {
+  add: ["received", "returned", "counted", "other"],
+  remove: ["sold", "damaged", "returned", "counted", "other"],
+} as const;
+
 export const reasonSchema = optionalText(100);
 const kind = z.enum(MOVEMENT_KINDS);
 const delta = z.int({ error: () => t("invalid.count.tooManyDecimals") });
@@ -52,6 +58,7 @@ export const entrySchema = z.object({
 
 export const adjustmentFormSchema = z.object({
   direction: z.enum(DIRECTIONS),
+  kind,
   amount: textInput(readAmount),
   reason: reasonSchema,
 });

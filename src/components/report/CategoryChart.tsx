@@ -16,8 +16,7 @@ import { useReportWidths } from "./useReportWidths";
 
 const MEASURES: ChartMeasure[] = ["value", "units"];
 const BAR_HEIGHT = 14;
-// A category that holds anything gets a bar that can be seen.
-const SHORTEST_PERCENT = 1;
+const LABEL_SHARE = 0.6;
 const NARROWEST_BAR_AND_LABEL = 170;
 
 export function CategoryChart({
@@ -33,9 +32,14 @@ export function CategoryChart({
   );
   const figureOf = (amount: bigint): string =>
     measure === "value" ? formatMoney(amount, currency) : groupDigits(amount);
-  const { page, scale, widthOf } = useReportWidths();
+  const { page, scale, widthOf, widthOfWords } = useReportWidths();
   const figureWidth = widthOf(bars.map(({ amount }) => figureOf(amount)));
   const isStacked = page - figureWidth < (NARROWEST_BAR_AND_LABEL + 30) * scale;
+  // A label that needs more than its share of the row wraps.
+  const labelWidth = Math.min(
+    widthOfWords(bars.map(({ label }) => label)),
+    (page - figureWidth) * LABEL_SHARE,
+  );
 
   return (
     <>
@@ -53,21 +57,12 @@ export function CategoryChart({
             role="listitem"
             className={isStacked ? "gap-0.5" : "flex-row items-center gap-2"}
           >
-            <AppText
-              size="small"
-              numberOfLines={isStacked ? 2 : 1}
-              className={isStacked ? "" : "w-[30%]"}
-            >
+            <AppText size="small" style={isStacked ? undefined : { width: labelWidth }}>
               {label}
             </AppText>
             <View aria-hidden className={isStacked ? "" : "flex-1"}>
               <Svg width="100%" height={BAR_HEIGHT}>
-                <Rect
-                  width={`${amount > 0n ? Math.max(percent, SHORTEST_PERCENT) : 0}%`}
-                  height={BAR_HEIGHT}
-                  rx={3}
-                  fill={colors.accent}
-                />
+                <Rect width={`${percent}%`} height={BAR_HEIGHT} rx={3} fill={colors.accent} />
               </Svg>
             </View>
             <AppText

@@ -118,26 +118,29 @@ export function CategoryTable({ report, currency, children }: CategoryTableProps
   const layout = useTableLayout(report, currency);
   const open = useOpen();
   const headings = COLUMNS.map((column) => t(`report.${column}`));
-  const view = useRef<FlatList<Category>>(null);
+  const view = useRef<FlatList<Category | null>>(null);
   useScrollToTop(view);
   return (
     <FlatList
       ref={view}
       {...WINDOWING}
-      initialNumToRender={4}
-      data={report.categories}
+      initialNumToRender={5}
+      // The headings are the first row. The list's own header is counted before it.
+      data={[null, ...report.categories]}
+      stickyHeaderIndices={[1]}
+      keyExtractor={(item) => item?.id ?? "headings"}
       contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: useBarClearance() }}
-      ListHeaderComponent={
-        <>
-          {children}
-          {layout.widths && (
-            <View aria-hidden className="border-b border-edge px-1 pb-2 pt-4">
-              <Cells isHeading name={t("report.category")} figures={headings} layout={layout} />
-            </View>
-          )}
-        </>
-      }
+      ListHeaderComponent={children}
       renderItem={({ item }) => {
+        if (item === null) {
+          return (
+            layout.widths && (
+              <View aria-hidden className="border-b border-edge bg-canvas px-1 pb-2 pt-4">
+                <Cells isHeading name={t("report.category")} figures={headings} layout={layout} />
+              </View>
+            )
+          );
+        }
         const figures = figuresOf(item, report.totals.valueMinor, currency);
         const spoken = figures.map((figure, index) => `${headings[index]} ${figure}`);
         return (

@@ -1,20 +1,26 @@
 import type { ReactElement } from "react";
+import { Pressable } from "react-native";
 
 import { CardGrid, SummaryCard } from "@/src/components/ui/cards/SummaryCard";
+import { AppText } from "@/src/components/ui/text/AppText";
 import { useOpen } from "@/src/hooks/ui/navigation";
 import type { Totals } from "@/src/types/category";
 import type { Currency } from "@/src/types/settings";
+import type { Overview } from "@/src/types/statement";
 import { t } from "@/src/utils/i18n";
 import { formatMoney, groupDigits } from "@/src/utils/money";
 
-export function SummaryCards({
-  totals,
-  currency,
-}: {
+interface SummaryCardsProps {
   totals: Totals;
+  overview: Overview;
   currency: Currency;
-}): ReactElement {
+}
+
+export function SummaryCards({ totals, overview, currency }: SummaryCardsProps): ReactElement {
   const open = useOpen();
+  const hasCosts = overview.costedCount > 0;
+  const withoutCost = totals.productCount - overview.costedCount;
+  const atCost = t("report.atCost", { value: formatMoney(overview.costMinor, currency) });
   return (
     <CardGrid>
       <SummaryCard
@@ -22,6 +28,7 @@ export function SummaryCards({
         tone="gain"
         label={t("report.totalValue")}
         figure={formatMoney(totals.valueMinor, currency)}
+        remark={hasCosts ? atCost : undefined}
       />
       <SummaryCard
         tone="info"
@@ -35,6 +42,17 @@ export function SummaryCards({
         figure={groupDigits(totals.lowCount)}
         onPress={() => open("/report/low-stock")}
       />
+      {hasCosts && withoutCost > 0 && (
+        <Pressable
+          role="button"
+          onPress={() => open("/report/no-cost")}
+          className="-my-2 min-h-target w-full justify-center px-1 active:opacity-60"
+        >
+          <AppText size="caption" tone="quiet">
+            {`${t("report.withoutCost", { count: withoutCost })}\u00a0›`}
+          </AppText>
+        </Pressable>
+      )}
     </CardGrid>
   );
 }

@@ -1,8 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { Pressable, View } from "react-native";
 
+import { KindChips } from "@/src/components/history/KindChips";
 import { AppDialog } from "@/src/components/ui/dialogs/AppDialog";
 import { DialogForm } from "@/src/components/ui/dialogs/DialogForm";
 import { Segments } from "@/src/components/ui/fields/Segments";
@@ -15,6 +15,7 @@ import { groupDigits } from "@/src/utils/money";
 import {
   adjustmentFormSchema,
   DIRECTIONS,
+  KINDS_BY_DIRECTION,
   quantityProblem,
   readAmount,
   signed,
@@ -25,31 +26,6 @@ import {
 interface AdjustProps {
   product: Product;
   onClose(): void;
-}
-
-const reasonsFor = (direction: Direction): string[] =>
-  t(`movements.reasons.${direction}`, { returnObjects: true });
-
-function ReasonChip({
-  reason,
-  isChosen,
-  onPress,
-}: {
-  reason: string;
-  isChosen: boolean;
-  onPress(): void;
-}): ReactElement {
-  return (
-    <Pressable
-      role="button"
-      onPress={onPress}
-      className={`min-h-target justify-center rounded-full px-4 active:opacity-60 ${isChosen ? "bg-accent-tint" : "bg-panel"}`}
-    >
-      <AppText size="caption" weight="medium" tone={isChosen ? "danger" : "ink"}>
-        {reason}
-      </AppText>
-    </Pressable>
-  );
 }
 
 function Preview({
@@ -80,19 +56,20 @@ function AdjustForm({
 }: AdjustProps & { write: ReturnType<typeof useAdjustment> }): ReactElement {
   const form = useForm({
     resolver: zodResolver(adjustmentFormSchema),
-    defaultValues: { direction: "add", amount: "", reason: "" },
+    defaultValues: { direction: "add", kind: "received", amount: "", reason: "" },
   });
   const { control, setValue, getValues } = form;
-  const [direction, amount, reason] = useWatch({
-    control,
-    name: ["direction", "amount", "reason"],
-  });
+  const [direction, kind, amount] = useWatch({ control, name: ["direction", "kind", "amount"] });
 
-  function turn(to: Direction = direction): void {
-    if (to === direction) return;
+  function turn(to: Direction): void {
+    const kinds = KINDS_BY_DIRECTION[to];
     setValue("direction", to);
-    // "Received" would be a wrong reason for a removal.
-    if (reasonsFor(direction).includes(reason ?? "")) setValue("reason", "");
+    setValue("kind", kinds.find((each) => each === kind) ?? kinds[0]);
+  }
+
+  function followSign(typed: string): void {
+    const hadSign = splitSign(amount ?? "").direction !== undefined;
+    turn(splitSign(typed).direction ?? (hadSign ? "add" : direction));
   }
 
   function select(to: Direction): void {
@@ -106,38 +83,38 @@ function AdjustForm({
     <DialogForm
       form={form}
       write={write}
-      inputOf={(input) => ({ delta: signed(input.direction, input.amount), reason: input.reason })}
+      inputOf={(input) => ({
+        delta: signed(input.direction, input.amount),
+        kind: input.kind,
+        reason: input.reason,
+      })}
       onSaved={onClose}
       onCancel={onClose}
     >
       {() => (
         <>
-          <Segments
-            values={DIRECTIONS}
-            labelOf={(value) => t(`movements.${value}`)}
-            selected={direction}
-            onSelect={select}
-          />
+          {/* First, so that it stays in view above the keyboard of a small phone. */}
           <TextField
             autoFocus
             control={control}
             name="amount"
             kind="count"
             label={t("movements.amount")}
-            onChangeText={(text) => turn(splitSign(text).direction)}
+            onChangeText={followSign}
+          />
+          <Segments
+            values={DIRECTIONS}
+            labelOf={(value) => t(`movements.${value}`)}
+            selected={direction}
+            onSelect={select}
+          />
+          <Preview quantity={product.quantity} direction={direction} amount={amount ?? ""} />
+          <KindChips
+            kinds={KINDS_BY_DIRECTION[direction]}
+            chosen={kind}
+            onChoose={(choice) => setValue("kind", choice)}
           />
           <TextField optional control={control} name="reason" label={t("movements.reason")} />
-          <View className="flex-row flex-wrap gap-2">
-            {reasonsFor(direction).map((quick) => (
-              <ReasonChip
-                key={quick}
-                reason={quick}
-                isChosen={quick === reason}
-                onPress={() => setValue("reason", quick, { shouldValidate: true })}
-              />
-            ))}
-          </View>
-          <Preview quantity={product.quantity} direction={direction} amount={amount ?? ""} />
         </>
       )}
     </DialogForm>
@@ -145,7 +122,7 @@ function AdjustForm({
 }
 
 export function AdjustDialog(props: AdjustProps): ReactElement {
-  const write = useAdjustment(props.product.id);
+  const write = useAdjustment(props.product);
   return (
     <AppDialog
       isBusy={write.isBusy}

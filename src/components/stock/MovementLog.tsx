@@ -1,55 +1,73 @@
+import type { Href } from "expo-router";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
+import { toneOf, UndonePill } from "@/src/components/history/changeLook";
+import { HistoryLink } from "@/src/components/history/HistoryLink";
 import { AppText } from "@/src/components/ui/text/AppText";
 import { Heading } from "@/src/components/ui/text/Heading";
+import { useOpen } from "@/src/hooks/ui/navigation";
 import { useToday } from "@/src/hooks/ui/useToday";
-import type { Movement } from "@/src/types/product";
+import type { Movement, Product } from "@/src/types/product";
 import { formatMoment } from "@/src/utils/dates";
+import { describeKinds } from "@/src/utils/entryText";
 import { t } from "@/src/utils/i18n";
-import { groupDigits } from "@/src/utils/money";
+import { formatChange } from "@/src/utils/money";
 
-function MovementRow({ delta, reason, quantityAfter, createdAt }: Movement): ReactElement {
-  const when = formatMoment(createdAt, useToday());
+function MovementRow(props: Movement & { open(href: Href): void }): ReactElement {
+  const { entryId, kind, delta, reason, quantityAfter, createdAt, undoDepth, isUndone, open } =
+    props;
+  const today = useToday();
   return (
-    <View
-      accessible
-      role="listitem"
-      className="min-h-control flex-row flex-wrap content-center items-center justify-end gap-x-3 border-b border-edge py-2"
-    >
-      <AppText figures weight="semibold" tone={delta > 0 ? "gain" : "danger"} className="min-w-8">
-        {(delta > 0 ? "+" : "−") + groupDigits(Math.abs(delta))}
-      </AppText>
-      <View className="grow basis-[96px]">
-        <AppText>{reason ?? when}</AppText>
-        {reason !== null && (
+    <View role="listitem">
+      <Pressable
+        role="button"
+        onPress={() => open(`/entry/${entryId}`)}
+        className="min-h-control flex-row flex-wrap content-center items-center justify-end gap-x-3 border-b border-edge py-2 active:bg-panel"
+      >
+        <AppText figures weight="semibold" tone={toneOf(delta, isUndone)} className="min-w-8">
+          {formatChange(delta)}
+        </AppText>
+        <View className="shrink grow basis-[96px]">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <AppText>{describeKinds([kind], undoDepth)}</AppText>
+            {isUndone && <UndonePill />}
+          </View>
+          {reason !== null && <AppText size="caption">{reason}</AppText>}
           <AppText size="small" tone="quiet">
-            {when}
+            {formatMoment(createdAt, today)}
           </AppText>
-        )}
-      </View>
-      <AppText size="caption" tone="quiet">
-        {t("movements.left", { quantity: quantityAfter })}
-      </AppText>
+        </View>
+        <AppText size="caption" tone="quiet">
+          {t("movements.left", { quantity: quantityAfter })}
+        </AppText>
+      </Pressable>
     </View>
   );
 }
 
-export function MovementLog({ movements }: { movements: Movement[] }): ReactElement {
+export function MovementLog({ product }: { product: Product }): ReactElement {
+  const { id: productId, movements } = product;
+  const open = useOpen();
   return (
-    <View className="px-1">
-      <Heading>{t("movements.title")}</Heading>
-      {movements.length === 0 ? (
-        <AppText tone="quiet" className="py-3">
-          {t("movements.empty")}
-        </AppText>
-      ) : (
-        <View role="list">
-          {movements.map((movement) => (
-            <MovementRow key={movement.id} {...movement} />
-          ))}
-        </View>
+    <>
+      <View className="px-1">
+        <Heading>{t("movements.title")}</Heading>
+        {movements.length === 0 ? (
+          <AppText tone="quiet" className="py-3">
+            {t("movements.empty")}
+          </AppText>
+        ) : (
+          <View role="list">
+            {movements.map((movement) => (
+              <MovementRow key={movement.id} {...movement} open={open} />
+            ))}
+          </View>
+        )}
+      </View>
+      {movements.length > 0 && (
+        <HistoryLink detail={t("history.ofProduct")} params={{ productId }} />
       )}
-    </View>
+    </>
   );
 }

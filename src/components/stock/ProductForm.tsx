@@ -115,7 +115,7 @@ export function ProductForm({ preset, onSaved }: ProductFormProps): ReactElement
     <FormScreen
       title={t(id ? "products.editTitle" : "products.newTitle")}
       form={form}
-      write={useProductSave()}
+      write={useProductSave(preset)}
       onSaved={onSaved}
       inputOf={(all, edited) => ({
         id,

@@ -13,14 +13,14 @@ import { AdjustDialog } from "./AdjustDialog";
 import { StockPills } from "./StockPills";
 
 /** Never disabled or busy: every tap joins the queue, and the stored quantity decides. */
-function StepButton({ id, delta }: { id: string; delta: 1 | -1 }): ReactElement {
-  const step = useQuantityStep(id);
+function StepButton({ product, delta }: { product: Product; delta: 1 | -1 }): ReactElement {
+  const step = useQuantityStep(delta);
   return (
     <AppButton
       look="plain"
       label={delta > 0 ? "+1" : "−1"}
       accessibleName={t(delta > 0 ? "products.addOne" : "products.removeOne")}
-      onPress={() => step(delta)}
+      onPress={() => step(product)}
     />
   );
 }
@@ -36,11 +36,11 @@ export function QuantityCard({ product }: { product: Product }): ReactElement {
         <StockPills product={product} />
       </View>
       <View className="flex-row items-center gap-2">
-        <StepButton id={product.id} delta={-1} />
-        <View testID="quantity" aria-live="polite" className="flex-1">
+        <StepButton product={product} delta={-1} />
+        <View testID="quantity" className="flex-1">
           <FitText fontSize={44}>{groupDigits(product.quantity)}</FitText>
         </View>
-        <StepButton id={product.id} delta={1} />
+        <StepButton product={product} delta={1} />
       </View>
       <AppButton label={t("movements.adjust")} onPress={() => setAdjusting(true)} />
       {isAdjusting && <AdjustDialog product={product} onClose={() => setAdjusting(false)} />}

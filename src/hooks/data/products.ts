@@ -2,6 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 
 import { repository } from "@/src/services/repository";
 import { markSaved } from "@/src/stores/justSaved";
+import { withdrawUndo } from "@/src/stores/toast";
 import type {
   Movement,
   Product,
@@ -9,15 +10,24 @@ import type {
   ProductSave,
   ProductSummary,
 } from "@/src/types/product";
+import { describeMovement } from "@/src/utils/entryText";
+import { usualKind } from "@/src/utils/stock";
 
 import { recordKey } from "./cache";
+import { offerEntryUndo } from "./entries";
 import { usePagedRows, type PagedRows } from "./usePagedRows";
 import { useOpeningQuery, useShownQuery } from "./useReads";
 import { useTapWrite, useWrite, type Write } from "./useWrite";
 
 const { products } = repository;
 
-type Adjustment = Pick<Movement, "delta" | "reason">;
+type Adjustment = Pick<Movement, "delta" | "kind" | "reason">;
+type Named = Pick<Product, "id" | "name">;
+
+async function adjust({ id, name }: Named, { delta, kind, reason }: Adjustment): Promise<void> {
+  const { entryId, quantityAfter } = await products.adjustStock(id, delta, reason, kind);
+  offerEntryUndo(describeMovement(name, { kind, delta, quantityAfter }), entryId);
+}
 
 export function useProductList(filter: ProductFilter): PagedRows<ProductSummary, ProductFilter> {
   return usePagedRows("products", filter, products.list);
@@ -31,20 +41,27 @@ export function useProductForForm(id: string): UseQueryResult<Product | null> {
   return useOpeningQuery(recordKey("products", id), () => products.get(id));
 }
 
-export function useProductSave(): Write<ProductSave, Product> {
+/** An edited quantity is an entry like any other, so its Undo is offered. */
+export function useProductSave(before: Partial<Product>): Write<ProductSave, Product> {
   return useWrite(products.save, (product, { id }) => {
     if (!id) markSaved("products", product);
+    const [latest] = product.movements;
+    if (latest && latest.id !== before.movements?.[0]?.id) {
+      offerEntryUndo(describeMovement(product.name, latest), latest.entryId);
+    }
   });
 }
 
-export function useAdjustment(id: string): Write<Adjustment> {
-  return useWrite(({ delta, reason }: Adjustment) => products.adjustStock(id, delta, reason));
+export function useAdjustment(product: Named): Write<Adjustment> {
+  return useWrite((adjustment: Adjustment) => adjust(product, adjustment));
 }
 
-export function useQuantityStep(id: string): (delta: 1 | -1) => void {
-  return useTapWrite((delta: 1 | -1) => products.adjustStock(id, delta));
+export function useQuantityStep(delta: 1 | -1): (product: Named) => void {
+  return useTapWrite((product: Named) =>
+    adjust(product, { delta, kind: usualKind(delta), reason: null }),
+  );
 }
 
 export function useProductDeletion(id: string): Write {
-  return useWrite(() => products.delete(id));
+  return useWrite(() => products.delete(id), withdrawUndo);
 }

@@ -13,7 +13,7 @@ import { entrySchema, movementSchema } from "@/src/validations/movement";
 
 import type { Sql } from "../database/connection";
 
-import { IS_UNDONE } from "./entryQueries";
+import { findEntry, IS_UNDONE, listEntries, listLines, subjectName } from "./entryQueries";
 import { openMonth } from "./months";
 import { insertMovements, planMovements, type Line, type PlannedMovement } from "./movements";
 import { selectRecords } from "./records";
@@ -108,4 +108,7 @@ export async function undoEntry(sql: Sql, id: string): Promise<void> {
   await storeEntry(sql, entry, lines);
 }
 
-export const entrySteps = { reads: {}, writes: { record: recordEntry, undo: undoEntry } };
+export const entrySteps = {
+  reads: { list: listEntries, get: findEntry, lines: listLines, subjectName },
+  writes: { record: recordEntry, undo: undoEntry },
+};

@@ -1,5 +1,4 @@
 import type { MovementKind } from "@/src/types/ledger";
-import type { Movement } from "@/src/types/product";
 import { t } from "@/src/utils/i18n";
 import { ProductRefusal } from "@/src/utils/stock";
 import { quantityProblem } from "@/src/validations/movement";
@@ -8,8 +7,6 @@ import type { Sql } from "../database/connection";
 
 import { batchesOf } from "./batches";
 import { readInputs } from "./productInputs";
-
-const MOVEMENTS_SHOWN = 20;
 
 export interface Line {
   productId: string;
@@ -22,14 +19,6 @@ export interface Line {
 
 export interface PlannedMovement extends Required<Line> {
   quantityAfter: number;
-}
-
-export function latestMovements(sql: Sql, productId: string): Promise<Movement[]> {
-  return sql.getAllAsync<Movement>(
-    `SELECT id, delta, reason, quantity_after AS quantityAfter, created_at AS createdAt
-     FROM movements WHERE product_id = ? ORDER BY entry_seq DESC, seq DESC LIMIT ${MOVEMENTS_SHOWN}`,
-    [productId],
-  );
 }
 
 /** What each line would leave in stock, and at which price. Refuses the first that cannot be. */

@@ -9,7 +9,7 @@ import type {
 
 import type { Sql } from "../database/connection";
 
-import { latestMovements } from "./movements";
+import { latestMovements } from "./entryQueries";
 import { matching, type ListQuery } from "./paging";
 import { INPUT_FIELDS } from "./productInputs";
 import { selectRecords, type Clause } from "./records";

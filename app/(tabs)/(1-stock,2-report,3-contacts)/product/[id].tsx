@@ -30,7 +30,7 @@ export default function ShowProduct(): ReactElement {
           <ScrollingPage>
             <QuantityCard product={product} />
             <ProductFacts product={product} />
-            <MovementLog movements={product.movements} />
+            <MovementLog product={product} />
           </ScrollingPage>
         </Screen>
       )}

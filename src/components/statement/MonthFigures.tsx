@@ -1,0 +1,85 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { toneOf } from "@/src/components/history/changeLook";
+import { DetailPanel, type Fact } from "@/src/components/ui/cards/DetailPanel";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { useToday } from "@/src/hooks/ui/useToday";
+import { STATEMENT_LINES, type Basis, type Statement } from "@/src/types/statement";
+import { formatDate, monthOf } from "@/src/utils/dates";
+import { t } from "@/src/utils/i18n";
+import type { PastMoney } from "@/src/utils/pastMoney";
+
+interface FiguresProps {
+  statement: Statement;
+  basis: Basis;
+  money: PastMoney;
+}
+
+function Remark({ children }: { children: string }): ReactElement {
+  return (
+    <AppText size="caption" tone="quiet" className="px-1">
+      {children}
+    </AppText>
+  );
+}
+
+function Balance({ statement, basis, money }: FiguresProps): ReactElement {
+  const { opening, lines, closing } = statement;
+  const look = { figures: true, weight: "semibold" } as const;
+  const changes = STATEMENT_LINES.flatMap((line): Fact[] => {
+    const change = lines[line][basis];
+    const fact: Fact = [
+      t(`statement.lines.${line}`),
+      money.formatChange(change),
+      { ...look, tone: toneOf(change) },
+    ];
+    return change === 0n ? [] : [fact];
+  });
+  return (
+    <DetailPanel
+      facts={[
+        [t("statement.opening"), money.format(opening[basis]), look],
+        ...changes,
+        [
+          t("statement.closing"),
+          money.format(closing[basis]),
+          { ...look, size: "heading", weight: "bold" },
+        ],
+      ]}
+    />
+  );
+}
+
+function Profit({ figure }: { figure: string }): ReactElement {
+  return (
+    <View
+      accessible
+      className="min-h-control flex-row flex-wrap content-center items-center justify-between gap-x-4 rounded-control border border-gain-edge bg-gain-tint px-4 py-2"
+    >
+      <AppText tone="gain">{t("statement.profit")}</AppText>
+      <AppText figures tone="gain" weight="semibold" className="shrink">
+        {figure}
+      </AppText>
+    </View>
+  );
+}
+
+export function MonthFigures(props: FiguresProps): ReactElement {
+  const { statement, basis, money } = props;
+  const { month, latest, upgradeDay, profit, salesWithoutCost } = statement;
+  const isClockBehind = monthOf(useToday()) < latest;
+  const count = statement.categories.reduce((sum, { withoutCost }) => sum + withoutCost, 0);
+  return (
+    <>
+      {upgradeDay && <Remark>{t("statement.begins", { day: formatDate(upgradeDay) })}</Remark>}
+      {isClockBehind && month === latest && <Remark>{t("statement.clockBehind")}</Remark>}
+      <Balance {...props} />
+      {basis === "cost" && count > 0 && <Remark>{t("statement.withoutCost", { count })}</Remark>}
+      {profit !== null && <Profit figure={money.format(profit)} />}
+      {profit !== null && salesWithoutCost !== 0n && (
+        <Remark>{t("statement.profitLeavesOut", { sales: money.format(salesWithoutCost) })}</Remark>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+
+import { statementTable } from "@/src/services/export/statementTable";
+import { repository } from "@/src/services/repository";
+import type { Overview, Statement } from "@/src/types/statement";
+import { monthOf } from "@/src/utils/dates";
+
+import { useToday } from "../ui/useToday";
+
+import { recordKey } from "./cache";
+import { useTableExport, type ExportRequest } from "./export";
+import { useCurrency } from "./settings";
+import { useShownQuery } from "./useReads";
+import type { Write } from "./useWrite";
+
+const { statements } = repository;
+
+// A month can end without a commit, so the present one is part of these keys.
+export function useOverview(): UseQueryResult<Overview> {
+  return useShownQuery(recordKey("overview", monthOf(useToday())), statements.overview);
+}
+
+/** Without a month, it is the latest. One month stays in view until the next has been read. */
+export function useStatement(month?: string): UseQueryResult<Statement> {
+  return useQuery({
+    queryKey: recordKey("statements", [month, monthOf(useToday())]),
+    queryFn: () => statements.get(month),
+    placeholderData: keepPreviousData,
+    enabled: useIsFocused(),
+  });
+}
+
+export function useStatementExport(month: string, onExported: () => void): Write<ExportRequest> {
+  const currency = useCurrency();
+  return useTableExport(
+    async () => statementTable(...(await statements.withProducts(month)), currency),
+    onExported,
+  );
+}
