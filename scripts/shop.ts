@@ -80,7 +80,7 @@ export async function addNotes(repository: Repository, count: number, seed: numb
 
 /** Each row is read as the product form would read it. */
 export async function addCatalogue(repository: Repository, rows: CatalogueRow[]): Promise<void> {
-  const form = productFormSchema({ ...(await repository.settings.get()), deviceUsesComma: false });
+  const form = productFormSchema(await repository.settings.get());
   const ids = new Map<string, string>();
   async function idOf(key: string, insert: () => Promise<{ id: string }>): Promise<string> {
     if (!ids.has(key)) ids.set(key, (await insert()).id);

@@ -67,7 +67,8 @@ export interface PriceChange {
 }
 
 export interface RescalePreview {
+  /** Null without products. If rescaling is not exact, it is a price that shows why. */
+  example: PriceChange | null;
   roundedCount: number;
-  rounded: PriceChange | null;
-  tooLarge: PriceChange | null;
+  isTooLarge: boolean;
 }

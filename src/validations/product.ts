@@ -3,7 +3,7 @@ import * as z from "zod/mini";
 import type { Currency } from "@/src/types/settings";
 import { plainNumberText } from "@/src/utils/characters";
 import { t } from "@/src/utils/i18n";
-import { formatDecimal, formatMoney } from "@/src/utils/money";
+import { formatAsTyped, formatMoney } from "@/src/utils/money";
 import { readTypedNumber } from "@/src/utils/typedNumber";
 
 import { optionalText, requiredName, textInput, wholeNumber, type Checked } from "./fields";
@@ -12,10 +12,6 @@ export const MAX_QUANTITY = 9_999_999;
 export const MAX_PRICE_MINOR = 99_999_999_999;
 export const PRODUCT_LIMITS = { name: 80, sku: 40, description: 500 };
 
-export interface PriceFormat extends Currency {
-  deviceUsesComma: boolean;
-}
-
 export function readCount(typed: string): Checked<number> {
   const read = readTypedNumber(typed, { decimals: 0, max: MAX_QUANTITY });
   if ("value" in read) return read;
@@ -23,17 +19,17 @@ export function readCount(typed: string): Checked<number> {
   return { message: t(`invalid.count.${problem}`, { max: MAX_QUANTITY }) };
 }
 
-export function readPrice(typed: string, format: PriceFormat): Checked<number> {
-  const { decimals, currencySymbol: symbol, deviceUsesComma } = format;
-  const read = readTypedNumber(typed, { decimals, symbol, deviceUsesComma, max: MAX_PRICE_MINOR });
+export function readPrice(typed: string, format: Currency): Checked<number> {
+  const { decimals, currencySymbol: symbol } = format;
+  const read = readTypedNumber(typed, { decimals, symbol, max: MAX_PRICE_MINOR });
   if ("value" in read) return read;
   const digits = read.problem === "ambiguous" ? plainNumberText(typed).replace(/\D/g, "") : "";
   const message = t(`invalid.price.${read.problem}`, {
     count: decimals,
     max: formatMoney(MAX_PRICE_MINOR, format),
-    example: formatDecimal(Math.floor(12.5 * 10 ** decimals), decimals),
+    example: formatAsTyped(Math.floor(12.5 * 10 ** decimals), decimals),
     asThousands: digits,
-    asDecimals: `${digits.slice(0, -3)}.${digits.slice(-3).slice(0, decimals)}`,
+    asDecimals: formatAsTyped(Math.floor(Number(digits) / 10 ** (3 - decimals)), decimals),
   });
   return { message };
 }
@@ -64,7 +60,7 @@ function optionalNumber(
 
 /** The same rules for a form, where numbers are typed text. */
 export function productFormSchema(
-  format: PriceFormat,
+  format: Currency,
 ): z.ZodMiniType<z.output<typeof productSchema>, ProductFormValues> {
   return z.extend(productSchema, {
     quantity: textInput(readCount),

@@ -8,10 +8,10 @@ import { PickerField } from "@/src/components/ui/fields/PickerField";
 import { TextField } from "@/src/components/ui/fields/TextField";
 import { FormScreen } from "@/src/components/ui/screens/FormScreen";
 import { useProductSave } from "@/src/hooks/data/products";
-import { usePriceFormat } from "@/src/hooks/data/settings";
+import { useCurrency } from "@/src/hooks/data/settings";
 import type { Product, ProductInput } from "@/src/types/product";
 import { t } from "@/src/utils/i18n";
-import { formatDecimal, formatMoney } from "@/src/utils/money";
+import { formatAsTyped, formatMoney } from "@/src/utils/money";
 import { lineValue } from "@/src/utils/stock";
 import {
   productFormSchema,
@@ -74,7 +74,7 @@ function CreatingCategoryPicker(props: PickerProps): ReactElement {
 }
 
 function ValuePreview({ control }: { control: ProductControl }): ReactElement {
-  const format = usePriceFormat();
+  const format = useCurrency();
   const typed = useWatch({ control, name: ["quantity", "unitPriceMinor"] });
   const [quantity, price] = [readCount(typed[0] ?? ""), readPrice(typed[1] ?? "", format)];
   const value =
@@ -86,7 +86,7 @@ function ValuePreview({ control }: { control: ProductControl }): ReactElement {
 
 function startingValues(preset: Partial<Product>, decimals: number): ProductFormValues {
   const typed = (minor: number | null = null): string =>
-    minor === null ? "" : formatDecimal(minor, decimals);
+    minor === null ? "" : formatAsTyped(minor, decimals);
   return {
     name: preset.name ?? "",
     categoryId: preset.categoryId ?? null,
@@ -102,7 +102,7 @@ function startingValues(preset: Partial<Product>, decimals: number): ProductForm
 
 export function ProductForm({ preset, onSaved }: ProductFormProps): ReactElement {
   const { id } = preset;
-  const format = usePriceFormat();
+  const format = useCurrency();
   const form = useForm({
     resolver: zodResolver(productFormSchema(format)),
     defaultValues: startingValues(preset, format.decimals),

@@ -32,16 +32,16 @@ async function firstTooLarge(sql: Sql, places: number): Promise<PriceChange | nu
 /** What `rescalePrices` would round or refuse. */
 export async function previewRescale(sql: Sql, from: number, to: number): Promise<RescalePreview> {
   const places = to - from;
-  if (places >= 0) {
-    return { roundedCount: 0, rounded: null, tooLarge: await firstTooLarge(sql, places) };
-  }
-  const isRounded = `amount % ${10 ** -places} <> 0`;
+  const tooLarge = await firstTooLarge(sql, places);
+  if (tooLarge) return { example: tooLarge, roundedCount: 0, isTooLarge: true };
+  const isRounded = places < 0 ? `amount % ${10 ** -places} <> 0` : "0";
   const { roundedCount } = (await sql.getFirstAsync(
     `SELECT count(*) AS roundedCount FROM ${AMOUNTS} WHERE ${isRounded}`,
     [],
   )) as RescalePreview;
-  const rounded = roundedCount > 0 ? await firstChange(sql, places, isRounded) : null;
-  return { roundedCount, rounded, tooLarge: null };
+  const telling = await firstChange(sql, places, roundedCount > 0 ? isRounded : "amount > 0");
+  const example = telling ?? (await firstChange(sql, places, "amount = 0"));
+  return { example, roundedCount, isTooLarge: false };
 }
 
 /**
