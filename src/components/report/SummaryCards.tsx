@@ -8,6 +8,7 @@ import type { Totals } from "@/src/types/category";
 import type { Currency } from "@/src/types/settings";
 import type { Overview } from "@/src/types/statement";
 import { t } from "@/src/utils/i18n";
+import { dotted } from "@/src/utils/lines";
 import { formatMoney, groupDigits } from "@/src/utils/money";
 
 interface SummaryCardsProps {
@@ -26,9 +27,8 @@ export function SummaryCards({ totals, overview, currency }: SummaryCardsProps):
       <SummaryCard
         isWide
         tone="gain"
-        label={t("report.totalValue")}
+        label={dotted(t("report.totalValue"), hasCosts && atCost)}
         figure={formatMoney(totals.valueMinor, currency)}
-        remark={hasCosts ? atCost : undefined}
       />
       <SummaryCard
         tone="info"

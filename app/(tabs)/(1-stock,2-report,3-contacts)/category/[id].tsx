@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import { ProductList } from "@/src/components/stock/ProductList";
 import { SortControl, useProductSort } from "@/src/components/stock/SortControl";
 import { useCategoryActions } from "@/src/components/stock/useCategoryActions";
 import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
-import { EmptyState } from "@/src/components/ui/feedback/EmptyState";
+import { EmptyState, NoMatches } from "@/src/components/ui/feedback/EmptyState";
+import { SearchField } from "@/src/components/ui/fields/SearchField";
 import { MissingScreen } from "@/src/components/ui/screens/Loaded";
 import { Screen } from "@/src/components/ui/screens/Screen";
 import { useCategory } from "@/src/hooks/data/categories";
@@ -17,6 +18,7 @@ export default function ShowCategory(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const category = useCategory(id).data;
   const sort = useProductSort();
+  const [search, setSearch] = useState("");
   const open = useOpen();
   const { showMenu, dialog } = useCategoryActions(useLeave());
 
@@ -31,18 +33,28 @@ export default function ShowCategory(): ReactElement {
           onPress={() => category && showMenu(category)}
         />
       }
-      controls={<SortControl />}
+      controls={
+        <>
+          <SearchField hint={t("products.searchCategory")} search={search} onSearch={setSearch} />
+          <SortControl />
+        </>
+      }
       add={{ label: t("products.add"), onPress: () => open(`/product-form?categoryId=${id}`) }}
     >
       <ProductList
         showsSaved
-        filter={{ kind: "category", categoryId: id, sort }}
+        filter={{ kind: "category", categoryId: id, sort, search }}
+        onSavedHidden={() => setSearch("")}
         empty={
-          <EmptyState
-            glyph="package-variant-closed"
-            title={t("products.empty")}
-            hint={t("common.addFirst")}
-          />
+          search ? (
+            <NoMatches />
+          ) : (
+            <EmptyState
+              glyph="package-variant-closed"
+              title={t("products.empty")}
+              hint={t("common.addFirst")}
+            />
+          )
         }
       />
       {dialog}
