@@ -7,7 +7,9 @@ export type RefusalCode =
   | "duplicateSku"
   | "categoryNotEmpty"
   | "quantityOutOfRange"
-  | "nothingToExport";
+  | "nothingToExport"
+  | "badFile"
+  | "noRoom";
 
 /** A request that breaks a rule. Nothing was written, and the message is for the owner. */
 export class Refusal extends Error {

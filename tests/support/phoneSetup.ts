@@ -4,12 +4,12 @@ import { randomUUID } from "node:crypto";
 
 import { registerCSS, setupAllComponents } from "react-native-css-interop/test";
 
-import { openMemoryFile } from "@/scripts/memoryConnection";
-
 import { device, resetDevice } from "./device";
+import { resetDisk } from "./disk";
 
-jest.mock("expo-sqlite", () => jest.requireActual("./device").sqlite);
-jest.mock("expo-file-system", () => jest.requireActual("./device").fileSystem);
+jest.mock("expo-sqlite", () => jest.requireActual("./disk").sqlite);
+jest.mock("expo-file-system", () => jest.requireActual("./disk").fileSystem);
+jest.mock("expo-document-picker", () => jest.requireActual("./disk").documentPicker);
 jest.mock("expo-mail-composer", () => jest.requireActual("./device").mail);
 jest.mock("expo-sharing", () => jest.requireActual("./device").sharing);
 jest.mock("expo-localization", () => jest.requireActual("./device").localization);
@@ -31,7 +31,7 @@ beforeEach(async () => {
   setupAllComponents();
   registerCSS(process.env.NATIVE_CSS, { inlineRem: 16 });
   resetDevice();
-  device.database = await openMemoryFile();
+  await resetDisk();
   consoleErrors = jest.spyOn(console, "error").mockClear();
 });
 

@@ -2,6 +2,9 @@ import { useEffect } from "react";
 
 import { clearOldExports } from "@/src/services/device/exportFile";
 import { requestLastingStorage } from "@/src/services/device/lastingStorage";
+import { prepareScratch } from "@/src/services/device/scratch";
+import { repository } from "@/src/services/repository";
+import { withdrawUndo } from "@/src/stores/toast";
 import { inBackground } from "@/src/utils/logger";
 
 /** Housekeeping once a launch. If it fails, the next launch tries again. */
@@ -9,5 +12,8 @@ export function useLaunchChores(): void {
   useEffect(() => {
     inBackground("file", clearOldExports());
     inBackground("storage", requestLastingStorage());
+    inBackground("file", prepareScratch());
   }, []);
+  // An Undo belongs to the shop in which it was offered.
+  useEffect(() => repository.onCommit((change) => change === "file" && withdrawUndo()), []);
 }

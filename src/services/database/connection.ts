@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null;
 
-interface Statements {
+export interface Statements {
   runAsync(source: string, params: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
   getFirstAsync<Row>(source: string, params: SqlValue[]): Promise<Row | null>;

@@ -4,75 +4,140 @@ import { Refusal, StorageError } from "@/src/utils/errors";
 import { logFailure } from "@/src/utils/logger";
 
 import { inTransaction, sqlOn, type Connection, type Sql } from "./connection";
-import { isDamaged, toStorageError } from "./faults";
-import { prepareConnection } from "./prepare";
+import { tellsOfDamage, toStorageError } from "./faults";
+import { prepareFile, readFileFacts, type FileFacts } from "./prepare";
 
-type Task<Result> = (sql: Sql) => Promise<Result>;
+export type Task<Result> = (sql: Sql) => Promise<Result>;
+
+/** "file" is a change of the whole file: it was replaced, mended, or found damaged. */
+type CommitListener = (change: "write" | "file") => void;
+
+/** What can be done with the whole file during one turn on the queue. */
+export interface Turn {
+  connection: Connection;
+  /** Differs between two turns if the file may have been written to between them. */
+  writesBegun: number;
+  write<Result>(task: Task<Result>): Promise<Result>;
+  /** `fill` must be all or nothing. */
+  replace(fill: (connection: Connection) => Promise<void>): Promise<void>;
+}
+
+/** Looks after a file that outlasts the app. Both calls reject as "damaged" if it is unfit for use. */
+export interface Keeper {
+  /** Before anything is read from the file or written to it. */
+  admit(connection: Connection, facts: FileFacts): Promise<void>;
+  /** After a task has met what looks like damage. */
+  examine(connection: Connection): Promise<"sound" | "mended">;
+}
 
 export interface Database {
   /** No write runs between the statements of one read. */
   read<Result>(task: Task<Result>): Promise<Result>;
   /** All of the task's statements are stored, or none. */
   write<Result>(task: Task<Result>): Promise<Result>;
-  /** The listener hears of each commit before its write resolves. */
-  onCommit(listener: () => void): void;
+  /** Nothing else runs until the task has ended. */
+  inOneTurn<Result>(task: (turn: Turn) => Promise<Result>): Promise<Result>;
+  /** For a file that cannot be opened: `swap` runs while it is closed, and puts another there. */
+  swapFile(swap: () => Promise<void>): Promise<void>;
+  /** The listener hears of each commit before its write resolves. Returns the way to stop. */
+  onCommit(listener: CommitListener): () => void;
   close(): Promise<void>;
 }
 
 /**
  * One connection behind one first-in, first-out queue. expo-sqlite's transaction helpers are not
  * used: one has no lock, and the other opens a second connection with foreign keys off.
- * The first task opens the file; if that fails, the next task tries again.
+ * The first task opens the file; if that fails, the next task tries again. Once the file is known
+ * to be damaged every task is refused, since even a read could give a wrong figure.
  */
-export function createDatabase(connect: () => Promise<Connection>, newId: () => string): Database {
+export function createDatabase(
+  connect: () => Promise<Connection>,
+  newId: () => string,
+  keeper?: Keeper,
+): Database {
   const queue = new Mutex();
-  const commitListeners: (() => void)[] = [];
+  const listeners = new Set<CommitListener>();
   let current: Connection | null = null;
-  let damaged = false;
+  let isDamaged = false;
+  let writesBegun = 0;
+
+  const announce: CommitListener = (change) => listeners.forEach((listener) => listener(change));
 
   async function open(): Promise<Connection> {
-    let connection: Connection | undefined;
+    const connection = await connect();
     try {
-      connection = await connect();
-      await prepareConnection(connection);
+      const facts = await readFileFacts(connection);
+      await keeper?.admit(connection, facts);
+      await prepareFile(connection, facts.version);
       return connection;
     } catch (error) {
-      logFailure("storage", error);
-      await connection?.closeAsync().catch(() => undefined);
-      throw toStorageError(error);
+      await connection.closeAsync().catch(() => undefined);
+      throw error;
     }
   }
 
-  function enqueue<Result>(task: (connection: Connection) => Promise<Result>): Promise<Result> {
+  async function close(): Promise<void> {
+    await current?.closeAsync();
+    current = null;
+    isDamaged = false;
+  }
+
+  async function commit<Result>(
+    change: "write" | "file",
+    work: () => Promise<Result>,
+  ): Promise<Result> {
+    writesBegun++;
+    const result = await work();
+    announce(change);
+    return result;
+  }
+
+  const turnOn = (connection: Connection): Turn => ({
+    connection,
+    writesBegun,
+    write: (task) =>
+      commit("write", () => inTransaction(connection, () => task(sqlOn(connection, newId)))),
+    replace: (fill) => commit("file", () => fill(connection)),
+  });
+
+  async function attempt<Result>(task: (turn: Turn) => Promise<Result>): Promise<Result> {
+    current ??= await open();
+    try {
+      return await task(turnOn(current));
+    } catch (error) {
+      if (!keeper || !tellsOfDamage(error)) throw error;
+      writesBegun++;
+      if ((await keeper.examine(current)) === "sound") throw new StorageError("failed", error);
+      announce("file");
+      return task(turnOn(current));
+    }
+  }
+
+  function inOneTurn<Result>(task: (turn: Turn) => Promise<Result>): Promise<Result> {
     return queue.runExclusive(async () => {
-      current ??= await open();
+      if (isDamaged) throw new StorageError("damaged");
       try {
-        return await task(current);
+        return await attempt(task);
       } catch (error) {
         if (error instanceof Refusal) throw error;
         logFailure("storage", error);
-        damaged ||= await isDamaged(current);
-        throw new StorageError(damaged ? "damaged" : "failed", error);
+        isDamaged = tellsOfDamage(error);
+        // What is on screen may have come from the damaged part.
+        if (isDamaged && current) announce("file");
+        throw toStorageError(error);
       }
     });
   }
 
   return {
-    read: (task) => enqueue((connection) => task(sqlOn(connection, newId))),
-    write: (task) =>
-      enqueue(async (connection) => {
-        // Writing could spread the damage. Reading stays possible, so that stock can be exported.
-        if (damaged) throw new StorageError("damaged");
-        const result = await inTransaction(connection, () => task(sqlOn(connection, newId)));
-        for (const listener of commitListeners) listener();
-        return result;
-      }),
-    onCommit: (listener) => commitListeners.push(listener),
-    close: () =>
-      queue.runExclusive(async () => {
-        await current?.closeAsync();
-        current = null;
-        damaged = false;
-      }),
+    read: (task) => inOneTurn(({ connection }) => task(sqlOn(connection, newId))),
+    write: (task) => inOneTurn(({ write }) => write(task)),
+    inOneTurn,
+    swapFile: (swap) => queue.runExclusive(() => commit("file", () => close().then(swap))),
+    onCommit(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => queue.runExclusive(close),
   };
 }

@@ -1,9 +1,11 @@
 import { StorageError, type StorageFault } from "@/src/utils/errors";
 
-import { readPragma, type Connection } from "./connection";
+// In a browser, a failed statement gives only SQLite's code: 11 is CORRUPT, and 26 NOTADB.
+const DAMAGE =
+  /not a database|image is malformed|malformed database|unsupported file format|code (11|26)\b/i;
 
 function faultNamedBy(error: unknown): StorageFault {
-  if (/not a database|malformed|unsupported file format/i.test(String(error))) return "damaged";
+  if (DAMAGE.test(String(error))) return "damaged";
   return /access ?handle|database is locked/i.test(String(error)) ? "inUse" : "failed";
 }
 
@@ -11,16 +13,11 @@ export function toStorageError(error: unknown): StorageError {
   return error instanceof StorageError ? error : new StorageError(faultNamedBy(error), error);
 }
 
-/** Reads every page, so it takes time in proportion to the file. */
-export async function isDamaged(connection: Connection): Promise<boolean> {
-  try {
-    return (await readPragma(connection, "quick_check(1)")) !== "ok";
-  } catch {
-    // In a browser, only execAsync passes on what SQLite said.
-    const retry = connection.execAsync("PRAGMA quick_check(1)");
-    return retry.then(
-      () => false,
-      (error: unknown) => faultNamedBy(error) === "damaged",
-    );
-  }
+export function tellsOfDamage(error: unknown): boolean {
+  return toStorageError(error).fault === "damaged";
+}
+
+/** A check that trips over damage has its answer. One that fails otherwise has none, and rejects. */
+export function passes(check: Promise<boolean>): Promise<boolean> {
+  return check.catch((error: unknown) => (tellsOfDamage(error) ? false : Promise.reject(error)));
 }

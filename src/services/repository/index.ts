@@ -1,5 +1,7 @@
 import { uuid } from "expo";
-import { openDatabaseAsync } from "expo-sqlite";
+
+import { keeper } from "../backup/keeper";
+import { connectToShop } from "../device/shopDatabase";
 
 import { createRepository, type Repository } from "./repository";
 
@@ -8,4 +10,4 @@ export function newId(): string {
 }
 
 /** The shop on this device. */
-export const repository: Repository = createRepository(() => openDatabaseAsync("stock.db"), newId);
+export const repository: Repository = createRepository(connectToShop, newId, keeper);

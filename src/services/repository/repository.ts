@@ -1,5 +1,5 @@
 import type { Connection } from "../database/connection";
-import { createDatabase, type Database } from "../database/database";
+import { createDatabase, type Database, type Keeper } from "../database/database";
 
 import { backupSteps } from "./backups";
 import { categorySteps } from "./categories";
@@ -36,8 +36,9 @@ export type Repository = Database & {
 export function createRepository(
   connect: () => Promise<Connection>,
   newId: () => string,
+  keeper?: Keeper,
 ): Repository {
-  const database = createDatabase(connect, newId);
+  const database = createDatabase(connect, newId, keeper);
   const calls = Object.entries(ENTITIES).map(([name, steps]) => [name, callsOf(database, steps)]);
   return { ...database, ...Object.fromEntries(calls) };
 }

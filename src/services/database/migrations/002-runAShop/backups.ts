@@ -1,3 +1,12 @@
 import type { Connection } from "../../connection";
 
-export async function addBackups(_connection: Connection): Promise<void> {}
+/** "Stok" in ASCII. It tells a newer shop's file from another program's. */
+export const APPLICATION_ID = 0x53746f6b;
+
+export function addBackups(connection: Connection): Promise<void> {
+  return connection.execAsync(`
+    PRAGMA application_id = ${APPLICATION_ID};
+    -- One row in a backup file, and none in a shop that is in use.
+    CREATE TABLE backup_stamp (made_at TEXT NOT NULL) STRICT;
+  `);
+}

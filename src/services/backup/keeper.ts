@@ -1,0 +1,70 @@
+import { createStore } from "zustand/vanilla";
+
+import { StorageError } from "@/src/utils/errors";
+import { logFailure } from "@/src/utils/logger";
+
+import type { Connection } from "../database/connection";
+import type { Keeper } from "../database/database";
+import { isSound, looksSound, rebuildIndexes } from "../database/health";
+import { migrations } from "../database/migrations";
+import type { FileFacts } from "../database/prepare";
+import { removeFile, storedNames, storeFile } from "../device/storedFiles";
+
+import { dropOldCopies, listCopies } from "./shelf";
+import { keepInTurn, snapshotInTurn, using } from "./snapshot";
+
+/** While this file is there, the shop opens only after a full check. */
+export const DAMAGE_MARK = "damaged";
+// 2 MB. A larger file would hold up the start, and is checked just after it.
+const PAGES_CHECKED_AT_START = 500;
+
+/** The last long job that opening the shop began, for the screen that waits. */
+export const openingJob = createStore<"checking" | "upgrading" | null>(() => null);
+
+function mend(connection: Connection): Promise<boolean> {
+  return using(snapshotInTurn(connection), async (snapshot) => {
+    if (!(await rebuildIndexes(snapshot.connection))) return false;
+    await snapshot.copyInto(connection);
+    return true;
+  });
+}
+
+const logFileFailure = (error: unknown): undefined => void logFailure("file", error);
+
+async function examine(connection: Connection): Promise<"sound" | "mended"> {
+  // Pages that SQLite still holds in memory could hide what has become of the file.
+  await connection.execAsync("PRAGMA shrink_memory");
+  if (await isSound(connection)) return "sound";
+  await storeFile(DAMAGE_MARK, "").catch(logFileFailure);
+  if (!(await mend(connection).catch(logFileFailure))) throw new StorageError("damaged");
+  await removeFile(DAMAGE_MARK);
+  return "mended";
+}
+
+/** A migration would build on damage, so the file is checked even where no copy of it fits. */
+async function copyBeforeMigration(connection: Connection): Promise<void> {
+  const copy = (): Promise<unknown> => keepInTurn(connection, "migration").catch(logFileFailure);
+  if (!(await copy()) && (await examine(connection)) === "mended") await copy();
+  await dropOldCopies();
+}
+
+async function admit(connection: Connection, { version, pages }: FileFacts): Promise<void> {
+  if (version === 0) {
+    // An empty file where a shop has been is no first launch.
+    if ((await listCopies()).length > 0) throw new StorageError("damaged");
+    return;
+  }
+  if ((await storedNames()).includes(DAMAGE_MARK)) {
+    openingJob.setState("checking");
+    await examine(connection);
+    await removeFile(DAMAGE_MARK);
+  } else if (pages <= PAGES_CHECKED_AT_START && !(await looksSound(connection))) {
+    await examine(connection);
+  }
+  if (version < migrations.length) {
+    openingJob.setState("upgrading");
+    await copyBeforeMigration(connection);
+  }
+}
+
+export const keeper: Keeper = { admit, examine };

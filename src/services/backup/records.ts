@@ -1,0 +1,39 @@
+// Small JSON files beside the copies. They are outside the database, which can be replaced or lost.
+import { Mutex } from "async-mutex";
+import type { ZodType } from "zod";
+
+import type { BackupRecord } from "@/src/types/backup";
+import { logFailure } from "@/src/utils/logger";
+import { backupRecordSchema } from "@/src/validations/backup";
+
+import { storedFile, storedNames, storeFile } from "../device/storedFiles";
+
+const RECORD = "record.json";
+const NO_BACKUPS: BackupRecord = { savedAt: null, quietedAt: null, folder: null };
+
+const recordQueue = new Mutex();
+
+/** Resolves to null for a file that cannot be understood. */
+export async function readJson<Value>(name: string, schema: ZodType<Value>): Promise<Value | null> {
+  try {
+    return schema.parse(JSON.parse(await (await storedFile(name)).text()));
+  } catch (error) {
+    logFailure("file", error);
+    return null;
+  }
+}
+
+async function read(): Promise<BackupRecord> {
+  if (!(await storedNames()).includes(RECORD)) return NO_BACKUPS;
+  return (await readJson(RECORD, backupRecordSchema)) ?? NO_BACKUPS;
+}
+
+export function readRecord(): Promise<BackupRecord> {
+  return recordQueue.runExclusive(read);
+}
+
+export function updateRecord(changes: Partial<BackupRecord>): Promise<void> {
+  return recordQueue.runExclusive(async () =>
+    storeFile(RECORD, JSON.stringify({ ...(await read()), ...changes })),
+  );
+}

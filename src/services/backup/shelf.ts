@@ -1,0 +1,71 @@
+// The copies kept on the device. Copy 7 is `7.db`, and counts once `7.json` has been written.
+import type { CopyReason, KeptCopy } from "@/src/types/backup";
+import { logFailure } from "@/src/utils/logger";
+import { keptCopySchema } from "@/src/validations/backup";
+
+import {
+  removeFile,
+  storedFile,
+  storedNames,
+  storeFile,
+  type StoredFile,
+} from "../device/storedFiles";
+
+import { readJson } from "./records";
+
+const ALLOWANCES: [most: number, reasons: CopyReason[]][] = [
+  [3, ["daily"]],
+  [5, ["migration", "restore", "import", "repricing"]],
+];
+
+async function copyIds(): Promise<number[]> {
+  const labels = (await storedNames()).filter((name) => /^\d+\.json$/.test(name));
+  return labels.map((name) => parseInt(name, 10)).sort((a, b) => b - a);
+}
+
+/** Newest first. */
+export async function listCopies(): Promise<KeptCopy[]> {
+  const reads = (await copyIds()).map((id) => readJson(`${id}.json`, keptCopySchema));
+  return (await Promise.all(reads)).filter((copy) => copy !== null);
+}
+
+export function fileOfCopy({ id }: KeptCopy): Promise<StoredFile> {
+  return storedFile(`${id}.db`);
+}
+
+// A daily copy can be on its way while another copy starts.
+const idsInUse = new Set<number>();
+
+export async function shelve(file: StoredFile, label: Omit<KeptCopy, "id">): Promise<KeptCopy> {
+  const id = Math.max(0, ...(await copyIds()), ...idsInUse) + 1;
+  const copy = { id, ...label };
+  idsInUse.add(id);
+  try {
+    await storeFile(`${id}.db`, file);
+    await storeFile(`${id}.json`, JSON.stringify(copy));
+    return copy;
+  } catch (error) {
+    await dropCopy(copy);
+    throw error;
+  } finally {
+    idsInUse.delete(id);
+  }
+}
+
+/** Never rejects: a copy too many harms nothing. */
+export async function dropCopy({ id }: KeptCopy): Promise<void> {
+  try {
+    await removeFile(`${id}.json`);
+    await removeFile(`${id}.db`);
+  } catch (error) {
+    logFailure("file", error);
+  }
+}
+
+export async function dropOldCopies(): Promise<void> {
+  const copies = await listCopies();
+  for (const [most, reasons] of ALLOWANCES) {
+    const old = copies.filter(({ reason }) => reasons.includes(reason)).slice(most);
+    for (const copy of old) await dropCopy(copy);
+  }
+}

@@ -1,0 +1,65 @@
+import { readPragma, type Connection } from "./connection";
+import { passes } from "./faults";
+import { compareSchema } from "./schema";
+import { totalsAgree } from "./totals";
+
+async function checkRecords(connection: Connection): Promise<boolean> {
+  return (await readPragma(connection, "integrity_check(1)")) === "ok" && totalsAgree(connection);
+}
+
+async function checkAll(connection: Connection): Promise<boolean> {
+  return (await compareSchema(connection)).hasOurs && checkRecords(connection);
+}
+
+/** Its schema, every page and index, and the stored totals. Takes time in proportion to the file. */
+export function isSound(connection: Connection): Promise<boolean> {
+  return passes(checkAll(connection));
+}
+
+/** Leaves out the schema, which for a small file takes longest. Any failure is a reason to look. */
+export function looksSound(connection: Connection): Promise<boolean> {
+  return checkRecords(connection).catch(() => false);
+}
+
+export async function hasLooseRows(connection: Connection): Promise<boolean> {
+  return (await connection.getFirstAsync("PRAGMA foreign_key_check", [])) !== null;
+}
+
+/**
+ * An index with a broken page is itself the damaged side. One that merely disagrees with its table
+ * may be the right side, and only the products have totals to settle that.
+ */
+async function indexesToRebuild(connection: Connection): Promise<string[]> {
+  const findings = await readPragma<string>(connection, "quick_check(100000)");
+  const brokenRoots = [...findings.matchAll(/^Tree (\d+)/gm)].map(([, root]) => Number(root));
+  const indexes = await connection.getAllAsync<{ name: string }>(
+    `SELECT name FROM sqlite_schema WHERE type = 'index'
+     AND (tbl_name = 'products' OR rootpage IN (SELECT value FROM json_each(?)))`,
+    [JSON.stringify(brokenRoots)],
+  );
+  return indexes.map(({ name }) => name);
+}
+
+async function rebuild(connection: Connection): Promise<boolean> {
+  if (!(await compareSchema(connection)).hasOurs || !(await totalsAgree(connection))) return false;
+  for (const index of await indexesToRebuild(connection)) {
+    // REINDEX and DROP both trip over broken pages, so the index is first given an empty tree.
+    await connection.execAsync(`
+      CREATE INDEX spare ON settings (id) WHERE 0;
+      PRAGMA writable_schema = ON;
+      UPDATE sqlite_schema SET rootpage = (SELECT rootpage FROM sqlite_schema WHERE name = 'spare')
+      WHERE name = '${index}';
+      DELETE FROM sqlite_schema WHERE name = 'spare';
+      PRAGMA writable_schema = RESET;
+      REINDEX ${index};
+    `);
+  }
+  // Leaves the old trees' pages behind.
+  await connection.execAsync("VACUUM");
+  return (await checkRecords(connection)) && !(await hasLooseRows(connection));
+}
+
+/** Resolves to whether the file is then sound. If not it may be worse, so this is for a copy. */
+export function rebuildIndexes(connection: Connection): Promise<boolean> {
+  return passes(rebuild(connection));
+}

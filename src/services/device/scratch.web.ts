@@ -1,0 +1,58 @@
+// expo-sqlite has one worker for all databases, so a check there would hold up every tap.
+// Scratch copies live in a worker of their own.
+import { backupDatabaseAsync, deserializeDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+
+import { bytesOf } from "@/src/utils/bytes";
+
+import type { Connection, SqlValue } from "../database/connection";
+
+import type { Scratch } from "./scratch";
+import type { ScratchAnswer, ScratchCalls } from "./scratchWorker.web";
+import type { StoredFile } from "./storedFiles";
+
+let worker: Worker | undefined;
+let opened = 0;
+
+function startWorker(): Worker {
+  return (worker ??= new Worker(new URL("./scratchWorker.web", window.location.href)));
+}
+
+/** Loads the worker now, since it could not be loaded offline. */
+export async function prepareScratch(): Promise<void> {
+  startWorker();
+}
+
+function ask<Result>(call: keyof ScratchCalls, ...input: unknown[]): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = ({ data }: MessageEvent<ScratchAnswer>) => {
+      port1.close();
+      if ("error" in data) reject(data.error);
+      else resolve(data.result as Result);
+    };
+    startWorker().postMessage({ call, input }, [port2]);
+  });
+}
+
+export async function openScratch(source: Blob): Promise<Scratch> {
+  const id = opened++;
+  await ask("open", id, source);
+  const file = (): Promise<StoredFile> => ask("file", id);
+  const connection: Connection = {
+    execAsync: (sql) => ask("exec", id, sql),
+    runAsync: (sql, params) => ask("select", id, sql, params, Infinity),
+    getAllAsync: (sql, params) => ask("select", id, sql, params, Infinity),
+    getFirstAsync: async <Row>(sql: string, params: SqlValue[]) =>
+      (await ask<Row[]>("select", id, sql, params, 1))[0] ?? null,
+    closeAsync: () => ask("close", id),
+  };
+  async function copyInto(shop: Connection): Promise<void> {
+    const sourceDatabase = await deserializeDatabaseAsync(await bytesOf(await file()));
+    try {
+      await backupDatabaseAsync({ sourceDatabase, destDatabase: shop as SQLiteDatabase });
+    } finally {
+      await sourceDatabase.closeAsync();
+    }
+  }
+  return { connection, file, copyInto, discard: connection.closeAsync };
+}

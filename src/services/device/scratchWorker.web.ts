@@ -1,0 +1,45 @@
+import initSqlJs, { type Database, type SqlValue } from "sql.js";
+// @ts-expect-error -- Metro turns the file into its address.
+import engineUrl from "sql.js/dist/sql-wasm-browser.wasm";
+
+const engine = initSqlJs({ locateFile: () => engineUrl });
+const databases = new Map<number, Database>();
+
+const database = (id: number): Database => databases.get(id) as Database;
+
+const calls = {
+  async open(id: number, source: Blob): Promise<void> {
+    databases.set(id, new (await engine).Database(new Uint8Array(await source.arrayBuffer())));
+  },
+  exec(id: number, sql: string): void {
+    database(id).exec(sql);
+  },
+  select(id: number, sql: string, params: SqlValue[], most: number): unknown[] {
+    const statement = database(id).prepare(sql, params);
+    try {
+      const rows = [];
+      while (rows.length < most && statement.step()) rows.push(statement.getAsObject());
+      return rows;
+    } finally {
+      statement.free();
+    }
+  },
+  file: (id: number): Blob => new Blob([database(id).export() as Uint8Array<ArrayBuffer>]),
+  close(id: number): void {
+    database(id).close();
+    databases.delete(id);
+  },
+};
+
+export type ScratchCalls = typeof calls;
+export type ScratchAnswer = { result: unknown } | { error: unknown };
+type Request = MessageEvent<{ call: keyof ScratchCalls; input: never[] }>;
+
+self.onmessage = async ({ data: { call, input }, ports: [port] }: Request) => {
+  const run: (...input: never[]) => unknown = calls[call];
+  try {
+    port?.postMessage({ result: await run(...input) });
+  } catch (error) {
+    port?.postMessage({ error });
+  }
+};

@@ -1,0 +1,3 @@
+export async function bytesOf(file: Pick<Blob, "arrayBuffer">): Promise<Uint8Array<ArrayBuffer>> {
+  return new Uint8Array(await file.arrayBuffer());
+}
