@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod/mini";
 
 /** The most that SQLite can take in one piece. */
 export const LARGEST_BACKUP_BYTES = 2_000_000_000;
@@ -18,7 +18,7 @@ export const keptCopySchema = z.object({
   reason: z.enum(["daily", "migration", "restore", "import", "repricing", "damaged"]),
   madeAt: z.string(),
   changedAt: z.number(),
-  summary: summarySchema.nullable(),
+  summary: z.nullable(summarySchema),
 });
 
 const folderSchema = z.object({
@@ -29,7 +29,7 @@ const folderSchema = z.object({
 });
 
 export const backupRecordSchema = z.object({
-  savedAt: z.string().nullable(),
-  quietedAt: z.string().nullable(),
-  folder: folderSchema.nullable(),
+  savedAt: z.nullable(z.string()),
+  quietedAt: z.nullable(z.string()),
+  folder: z.nullable(folderSchema),
 });

@@ -1,6 +1,6 @@
 // Small JSON files beside the copies. They are outside the database, which can be replaced or lost.
 import { Mutex } from "async-mutex";
-import type { ZodType } from "zod";
+import type { ZodMiniType } from "zod/mini";
 
 import type { BackupRecord } from "@/src/types/backup";
 import { logFailure } from "@/src/utils/logger";
@@ -14,7 +14,7 @@ const NO_BACKUPS: BackupRecord = { savedAt: null, quietedAt: null, folder: null 
 const recordQueue = new Mutex();
 
 /** Resolves to null for a file that cannot be understood. */
-export async function readJson<Value>(name: string, schema: ZodType<Value>): Promise<Value | null> {
+export async function readJson<Value>(name: string, schema: ZodMiniType<Value>): Promise<Value | null> {
   try {
     return schema.parse(JSON.parse(await (await storedFile(name)).text()));
   } catch (error) {
