@@ -8,7 +8,7 @@ const summarySchema = z.object({
   decimals: z.number(),
   categories: z.number(),
   products: z.number(),
-  valueMinor: z.string().regex(/^\d+$/),
+  valueMinor: z.string().check(z.regex(/^\d+$/)),
   contacts: z.number(),
   notes: z.number(),
 });

@@ -42,7 +42,7 @@ test.each([
     "This category no longer exists",
     "Add products to see your report",
   ],
-  ["/contacts/gone", "This contact no longer exists", "No suppliers yet"],
+  ["/(3-contacts)/contacts/gone", "This contact no longer exists", "No suppliers yet"],
   ["/product-form/gone", "This product no longer exists", "No categories yet"],
   ["/note/gone", "This note no longer exists", "No categories yet"],
   ["/nowhere/at/all", "This page does not exist", "No categories yet"],

@@ -1,4 +1,5 @@
 import { StorageError } from "@/src/utils/errors";
+import { logFailure } from "@/src/utils/logger";
 
 import type { Connection } from "./connection";
 import { migrate } from "./migrate";
@@ -40,4 +41,8 @@ export async function prepareFile(connection: Connection, version: number): Prom
     PRAGMA secure_delete = ON;
   `);
   if (version < migrations.length) await migrate(connection, version, migrations);
+  if (version === 1) {
+    // That version ran without secure_delete, so its unused space still holds deleted text.
+    await connection.execAsync("VACUUM").catch((error: unknown) => logFailure("storage", error));
+  }
 }
