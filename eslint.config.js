@@ -1,3 +1,5 @@
+const { readdirSync } = require("node:fs");
+
 const expo = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
 
@@ -14,7 +16,7 @@ const LAYERS = [
   ["./src/utils"],
   ["./src/types", "./src/theme"],
 ];
-const AREAS = ["shell", "stock", "report", "notes", "contacts", "more"];
+const AREAS = readdirSync("src/components").filter((folder) => folder !== "ui");
 
 const zones = [
   ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),

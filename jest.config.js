@@ -1,5 +1,5 @@
 const BABEL = "\\.[jt]sx?$";
-const UNCOMPILED = "react-native|@react-native|expo|@expo|standard-navigation|nativewind";
+const UNCOMPILED = "react-native|@react-native|expo|@expo|standard-navigation|nativewind|@exodus";
 
 /** Compiles as Metro does for that platform, React Compiler included. */
 function transformFor(platform) {
@@ -32,6 +32,7 @@ module.exports = {
       testMatch: ["<rootDir>/tests/logic/**/*.test.ts"],
       transform: transformFor("ios"),
       moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+      transformIgnorePatterns: ["/node_modules/(?!@exodus)"],
       setupFilesAfterEnv: ["<rootDir>/tests/support/logicSetup.ts"],
     },
     phone("ios"),

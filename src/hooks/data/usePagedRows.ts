@@ -1,6 +1,6 @@
 import { hashKey, keepPreviousData, useQuery, type QueryKey } from "@tanstack/react-query";
 import { useIsFocused, useNavigation } from "expo-router";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 
 import { PAGE_SIZE, type Page, type PageRange } from "@/src/types/paging";
 import { inBackground } from "@/src/utils/logger";
@@ -15,6 +15,8 @@ export interface PagedRows<Row, Filter = unknown> {
   filter: Filter;
   /** The list is in front, and `rows` is what is stored for the filter that was asked for. */
   isCurrent: boolean;
+  /** The list has been covered, and `rows` may still be from before that. */
+  isBehind: boolean;
   error: Error | null;
   retry(): void;
   loadMore(): void;
@@ -60,6 +62,9 @@ export function usePagedRows<Row, Filter>(
     enabled: isShown,
   });
   const retry = (): void => inBackground("task", refetch());
+  const [wasBehind, setBehind] = useState(false);
+  const isBehind = !isShown || (wasBehind && isStale);
+  if (isBehind !== wasBehind) setBehind(isBehind);
 
   function loadMore(): void {
     // Asked, not captured: a new function would redraw the list each time that it is covered.
@@ -76,6 +81,7 @@ export function usePagedRows<Row, Filter>(
     rows: data?.rows,
     filter: data?.filter ?? filter,
     isCurrent: isShown && !isStale && !isPlaceholderData,
+    isBehind,
     error,
     retry,
     loadMore,

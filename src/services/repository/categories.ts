@@ -9,6 +9,7 @@ import { accept } from "@/src/validations/fields";
 
 import type { Sql } from "../database/connection";
 
+import { openMonth } from "./months";
 import { matching, readPage } from "./paging";
 import { selectRecords } from "./records";
 import {
@@ -111,6 +112,7 @@ async function renameCategory(sql: Sql, id: string, name: string): Promise<Categ
 
 async function moveProducts(sql: Sql, fromId: string, to: CategoryChoice): Promise<void> {
   const target = await (to.id ? requireCategory(sql, to.id) : insertCategory(sql, to.name));
+  await openMonth(sql);
   await sql.runAsync("UPDATE products SET category_id = ?, updated_at = ? WHERE category_id = ?", [
     target.id,
     timestamp(),

@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/text/AppText";
 import { FitText } from "@/src/components/ui/text/FitText";
+import { dotted } from "@/src/utils/lines";
 
 const TINTS = {
   gain: "border-gain-edge bg-gain-tint",
@@ -14,6 +15,8 @@ const TINTS = {
 interface SummaryCardProps {
   label: string;
   figure: string;
+  /** Follows the label. */
+  remark?: string;
   tone: keyof typeof TINTS;
   isWide?: boolean;
   onPress?(): void;
@@ -27,14 +30,14 @@ export function SummaryCard({
   onPress,
 }: SummaryCardProps): ReactElement {
   const look = `items-center justify-center rounded-control border px-2 py-3 ${TINTS[tone]} ${isWide ? "w-full" : "min-w-[5rem] flex-1"}`;
-  const name = `${label}: ${figure}`;
+  const name = dotted(`${label}: ${figure}`, remark);
   const content = (
     <>
       <FitText tone={tone} fontSize={isWide ? 30 : 20}>
         {figure}
       </FitText>
       <AppText size="caption" tone={tone} className="text-center">
-        {onPress ? `${label}\u00a0›` : label}
+        {dotted(label, remark) + (onPress ? "\u00a0›" : "")}
       </AppText>
     </>
   );

@@ -1,5 +1,13 @@
 import { useIsFocused } from "expo-router";
-import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from "react";
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type Ref,
+} from "react";
 import { TextInput, View } from "react-native";
 
 import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
@@ -21,9 +29,16 @@ interface SearchFieldProps {
   onSearch(search: string): void;
   /** Takes each code that ends in Enter, and the box is emptied. Without it, the code stays. */
   onScan?(code: string): void;
+  ref?: Ref<{ focus(): void }>;
 }
 
-export function SearchField({ hint, search, onSearch, onScan }: SearchFieldProps): ReactElement {
+export function SearchField({
+  hint,
+  search,
+  onSearch,
+  onScan,
+  ref,
+}: SearchFieldProps): ReactElement {
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const [text, setText] = useState("");
   const [isFocused, setFocused] = useState(false);
@@ -49,6 +64,7 @@ export function SearchField({ hint, search, onSearch, onScan }: SearchFieldProps
     onScan(code);
   });
 
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }));
   useEffect(() => {
     if (isEmpty && text !== "") input.current?.clear();
   }, [isEmpty, text]);

@@ -1,6 +1,6 @@
 import { useScrollToTop } from "expo-router";
 import { useRef, type ReactElement } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList, View, type FlatListProps } from "react-native";
 
 import { StorageProblem } from "@/src/components/ui/feedback/EmptyState";
 import { AppText } from "@/src/components/ui/text/AppText";
@@ -24,6 +24,11 @@ interface PagedListProps<Row> {
   showsSaved?: boolean;
   /** Asks the screen to lift the search or filter that hides it. */
   onSavedHidden?(saved: SavedRecord): void;
+  /** How a list whose rows hold fields deals with the keyboard. */
+  keyboard?: Pick<
+    FlatListProps<Row>,
+    "keyboardDismissMode" | "removeClippedSubviews" | "renderScrollComponent"
+  >;
 }
 
 /** Enough rows for a screenful at once, and small batches after that, to keep each frame short. */
@@ -45,6 +50,7 @@ export function PagedList<Row extends { id: string }>({
   inDialog,
   showsSaved,
   onSavedHidden,
+  keyboard,
 }: PagedListProps<Row>): ReactElement {
   const clearance = useBarClearance();
   const view = useRef<FlatList<Row>>(null);
@@ -56,36 +62,40 @@ export function PagedList<Row extends { id: string }>({
   if (list.error) return <StorageProblem error={list.error} onRetry={list.retry} />;
   if (!list.rows) return <View className="flex-1" />;
   return (
-    <FlatList
-      ref={view}
-      // Another filter is another list: it starts at the top and draws one screenful first.
-      key={JSON.stringify(list.filter)}
-      {...WINDOWING}
-      data={list.rows}
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      ListHeaderComponent={
-        <>
-          {header}
-          {savedRow && (
-            <View className="mb-4 gap-1 border-b border-edge pb-2">
-              <AppText size="caption" weight="medium" tone="quiet">
-                {t("common.justSaved")}
-              </AppText>
-              {renderItem({ item: savedRow, index: -1 })}
-            </View>
-          )}
-        </>
-      }
-      ListEmptyComponent={empty}
-      onEndReached={list.loadMore}
-      onEndReachedThreshold={2}
-      onScrollToIndexFailed={onScrollToIndexFailed}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={
-        inDialog ? undefined : { flexGrow: 1, paddingHorizontal: 12, paddingBottom: clearance }
-      }
-    />
+    // A browser has no transition, during which a phone reads the list again unseen.
+    <View className={`shrink grow ${list.isBehind ? "web:invisible" : ""}`}>
+      <FlatList
+        ref={view}
+        // Another filter is another list: it starts at the top and draws one screenful first.
+        key={JSON.stringify(list.filter)}
+        {...WINDOWING}
+        data={list.rows}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          <>
+            {header}
+            {savedRow && (
+              <View className="mb-4 gap-1 border-b border-edge pb-2">
+                <AppText size="caption" weight="medium" tone="quiet">
+                  {t("common.justSaved")}
+                </AppText>
+                {renderItem({ item: savedRow, index: -1 })}
+              </View>
+            )}
+          </>
+        }
+        ListEmptyComponent={empty}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={2}
+        onScrollToIndexFailed={onScrollToIndexFailed}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        {...keyboard}
+        contentContainerStyle={
+          inDialog ? undefined : { flexGrow: 1, paddingHorizontal: 12, paddingBottom: clearance }
+        }
+      />
+    </View>
   );
 }

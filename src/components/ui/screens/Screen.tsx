@@ -68,9 +68,19 @@ export function Screen({
     >
       <View className="w-full max-w-page flex-1">
         {isTabRoot ? (
-          <AppText role="heading" size="display" weight="bold" tone="accent" className="px-4 pt-3">
-            {title}
-          </AppText>
+          <View className="flex-row flex-wrap items-end justify-between pr-1">
+            {" "}
+            <AppText
+              role="heading"
+              size="display"
+              weight="bold"
+              tone="accent"
+              className="px-4 pt-3"
+            >
+              {title}
+            </AppText>
+            {actions}
+          </View>
         ) : (
           <BackHeader title={title} actions={actions} />
         )}
