@@ -1,6 +1,8 @@
-export type ContactKind = "supplier" | "customer";
+export const CONTACT_KINDS = ["supplier", "customer"] as const;
+export type ContactKind = (typeof CONTACT_KINDS)[number];
 
 export interface ContactInput {
+  kind: ContactKind;
   name: string;
   company: string | null;
   phone: string | null;
@@ -11,7 +13,6 @@ export interface ContactInput {
 
 export interface Contact extends ContactInput {
   id: string;
-  kind: ContactKind;
   productCount: number;
 }
 

@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 
-import { INVISIBLE, plainNumberText } from "@/src/utils/characters";
+import { CONTACT_KINDS } from "@/src/types/contact";
+import { plainCharacters, plainNumberText } from "@/src/utils/characters";
 import { t } from "@/src/utils/i18n";
 
 import { optionalText, readText, requiredName, textInput, type Checked } from "./fields";
@@ -8,7 +9,23 @@ import { optionalText, readText, requiredName, textInput, type Checked } from ".
 export const CONTACT_NAME_LIMIT = 80;
 
 const PHONE = /^(?=.*\d)[\d +\-()]+$/;
-const EMAIL = /^[^\s@]+@[^\s@.,;<>]+(\.[^\s@.,;<>]+)+$/;
+const EMAIL = /^[^\s@()<>[\]:;,\\"]+@[\p{L}\p{M}\d-]+(\.[\p{L}\p{M}\d-]+)+$/u;
+const NAMED_ADDRESS = /^([^<>]*)<([^<>]+)>$/;
+const MAIL_LINK = /^mailto:\s*([^?\s][^?]*)/i;
+
+function withoutLink(text: string): string {
+  const linked = MAIL_LINK.exec(text)?.[1];
+  return linked?.replace(/%[2-7][\da-f]/gi, decodeURIComponent) ?? text;
+}
+
+/** The address in what a mail app or a web page gives to copy. */
+function bareAddress(typed: string): string {
+  const text = plainCharacters(typed).trim();
+  const [, name = "", inner = text] = NAMED_ADDRESS.exec(text) ?? [];
+  const address = withoutLink(inner.trim());
+  // Before the brackets may stand the address again, but not a second one.
+  return address === "" || name.replace(address, "").includes("@") ? text : address;
+}
 
 function readMatching(
   text: string,
@@ -23,12 +40,11 @@ function readMatching(
 }
 
 export const contactSchema = z.object({
+  kind: z.enum(CONTACT_KINDS),
   name: requiredName(CONTACT_NAME_LIMIT),
   company: optionalText(80),
   phone: textInput((typed) => readMatching(plainNumberText(typed), 30, PHONE, t("invalid.phone"))),
-  email: textInput((typed) =>
-    readMatching(typed.replace(INVISIBLE, ""), 254, EMAIL, t("invalid.email")),
-  ),
+  email: textInput((typed) => readMatching(bareAddress(typed), 254, EMAIL, t("invalid.email"))),
   address: optionalText(200),
   notes: optionalText(1000),
 });

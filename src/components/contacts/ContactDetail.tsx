@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { ContactEntries } from "@/src/components/history/ContactEntries";
 import { ProductList } from "@/src/components/stock/ProductList";
 import { AppButton } from "@/src/components/ui/buttons/AppButton";
 import { DetailPanel, longName } from "@/src/components/ui/cards/DetailPanel";
@@ -15,34 +16,44 @@ import { useDialer, useMail } from "@/src/hooks/data/handOff";
 import type { Contact } from "@/src/types/contact";
 import { t } from "@/src/utils/i18n";
 
-function ContactFacts({ contact }: { contact: Contact }): ReactElement {
-  const { phone, email } = contact;
+function ReachButtons({ phone, email }: Pick<Contact, "phone" | "email">): ReactElement {
   const [dialer, mail] = [useDialer(), useMail()];
-  const none = t("common.none");
+  if (phone === null && email === null) {
+    return <AppText tone="quiet">{t("contacts.unreachable")}</AppText>;
+  }
+  return (
+    <ButtonRow>
+      {phone !== null && (
+        <AppButton grow label={t("contacts.call")} onPress={() => dialer.run(phone)} />
+      )}
+      {email !== null && (
+        <AppButton
+          grow
+          look={phone === null ? "primary" : "plain"}
+          label={t("contacts.email")}
+          onPress={() => mail.run({ address: email })}
+        />
+      )}
+    </ButtonRow>
+  );
+}
+
+function ContactFacts({ contact }: { contact: Contact }): ReactElement {
+  const { name, company, phone, email, address, notes } = contact;
   return (
     <View className="gap-2">
+      <ReachButtons phone={phone} email={email} />
       <DetailPanel
         facts={[
-          longName(contact.name),
-          [t("contacts.company"), contact.company ?? none],
-          [t("contacts.phone"), phone ?? none],
-          [t("contacts.email"), email ?? none],
-          [t("contacts.address"), contact.address],
-          [t("contacts.notes"), contact.notes],
+          longName(name),
+          [t("contacts.company"), company],
+          [t("contacts.phone"), phone],
+          [t("contacts.email"), email],
+          [t("contacts.address"), address],
+          [t("contacts.notes"), notes],
         ]}
       />
-      <ButtonRow>
-        {phone !== null && (
-          <AppButton grow label={t("contacts.call")} onPress={() => dialer.run(phone)} />
-        )}
-        {email !== null && (
-          <AppButton
-            grow
-            label={t("contacts.email")}
-            onPress={() => mail.run({ address: email })}
-          />
-        )}
-      </ButtonRow>
+      <ContactEntries contactId={contact.id} />
     </View>
   );
 }

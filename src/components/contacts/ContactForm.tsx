@@ -1,11 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { useController, useForm } from "react-hook-form";
 
+import { Segments } from "@/src/components/ui/fields/Segments";
 import { TextField } from "@/src/components/ui/fields/TextField";
 import { FormScreen } from "@/src/components/ui/screens/FormScreen";
+import { AppText } from "@/src/components/ui/text/AppText";
 import { useContactSave } from "@/src/hooks/data/contacts";
-import type { Contact, ContactKind } from "@/src/types/contact";
+import { CONTACT_KINDS, type Contact, type ContactKind } from "@/src/types/contact";
 import { t } from "@/src/utils/i18n";
 import { contactSchema } from "@/src/validations/contact";
 
@@ -19,6 +21,7 @@ export function ContactForm({
   const form = useForm({
     resolver: zodResolver(contactSchema),
     defaultValues: {
+      kind,
       name: contact?.name ?? "",
       company: contact?.company ?? "",
       phone: contact?.phone ?? "",
@@ -28,6 +31,7 @@ export function ContactForm({
     },
   });
   const { control } = form;
+  const { field: kindField } = useController({ control, name: "kind" });
   return (
     <FormScreen
       title={t(`contacts.${kind}.${contact ? "editTitle" : "newTitle"}`)}
@@ -35,6 +39,14 @@ export function ContactForm({
       write={useContactSave(kind, contact?.id)}
       inputOf={(all, edited) => (contact ? edited : all)}
     >
+      {contact?.productCount === 0 && (
+        <Segments
+          values={CONTACT_KINDS}
+          labelOf={(value) => t(`contacts.${value}.singular`)}
+          selected={kindField.value}
+          onSelect={kindField.onChange}
+        />
+      )}
       <TextField
         autoFocus={!contact}
         control={control}
@@ -65,6 +77,11 @@ export function ContactForm({
         kind="paragraph"
         label={t("contacts.notes")}
       />
+      {Boolean(contact?.productCount) && (
+        <AppText size="caption" tone="quiet">
+          {t("contacts.staysSupplier")}
+        </AppText>
+      )}
     </FormScreen>
   );
 }

@@ -6,7 +6,9 @@ import type {
   ContactSummary,
 } from "@/src/types/contact";
 import type { Page, PageRange } from "@/src/types/paging";
+import { Refusal } from "@/src/utils/errors";
 import { sortKey } from "@/src/utils/fold";
+import { t } from "@/src/utils/i18n";
 import { dialledForm, isPhoneLike, phoneForms, subscriberNumber } from "@/src/utils/phone";
 import { searchText, searchWords } from "@/src/utils/search";
 import { contactSchema } from "@/src/validations/contact";
@@ -76,13 +78,17 @@ export async function insertContact(
   input: Partial<ContactInput>,
 ): Promise<Contact> {
   const id = sql.newId();
-  await insertRow(sql, "contacts", { id, kind, ...columnsOf(input), ...creationStamps() });
+  await insertRow(sql, "contacts", { id, ...columnsOf({ ...input, kind }), ...creationStamps() });
   return mustExist(await findContact(sql, id), "contact");
 }
 
 /** A field that is left out stays as it is stored. */
 async function updateContact(sql: Sql, id: string, edit: Partial<ContactInput>): Promise<Contact> {
-  const columns = columnsOf({ ...mustExist(await findContact(sql, id), "contact"), ...edit });
+  const stored = mustExist(await findContact(sql, id), "contact");
+  const columns = columnsOf({ ...stored, ...edit });
+  if (columns.kind !== stored.kind && stored.productCount > 0) {
+    throw new Refusal("invalid", t("contacts.staysSupplier"));
+  }
   await updateRow(sql, "contacts", id, { ...columns, updated_at: timestamp() });
   return mustExist(await findContact(sql, id), "contact");
 }

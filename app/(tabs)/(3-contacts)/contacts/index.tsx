@@ -5,10 +5,8 @@ import { SearchField } from "@/src/components/ui/fields/SearchField";
 import { Segments } from "@/src/components/ui/fields/Segments";
 import { Screen } from "@/src/components/ui/screens/Screen";
 import { useOpen } from "@/src/hooks/ui/navigation";
-import type { ContactKind } from "@/src/types/contact";
+import { CONTACT_KINDS, type ContactKind } from "@/src/types/contact";
 import { t } from "@/src/utils/i18n";
-
-const KINDS: ContactKind[] = ["supplier", "customer"];
 
 export default function ContactsTab(): ReactElement {
   const [kind, setKind] = useState<ContactKind>("supplier");
@@ -22,7 +20,7 @@ export default function ContactsTab(): ReactElement {
         <>
           <SearchField hint={t("contacts.searchHint")} search={search} onSearch={setSearch} />
           <Segments
-            values={KINDS}
+            values={CONTACT_KINDS}
             labelOf={(value) => t(`contacts.${value}.plural`)}
             selected={kind}
             onSelect={setKind}
