@@ -10,7 +10,6 @@ export interface NumberRules {
   max: number;
   /** A currency symbol that may stand before or after the number. */
   symbol?: string;
-  deviceUsesComma?: boolean;
 }
 
 export type TypedNumber = { value: number } | { problem: NumberProblem };

@@ -1,6 +1,4 @@
 // Stand-ins for the phone's native modules. Each records what the app asked of it.
-import { connectTo } from "@/scripts/memoryConnection";
-
 import { REGIONS } from "./regions";
 
 const fresh = () => ({
@@ -27,48 +25,6 @@ export const device = fresh();
 export function resetDevice() {
   Object.assign(device, fresh());
 }
-
-export const sqlite = {
-  openDatabaseAsync: async () =>
-    connectTo(device.database, (source) => device.beforeStatement?.(source)),
-};
-
-class Entry {
-  constructor(...parts) {
-    this.uri = parts.map((part) => part.uri ?? part).join("/");
-  }
-
-  get contents() {
-    return [...device.files.keys()].filter((uri) => uri.startsWith(this.uri));
-  }
-
-  get exists() {
-    return this.contents.length > 0;
-  }
-
-  delete() {
-    this.contents.forEach((uri) => device.files.delete(uri));
-  }
-}
-
-export const fileSystem = {
-  Paths: { cache: "file:///cache" },
-  Directory: class extends Entry {
-    create() {}
-  },
-  File: class extends Entry {
-    create() {
-      if (this.exists) throw new Error("File already exists");
-      device.files.set(this.uri, "");
-    }
-
-    async write(bytes) {
-      const content = Buffer.from(bytes).toString();
-      device.files.set(this.uri, device.isDiskFull ? content.slice(0, 9) : content);
-      if (device.isDiskFull) throw new Error("No space left on device");
-    }
-  },
-};
 
 export const mail = {
   isAvailableAsync: async () => device.hasMail,

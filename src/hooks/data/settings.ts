@@ -1,11 +1,13 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
+import { backups } from "@/src/services/backup";
 import { followDeviceRegion } from "@/src/services/device/locale";
 import { repository } from "@/src/services/repository";
-import type { Currency, Settings } from "@/src/types/settings";
+import { keepPrices } from "@/src/services/repository/settings";
+import { showToast } from "@/src/stores/toast";
+import type { Currency, DecimalsAnswer, DecimalsQuestion, Settings } from "@/src/types/settings";
 import { t } from "@/src/utils/i18n";
 import { inBackground } from "@/src/utils/logger";
-import { formatMoney } from "@/src/utils/money";
 
 import { cache, recordKey } from "./cache";
 import { useWrite, type Write } from "./useWrite";
@@ -41,27 +43,26 @@ export function useLastExportAt(): string | null {
   return useSettingsQuery().data?.lastExportAt ?? null;
 }
 
-export function usePriceFormat(): Currency & { deviceUsesComma: boolean } {
-  return { ...useCurrency(), deviceUsesComma: false };
+const announceSaved = (): void => showToast(t("settings.saved"));
+
+/** Without products there is nothing to ask, and past months are kept reading as they did. */
+async function saveOrAsk(currency: Currency): Promise<DecimalsQuestion | null> {
+  const question = await repository.settings.decimalsQuestion(currency);
+  if (!question) await repository.settings.keepPrices(currency).then(announceSaved);
+  return question;
 }
 
-export function useCurrencySave(): Write<Currency> {
-  return useWrite(repository.settings.update);
+/** Resolves to a question, with nothing saved, if the change would touch a price. */
+export function useCurrencySave(): Write<Currency, DecimalsQuestion | null> {
+  return useWrite(saveOrAsk);
 }
 
-/** What a change of decimal places would do to one of the owner's prices, if there are any. */
-async function decimalsWarning(before: Currency, after: Currency): Promise<string | null> {
-  const example =
-    before.decimals === after.decimals ? null : await repository.products.priceExample();
-  if (!example) return null;
-  return t("settings.decimalsWarning", {
-    name: example.name,
-    before: formatMoney(example.unitPriceMinor, before),
-    after: formatMoney(example.unitPriceMinor, after),
-  });
-}
-
-export function useDecimalsCheck(): Write<Currency, string | null> {
-  const before = useCurrency();
-  return useWrite((after: Currency) => decimalsWarning(before, after));
+export function useDecimalsAnswer(currency: Currency): Write<DecimalsAnswer> {
+  return useWrite<DecimalsAnswer>(
+    (answer) =>
+      answer === "keep"
+        ? backups.writeAfterCopy("repricing", (sql) => keepPrices(sql, currency))
+        : repository.settings.update(currency),
+    announceSaved,
+  );
 }
