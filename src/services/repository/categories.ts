@@ -105,6 +105,9 @@ export async function insertCategory(sql: Sql, name: string): Promise<Category> 
 }
 
 async function renameCategory(sql: Sql, id: string, name: string): Promise<Category> {
+  const stored = await requireCategory(sql, id);
+  // An upgraded shop can hold two names that now count as one. Each may stay as it is.
+  if (name === stored.name) return stored;
   const columns = await nameColumns(sql, id, name);
   await updateRow(sql, "categories", id, { ...columns, updated_at: timestamp() });
   return requireCategory(sql, id);

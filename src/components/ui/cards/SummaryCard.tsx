@@ -25,6 +25,7 @@ interface SummaryCardProps {
 export function SummaryCard({
   label,
   figure,
+  remark,
   tone,
   isWide,
   onPress,

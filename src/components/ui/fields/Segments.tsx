@@ -9,7 +9,7 @@ import { colors, sizes } from "@/src/theme/tokens";
 interface SegmentsProps<Value extends string> {
   values: readonly Value[];
   labelOf(value: NoInfer<Value>): string;
-  selected: Value;
+  selected?: Value;
   onSelect(value: NoInfer<Value>): void;
 }
 
@@ -31,7 +31,7 @@ export function Segments<Value extends string>({
   return (
     <View className="rounded-control border border-edge p-[3px]">
       <SegmentedButtons
-        value={selected}
+        value={selected ?? ("" as Value)}
         onValueChange={onSelect}
         buttons={buttons}
         theme={THEME}

@@ -69,7 +69,6 @@ export function Screen({
       <View className="w-full max-w-page flex-1">
         {isTabRoot ? (
           <View className="flex-row flex-wrap items-end justify-between pr-1">
-            {" "}
             <AppText
               role="heading"
               size="display"
