@@ -2,8 +2,15 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 
-export { Fragment as KeyboardProvider, Fragment as OnKeyboard } from "react";
+export {
+  Fragment as AwayWhileTyping,
+  Fragment as KeyboardProvider,
+  Fragment as OnKeyboard,
+} from "react";
 export { ScrollView as FieldScroller } from "react-native";
+
+// With "on-drag", any scroll would end the focus, even the one that brings a field into view.
+export const FIELD_LIST = { keyboardDismissMode: "none" };
 
 export function AboveKeyboard({ children }: PropsWithChildren): ReactElement {
   return <View className="flex-1">{children}</View>;

@@ -1,0 +1,42 @@
+import type { OrderStart } from "@/src/types/order";
+import type { SheetLine } from "@/src/types/sheet";
+import { MAX_QUANTITY } from "@/src/validations/product";
+
+import type { Sql } from "../database/connection";
+
+import { ON_ORDER } from "./onOrder";
+import { selectRecords } from "./records";
+import { BY_NAME, named } from "./sheetProducts";
+
+// `is_low` follows from the rest, but has an index.
+const RUNS_LOW = `p.is_low AND p.quantity + ${ON_ORDER} <= p.low_stock_level`;
+const SUGGESTED = `max(1, min(2 * p.low_stock_level, ${MAX_QUANTITY}) - p.quantity - ${ON_ORDER})`;
+
+/** Enough of each product that runs low to reach twice its level. */
+export function suggestLines(sql: Sql, supplierId: string | null): Promise<SheetLine[]> {
+  const fields = {
+    id: "p.id",
+    categoryId: "p.category_id",
+    typed: `CAST(${SUGGESTED} AS TEXT)`,
+    stockThen: "p.quantity",
+  };
+  return selectRecords<SheetLine>(sql, fields, [
+    `FROM products p WHERE p.supplier_id IS ? AND ${RUNS_LOW} ORDER BY ${BY_NAME}`,
+    supplierId,
+  ]);
+}
+
+/** The supplier with the most such products comes first, and "No supplier" last. */
+export function suppliersRunningLow(sql: Sql): Promise<OrderStart[]> {
+  const fields = {
+    sheetId: "coalesce(s.id, 'order')",
+    supplier: named("contacts", "s.id"),
+    products: "low.products",
+  };
+  return selectRecords<OrderStart>(sql, fields, [
+    `FROM (SELECT supplier_id, count(*) AS products FROM products p WHERE ${RUNS_LOW}
+       GROUP BY +supplier_id) low
+     LEFT JOIN contacts s ON s.id = low.supplier_id
+     ORDER BY s.id IS NULL, low.products DESC, s.sort_key, s.seq`,
+  ]);
+}
