@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import type { ComponentProps, PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View, type ScrollViewProps } from "react-native";
 import {
   KeyboardAvoidingView,
@@ -11,9 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 export { KeyboardProvider } from "react-native-keyboard-controller";
 
 // Room under the focused field for its message and for the footer that rides on the keyboard.
-const BELOW_FIELD = 120;
-// A row reaches further below its field.
-const BELOW_ROW = BELOW_FIELD + 24;
+const BELOW_FIELD = 150;
 
 /** Fills its parent down to the keyboard. The parent must start at the top of the window. */
 export function AboveKeyboard({ children }: PropsWithChildren): ReactElement {
@@ -27,9 +25,16 @@ export function AboveKeyboard({ children }: PropsWithChildren): ReactElement {
 }
 
 /** Scrolls the focused field clear of the keyboard. */
-export function FieldScroller({ children }: PropsWithChildren): ReactElement {
+export function FieldScroller({
+  ref,
+  children,
+}: Pick<ComponentProps<typeof KeyboardAwareScrollView>, "ref" | "children">): ReactElement {
   return (
-    <KeyboardAwareScrollView bottomOffset={BELOW_FIELD} keyboardShouldPersistTaps="handled">
+    <KeyboardAwareScrollView
+      ref={ref}
+      bottomOffset={BELOW_FIELD}
+      keyboardShouldPersistTaps="handled"
+    >
       {children}
     </KeyboardAwareScrollView>
   );
@@ -38,7 +43,7 @@ export function FieldScroller({ children }: PropsWithChildren): ReactElement {
 /** The same for a virtualised list whose rows hold fields. */
 export const FIELD_LIST = {
   renderScrollComponent: (props: ScrollViewProps): ReactElement<ScrollViewProps> => (
-    <KeyboardAwareScrollView {...props} bottomOffset={BELOW_ROW} />
+    <KeyboardAwareScrollView {...props} bottomOffset={BELOW_FIELD} />
   ),
   // Android detaches the rows that are out of sight, and a detached field takes no focus.
   removeClippedSubviews: false,
