@@ -1,5 +1,6 @@
 const BABEL = "\\.[jt]sx?$";
-const UNCOMPILED = "react-native|@react-native|expo|@expo|standard-navigation|nativewind|@exodus";
+const UNCOMPILED =
+  "react-native|@react-native|expo|@expo|standard-navigation|nativewind|@exodus|saxen";
 
 /** Compiles as Metro does for that platform, React Compiler included. */
 function transformFor(platform) {
@@ -32,7 +33,7 @@ module.exports = {
       testMatch: ["<rootDir>/tests/logic/**/*.test.ts"],
       transform: transformFor("ios"),
       moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
-      transformIgnorePatterns: ["/node_modules/(?!@exodus)"],
+      transformIgnorePatterns: ["/node_modules/(?!@exodus|saxen)"],
       setupFilesAfterEnv: ["<rootDir>/tests/support/logicSetup.ts"],
     },
     phone("ios"),

@@ -90,7 +90,7 @@ for (const size of SIZES) {
     await visit("picker", ["Move all to…"], app.button("Shelf 1"));
     await visit("product", ["Cancel", /^Item0/], app.quantity);
     await app
-      .text(/ left$/)
+      .text(/^[\d,]+ left$/)
       .last()
       .evaluate((row) => row.scrollIntoView());
     await look("movements", app.quantity);

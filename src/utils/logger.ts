@@ -1,7 +1,7 @@
 export type FailureSource = "storage" | "file" | "handOff" | "preferences" | "task";
 
 // A message repeats what it failed on in quotes or braces, or as a link, an address or a path.
-const OWNER_DATA_ONWARD = /(["“‘«`{]|\B'|\S*([/\\@]|\w:\S|\w\.[a-z]{2,4}\b)).*/gi;
+const OWNER_DATA_ONWARD = /(["“‘«`{]|\B'|\S*(\/(?!O\b)|[\\@]|\w:\S|\w\.[a-z]{2,4}\b)).*/gi;
 const LONGEST_LINE = 300;
 
 function describe(error: unknown): string {

@@ -1,6 +1,6 @@
 // Drives the real routes as the owner would.
 import { act, fireEvent, renderRouter, screen, within } from "expo-router/testing-library";
-import { AppState, BackHandler, Platform } from "react-native";
+import { AppState, BackHandler, Platform, TextInput } from "react-native";
 
 import { selectAll } from "@/scripts/memoryConnection";
 import { cache } from "@/src/hooks/data/cache";
@@ -21,6 +21,8 @@ const listenIn = (set) => (event, listener) => {
 };
 AppState.addEventListener = listenIn(listeners.appState);
 BackHandler.addEventListener = listenIn(listeners.back);
+// The preset's TextInput lacks this method of the real one.
+TextInput.prototype.setSelection = jest.fn();
 
 let isRunning = false;
 

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 
+import { SheetButtons } from "@/src/components/sheets/SheetButtons";
 import { CategoryList } from "@/src/components/stock/CategoryList";
 import { ProductList } from "@/src/components/stock/ProductList";
 import { NoMatches } from "@/src/components/ui/feedback/EmptyState";
@@ -23,7 +24,10 @@ export default function StockTab(): ReactElement {
       isTabRoot
       title={t("tabs.stock")}
       controls={
-        <SearchField hint={t("products.searchHint")} search={search} onSearch={setSearch} />
+        <>
+          <SearchField hint={t("products.searchHint")} search={search} onSearch={setSearch} />
+          {!search && <SheetButtons />}
+        </>
       }
       add={{ label: t("categories.add"), onPress: create }}
     >

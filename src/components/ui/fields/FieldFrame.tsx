@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Problem } from "@/src/components/ui/feedback/Problem";
 import { AppText } from "@/src/components/ui/text/AppText";
+import { useProblemInView } from "@/src/hooks/ui/useProblemInView";
 import { t } from "@/src/utils/i18n";
 
 export interface FieldLabel {
@@ -16,8 +17,9 @@ interface FieldFrameProps extends Partial<FieldLabel> {
 }
 
 export function FieldFrame({ label, optional, problem, children }: FieldFrameProps): ReactElement {
+  const frame = useProblemInView(Boolean(problem));
   return (
-    <View className="gap-1">
+    <View ref={frame} collapsable={false} className="gap-1">
       {label !== undefined && (
         <AppText aria-hidden size="caption" weight="medium" tone="quiet">
           {optional ? t("common.optional", { label }) : label}

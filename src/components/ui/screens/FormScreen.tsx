@@ -1,7 +1,6 @@
 import { usePreventRemove } from "expo-router";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
-import { View } from "react-native";
 
 import { AppButton } from "@/src/components/ui/buttons/AppButton";
 import { ConfirmDialog } from "@/src/components/ui/dialogs/ConfirmDialog";
@@ -12,7 +11,7 @@ import { Locked } from "@/src/hooks/ui/useLocked";
 import { t } from "@/src/utils/i18n";
 
 import { BottomBar } from "./BottomBar";
-import { FieldScroller } from "./keyboard";
+import { FormFields } from "./FormFields";
 import { Screen } from "./Screen";
 
 interface FormScreenProps {
@@ -27,7 +26,7 @@ export function FormScreen<Values extends FieldValues, Output extends object, In
   children,
   ...submission
 }: FormScreenProps & Submission<Values, Output, Input, Result>): ReactElement {
-  const { isDirty } = useFormState({ control: submission.form.control });
+  const { isDirty, submitCount } = useFormState({ control: submission.form.control });
   const { isBusy } = submission.write;
   const leave = useLeave();
   const [heldExit, setHeldExit] = useState<{ repeat(): void } | null>(null);
@@ -47,11 +46,9 @@ export function FormScreen<Values extends FieldValues, Output extends object, In
   return (
     <Locked value={isBusy}>
       <Screen title={title}>
-        <FieldScroller>
-          <View className="gap-3 px-4 pb-4">
-            {typeof children === "function" ? children(submit) : children}
-          </View>
-        </FieldScroller>
+        <FormFields attempt={submitCount}>
+          {typeof children === "function" ? children(submit) : children}
+        </FormFields>
         <BottomBar>
           <Failure error={error} />
           <AppButton label={t("common.save")} isBusy={isBusy} onPress={submit} />

@@ -2,13 +2,15 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { scaledFontSize, useTextScale } from "@/src/theme/textScale";
+import { INVISIBLE } from "@/src/utils/characters";
 
 import { AppText, type AppTextProps } from "./AppText";
 
 /** At most how wide a figure is, in ems of Montserrat with tabular digits. */
-export function figureWidth(figure: string): number {
-  const punctuation = figure.replace(/[^.,]/g, "").length;
-  const others = figure.replace(/[\d.,$]/g, "").length;
+export function figureWidth(text: string): number {
+  const figure = text.replace(INVISIBLE, "");
+  const punctuation = figure.replace(/[^.,’\s]/g, "").length;
+  const others = figure.replace(/[\d.,’\s$]/g, "").length;
   return punctuation * 0.3 + others * 1.15 + (figure.length - punctuation - others) * 0.71;
 }
 
