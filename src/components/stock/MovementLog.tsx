@@ -18,6 +18,7 @@ function MovementRow(props: Movement & { open(href: Href): void }): ReactElement
   const { entryId, kind, delta, reason, quantityAfter, createdAt, undoDepth, isUndone, open } =
     props;
   const today = useToday();
+  const action = describeKinds([kind], undoDepth);
   return (
     <View role="listitem">
       <Pressable
@@ -30,10 +31,10 @@ function MovementRow(props: Movement & { open(href: Href): void }): ReactElement
         </AppText>
         <View className="shrink grow basis-[96px]">
           <View className="flex-row flex-wrap items-center gap-x-2">
-            <AppText>{describeKinds([kind], undoDepth)}</AppText>
+            <AppText>{action}</AppText>
             {isUndone && <UndonePill />}
           </View>
-          {reason !== null && <AppText size="caption">{reason}</AppText>}
+          {reason !== null && reason !== action && <AppText size="caption">{reason}</AppText>}
           <AppText size="small" tone="quiet">
             {formatMoment(createdAt, today)}
           </AppText>

@@ -114,8 +114,14 @@ export function listLines(
 }
 
 export function latestMovements(sql: Sql, productId: string): Promise<Movement[]> {
-  const { id: entryId, reason, createdAt } = SUMMARY;
-  return selectRecords<Movement>(sql, { ...MOVEMENT, entryId, reason, createdAt, ...UNDO_STATE }, [
+  const fields = {
+    ...MOVEMENT,
+    ...UNDO_STATE,
+    entryId: "e.id",
+    reason: "m.reason",
+    createdAt: "m.created_at",
+  };
+  return selectRecords<Movement>(sql, fields, [
     `FROM ${WITH_ENTRY} WHERE m.product_id = ?
      ORDER BY m.entry_seq DESC, m.seq DESC LIMIT ${MOVEMENTS_SHOWN}`,
     productId,
