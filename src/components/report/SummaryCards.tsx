@@ -8,7 +8,6 @@ import type { Totals } from "@/src/types/category";
 import type { Currency } from "@/src/types/settings";
 import type { Overview } from "@/src/types/statement";
 import { t } from "@/src/utils/i18n";
-import { dotted } from "@/src/utils/lines";
 import { formatMoney, groupDigits } from "@/src/utils/money";
 
 interface SummaryCardsProps {
@@ -27,7 +26,8 @@ export function SummaryCards({ totals, overview, currency }: SummaryCardsProps):
       <SummaryCard
         isWide
         tone="gain"
-        label={dotted(t("report.totalValue"), hasCosts && atCost)}
+        label={t("report.totalValue")}
+        remark={hasCosts ? atCost : undefined}
         figure={formatMoney(totals.valueMinor, currency)}
       />
       <SummaryCard

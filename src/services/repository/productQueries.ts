@@ -14,6 +14,7 @@ import { matching, type ListQuery } from "./paging";
 import { INPUT_FIELDS } from "./productInputs";
 import { selectRecords, type Clause } from "./records";
 import { readPageSkuFirst } from "./skus";
+import { verifyAgainstTotals } from "./totalsCheck";
 
 const LINE = {
   name: "p.name",
@@ -78,12 +79,14 @@ export async function findProduct(sql: Sql, id: string): Promise<Product | null>
 }
 
 /** Every product, or those of one category, in category and name order. */
-export function readStockLines(sql: Sql, categoryId: string | null): Promise<StockLine[]> {
+export async function readStockLines(sql: Sql, categoryId: string | null): Promise<StockLine[]> {
   const { costMinor, description } = INPUT_FIELDS;
   const fields = { ...LINE, costMinor, description, supplierName: "s.name" };
-  return selectRecords<StockLine>(sql, fields, [
+  const lines = await selectRecords<StockLine>(sql, fields, [
     `FROM categories c CROSS JOIN products p ON p.category_id = c.id ${WITH_SUPPLIER}
      WHERE c.id = coalesce(?, c.id) ORDER BY c.sort_key, c.name_key, ${ORDERS.name}`,
     categoryId,
   ]);
+  await verifyAgainstTotals(sql, lines, categoryId);
+  return lines;
 }
