@@ -39,6 +39,7 @@ export interface ProductSummary {
   quantity: number;
   unitPriceMinor: number;
   lowStockLevel: number | null;
+  onOrder: number;
 }
 
 export interface Product extends ProductInput, ProductSummary {
@@ -56,7 +57,7 @@ export type ProductFilter =
   | { kind: "supplier"; supplierId: string }
   | { kind: "search"; search: string };
 
-export type StockLine = Omit<ProductSummary, "id"> &
+export type StockLine = Omit<ProductSummary, "id" | "onOrder"> &
   Pick<Product, "supplierName" | "costMinor" | "description">;
 
 /** A product's price or cost, before and after a change of decimals. */

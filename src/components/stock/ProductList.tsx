@@ -9,6 +9,7 @@ import { useOpen } from "@/src/hooks/ui/navigation";
 import { useToastClearance } from "@/src/hooks/ui/useToastClearance";
 import type { ProductFilter, ProductSummary } from "@/src/types/product";
 import type { Currency } from "@/src/types/settings";
+import { t } from "@/src/utils/i18n";
 import { dotted } from "@/src/utils/lines";
 import { formatMoney, groupDigits } from "@/src/utils/money";
 import { lineValue } from "@/src/utils/stock";
@@ -32,11 +33,12 @@ function ProductRow({
   onSell,
 }: ProductRowProps): ReactElement {
   const price = formatMoney(product.unitPriceMinor, currency);
+  const onOrder = product.onOrder > 0 && t("orders.onOrder", { count: product.onOrder });
   return (
     <RowCard
       title={product.name}
       pills={<StockPills product={product} />}
-      detail={dotted(product.sku, price, showsCategory && product.categoryName)}
+      detail={dotted(product.sku, price, showsCategory && product.categoryName, onOrder)}
       figure={groupDigits(product.quantity)}
       value={formatMoney(lineValue(product), currency)}
       control={onSell && <SellOneButton name={product.name} onSell={() => onSell(product)} />}

@@ -42,6 +42,11 @@ export function QuantityCard({ product }: { product: Product }): ReactElement {
         </View>
         <StepButton product={product} delta={1} />
       </View>
+      {product.onOrder > 0 && (
+        <AppText size="caption" tone="quiet" className="text-center">
+          {t("orders.onOrder", { count: product.onOrder })}
+        </AppText>
+      )}
       <AppButton label={t("movements.adjust")} onPress={() => setAdjusting(true)} />
       {isAdjusting && <AdjustDialog product={product} onClose={() => setAdjusting(false)} />}
     </View>

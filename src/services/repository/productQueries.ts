@@ -10,6 +10,7 @@ import type {
 import type { Sql } from "../database/connection";
 
 import { latestMovements } from "./entryQueries";
+import { ON_ORDER } from "./onOrder";
 import { matching, type ListQuery } from "./paging";
 import { INPUT_FIELDS } from "./productInputs";
 import { selectRecords, type Clause } from "./records";
@@ -24,6 +25,7 @@ const LINE = {
   unitPriceMinor: "p.unit_price_minor",
   lowStockLevel: "p.low_stock_level",
 };
+const SUMMARY = { id: "p.id", ...LINE, onOrder: ON_ORDER };
 // CROSS JOIN fixes the order of the loops, and so the index that supplies the sort order.
 const WITH_CATEGORY = "products p CROSS JOIN categories c ON c.id = p.category_id";
 const WITH_SUPPLIER = "LEFT JOIN contacts s ON s.id = p.supplier_id";
@@ -56,7 +58,7 @@ export function listProducts(
 ): Promise<Page<ProductSummary>> {
   const search = ("search" in filter && filter.search) || "";
   const query: ListQuery<ProductSummary> = {
-    fields: { id: "p.id", ...LINE },
+    fields: SUMMARY,
     from: WITH_CATEGORY,
     where: [...conditionsOf(filter), ...matching("p.search_text", search)],
     order: ORDERS["sort" in filter ? filter.sort : "name"],
@@ -65,12 +67,7 @@ export function listProducts(
 }
 
 export async function findProduct(sql: Sql, id: string): Promise<Product | null> {
-  const fields = {
-    id: "p.id",
-    ...LINE,
-    ...INPUT_FIELDS,
-    supplierName: "s.name",
-  };
+  const fields = { ...SUMMARY, ...INPUT_FIELDS, supplierName: "s.name" };
   const [row] = await selectRecords<Omit<Product, "movements">>(sql, fields, [
     `FROM ${WITH_CATEGORY} ${WITH_SUPPLIER} WHERE p.id = ?`,
     id,

@@ -7,22 +7,10 @@ import { adjustStock } from "./entries";
 import { openMonth } from "./months";
 import { findProduct, listProducts, readStockLines } from "./productQueries";
 import { insertProducts, updateProducts } from "./productWrites";
-import { previewRescale } from "./repricing";
 import { deleteRow, mustExist } from "./rows";
-
-type PriceExample = Pick<Product, "name" | "unitPriceMinor">;
 
 async function requireProduct(sql: Sql, id: string): Promise<Product> {
   return mustExist(await findProduct(sql, id), "product");
-}
-
-/** One of the owner's own prices, not zero if there is another. */
-function priceExample(sql: Sql): Promise<PriceExample | null> {
-  return sql.getFirstAsync(
-    `SELECT name, unit_price_minor AS unitPriceMinor FROM products
-     ORDER BY unit_price_minor = 0, seq LIMIT 1`,
-    [],
-  );
 }
 
 async function insertProduct(sql: Sql, input: Partial<ProductInput>): Promise<Product> {
@@ -59,8 +47,6 @@ export const productSteps = {
     list: listProducts,
     get: findProduct,
     stockLines: readStockLines,
-    priceExample,
-    previewRescale,
   },
   writes: {
     insert: insertProduct,

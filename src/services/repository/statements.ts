@@ -8,6 +8,7 @@ import {
   type Worth,
 } from "@/src/types/statement";
 import { addMonths } from "@/src/utils/dates";
+import { StorageError } from "@/src/utils/errors";
 import { powerOfTen } from "@/src/utils/pastMoney";
 
 import type { Sql } from "../database/connection";
@@ -120,7 +121,11 @@ async function readStatement(sql: Sql, chosen?: string): Promise<Statement> {
 async function readWithProducts(sql: Sql, month: string): Promise<[Statement, ClosingProduct[]]> {
   const statement = await readStatement(sql, month);
   const books = await readBooks(sql);
-  return [statement, await readClosingProducts(sql, books, month, statement.categories)];
+  const products = await readClosingProducts(sql, books, month, statement.categories);
+  // A damaged page can drop rows from a read without failing it.
+  const total = products.reduce((sum, { value }) => sum + value, 0n);
+  if (total !== statement.closing.price) throw new StorageError("damaged");
+  return [statement, products];
 }
 
 async function readOverview(sql: Sql): Promise<Overview> {
