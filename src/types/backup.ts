@@ -1,3 +1,4 @@
+import type { StockLine } from "./product";
 import type { Currency } from "./settings";
 
 /** What tells one shop from another at a glance. */
@@ -40,3 +41,17 @@ export interface BackupRecord {
   quietedAt: string | null;
   folder: CopyFolder | null;
 }
+
+/** The stock that could be read out of a damaged file. */
+export interface Salvage {
+  lines: StockLine[];
+  decimals: number;
+  areDecimalsGuessed: boolean;
+  /** By category, how many products could not be read. */
+  missing: { name: string; count: number }[];
+  /** How many of the lines have lost their category, and how many their supplier. */
+  withoutCategory: number;
+  withoutSupplier: number;
+}
+
+export type OpeningJob = "checking" | "upgrading";

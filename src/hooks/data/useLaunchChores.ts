@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 
+import { startCare } from "@/src/services/backup/care";
 import { clearOldExports } from "@/src/services/device/exportFile";
 import { requestLastingStorage } from "@/src/services/device/lastingStorage";
 import { prepareScratch } from "@/src/services/device/scratch";
@@ -14,6 +15,7 @@ export function useLaunchChores(): void {
     inBackground("storage", requestLastingStorage());
     inBackground("file", prepareScratch());
   }, []);
+  useEffect(() => startCare(), []);
   // An Undo belongs to the shop in which it was offered.
   useEffect(() => repository.onCommit((change) => change === "file" && withdrawUndo()), []);
 }

@@ -25,6 +25,9 @@ export interface Candidate extends Scratch {
   summary: ShopSummary;
 }
 
+/** A picked file, or kept copies, of which the first that is still good is taken. */
+export type RestoreSource = { file: StoredFile; size: number } | { copies: KeptCopy[] };
+
 const refusal = (flaw: Flaw): Refusal => new Refusal("badFile", t(`backup.refusal.${flaw}`));
 
 function refuseAs(flaw: Flaw): (error: unknown) => never {
@@ -56,8 +59,7 @@ async function judge(scratch: Scratch): Promise<Candidate> {
   return { ...scratch, madeAt, summary: await readSummary(connection) };
 }
 
-/** Rejects with a Refusal that names what is wrong with the file. */
-export async function openBackup(file: StoredFile, size: number): Promise<Candidate> {
+async function openBackup(file: StoredFile, size: number): Promise<Candidate> {
   const header = await readStart(file, HEADER_BYTES).catch(refuseAs("unreadable"));
   const flaw = flawInHeader(header, size);
   if (flaw) throw refusal(flaw);
@@ -68,7 +70,15 @@ export async function openBackup(file: StoredFile, size: number): Promise<Candid
   });
 }
 
-export async function openCopy(copy: KeptCopy): Promise<Candidate> {
+async function openCopy(copy: KeptCopy): Promise<Candidate> {
   const file = await fileOfCopy(copy).catch(refuseAs("unreadable"));
   return { ...(await openBackup(file, file.size)), madeAt: copy.madeAt };
+}
+
+/** Rejects with a Refusal that names what is wrong with the file. */
+export function openSource(source: RestoreSource): Promise<Candidate> {
+  if ("file" in source) return openBackup(source.file, source.size);
+  const [first, ...copies] = source.copies;
+  const opening = openCopy(first as KeptCopy);
+  return copies.length > 0 ? opening.catch(() => openSource({ copies })) : opening;
 }

@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import type { OpeningJob } from "@/src/types/backup";
 import { StorageError } from "@/src/utils/errors";
 import { logFailure } from "@/src/utils/logger";
 
@@ -19,7 +20,7 @@ export const DAMAGE_MARK = "damaged";
 const PAGES_CHECKED_AT_START = 500;
 
 /** The last long job that opening the shop began, for the screen that waits. */
-export const openingJob = createStore<"checking" | "upgrading" | null>(() => null);
+export const openingJob = createStore<OpeningJob | null>(() => null);
 
 function mend(connection: Connection): Promise<boolean> {
   return using(snapshotInTurn(connection), async (snapshot) => {
@@ -34,11 +35,13 @@ const logFileFailure = (error: unknown): undefined => void logFailure("file", er
 async function examine(connection: Connection): Promise<"sound" | "mended"> {
   // Pages that SQLite still holds in memory could hide what has become of the file.
   await connection.execAsync("PRAGMA shrink_memory");
-  if (await isSound(connection)) return "sound";
-  await storeFile(DAMAGE_MARK, "").catch(logFileFailure);
-  if (!(await mend(connection).catch(logFileFailure))) throw new StorageError("damaged");
+  const wasSound = await isSound(connection);
+  if (!wasSound) {
+    await storeFile(DAMAGE_MARK, "").catch(logFileFailure);
+    if (!(await mend(connection).catch(logFileFailure))) throw new StorageError("damaged");
+  }
   await removeFile(DAMAGE_MARK);
-  return "mended";
+  return wasSound ? "sound" : "mended";
 }
 
 /** A migration would build on damage, so the file is checked even where no copy of it fits. */
@@ -57,7 +60,6 @@ async function admit(connection: Connection, { version, pages }: FileFacts): Pro
   if ((await storedNames()).includes(DAMAGE_MARK)) {
     openingJob.setState("checking");
     await examine(connection);
-    await removeFile(DAMAGE_MARK);
   } else if (pages <= PAGES_CHECKED_AT_START && !(await looksSound(connection))) {
     await examine(connection);
   }

@@ -12,9 +12,25 @@ const RECORD = "record.json";
 const NO_BACKUPS: BackupRecord = { savedAt: null, quietedAt: null, folder: null };
 
 const recordQueue = new Mutex();
+const listeners = new Set<() => void>();
+
+/** Returns the way to stop. */
+export function onRecordsChange(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** Null removes the file. */
+export async function writeJson(name: string, value: object | null): Promise<void> {
+  await (value ? storeFile(name, JSON.stringify(value)) : removeFile(name));
+  listeners.forEach((listener) => listener());
+}
 
 /** Resolves to null for a file that cannot be understood. */
-export async function readJson<Value>(name: string, schema: ZodMiniType<Value>): Promise<Value | null> {
+export async function readJson<Value>(
+  name: string,
+  schema: ZodMiniType<Value>,
+): Promise<Value | null> {
   try {
     return schema.parse(JSON.parse(await (await storedFile(name)).text()));
   } catch (error) {
@@ -33,7 +49,5 @@ export function readRecord(): Promise<BackupRecord> {
 }
 
 export function updateRecord(changes: Partial<BackupRecord>): Promise<void> {
-  return recordQueue.runExclusive(async () =>
-    storeFile(RECORD, JSON.stringify({ ...(await read()), ...changes })),
-  );
+  return recordQueue.runExclusive(async () => writeJson(RECORD, { ...(await read()), ...changes }));
 }

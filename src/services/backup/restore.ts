@@ -1,6 +1,6 @@
 import type { KeptCopy } from "@/src/types/backup";
 
-import { openCopy, type Candidate } from "./candidate";
+import { openSource, type Candidate } from "./candidate";
 import { changeAfterCopy } from "./safetyCopy";
 import { using } from "./snapshot";
 
@@ -10,5 +10,5 @@ export async function restore(candidate: Candidate): Promise<void> {
 }
 
 export function restoreCopy(copy: KeptCopy): Promise<void> {
-  return using(openCopy(copy), restore);
+  return using(openSource({ copies: [copy] }), restore);
 }

@@ -11,10 +11,11 @@ import {
   type StoredFile,
 } from "../device/storedFiles";
 
-import { readJson } from "./records";
+import { readJson, writeJson } from "./records";
 
+export const DAILY_COPIES = 3;
 const ALLOWANCES: [most: number, reasons: CopyReason[]][] = [
-  [3, ["daily"]],
+  [DAILY_COPIES, ["daily"]],
   [5, ["migration", "restore", "import", "repricing"]],
 ];
 
@@ -27,6 +28,10 @@ async function copyIds(): Promise<number[]> {
 export async function listCopies(): Promise<KeptCopy[]> {
   const reads = (await copyIds()).map((id) => readJson(`${id}.json`, keptCopySchema));
   return (await Promise.all(reads)).filter((copy) => copy !== null);
+}
+
+export async function newestCopy(reason: CopyReason): Promise<KeptCopy | undefined> {
+  return (await listCopies()).find((copy) => copy.reason === reason);
 }
 
 export function fileOfCopy({ id }: KeptCopy): Promise<StoredFile> {
@@ -42,7 +47,7 @@ export async function shelve(file: StoredFile, label: Omit<KeptCopy, "id">): Pro
   idsInUse.add(id);
   try {
     await storeFile(`${id}.db`, file);
-    await storeFile(`${id}.json`, JSON.stringify(copy));
+    await writeJson(`${id}.json`, copy);
     return copy;
   } catch (error) {
     await dropCopy(copy);
@@ -55,7 +60,7 @@ export async function shelve(file: StoredFile, label: Omit<KeptCopy, "id">): Pro
 /** Never rejects: a copy too many harms nothing. */
 export async function dropCopy({ id }: KeptCopy): Promise<void> {
   try {
-    await removeFile(`${id}.json`);
+    await writeJson(`${id}.json`, null);
     await removeFile(`${id}.db`);
   } catch (error) {
     logFailure("file", error);

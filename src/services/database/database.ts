@@ -37,7 +37,9 @@ export interface Database {
   write<Result>(task: Task<Result>): Promise<Result>;
   /** Nothing else runs until the task has ended. */
   inOneTurn<Result>(task: (turn: Turn) => Promise<Result>): Promise<Result>;
-  /** For a file that cannot be opened: `swap` runs while it is closed, and puts another there. */
+  /** Has the keeper check the whole file, even one known to be damaged. Everything else waits. */
+  examine(): Promise<void>;
+  /** For a damaged file: `swap` runs while it is closed, and puts another in its place. */
   swapFile(swap: () => Promise<void>): Promise<void>;
   /** The listener hears of each commit before its write resolves. Returns the way to stop. */
   onCommit(listener: CommitListener): () => void;
@@ -79,7 +81,6 @@ export function createDatabase(
   async function close(): Promise<void> {
     await current?.closeAsync();
     current = null;
-    isDamaged = false;
   }
 
   async function commit<Result>(
@@ -100,44 +101,65 @@ export function createDatabase(
     replace: (fill) => commit("file", () => fill(connection)),
   });
 
-  async function attempt<Result>(task: (turn: Turn) => Promise<Result>): Promise<Result> {
-    current ??= await open();
+  async function examine(connection: Connection): Promise<boolean> {
+    writesBegun++;
+    const isMended = (await keeper?.examine(connection)) === "mended";
+    if (isMended) announce("file");
+    return isMended;
+  }
+
+  async function onOpenFile<Result>(
+    task: (connection: Connection) => Promise<Result>,
+  ): Promise<Result> {
     try {
-      return await task(turnOn(current));
+      return await task((current ??= await open()));
     } catch (error) {
-      if (!keeper || !tellsOfDamage(error)) throw error;
-      writesBegun++;
-      if ((await keeper.examine(current)) === "sound") throw new StorageError("failed", error);
-      announce("file");
-      return task(turnOn(current));
+      if (error instanceof Refusal) throw error;
+      logFailure("storage", error);
+      if (tellsOfDamage(error) && !isDamaged) {
+        isDamaged = true;
+        // What is on screen may have come from the damaged part.
+        if (current) announce("file");
+      }
+      throw toStorageError(error);
     }
   }
 
   function inOneTurn<Result>(task: (turn: Turn) => Promise<Result>): Promise<Result> {
-    return queue.runExclusive(async () => {
-      if (isDamaged) throw new StorageError("damaged");
+    async function attempt(connection: Connection): Promise<Result> {
       try {
-        return await attempt(task);
+        return await task(turnOn(connection));
       } catch (error) {
-        if (error instanceof Refusal) throw error;
-        logFailure("storage", error);
-        isDamaged = tellsOfDamage(error);
-        // What is on screen may have come from the damaged part.
-        if (isDamaged && current) announce("file");
-        throw toStorageError(error);
+        if (!tellsOfDamage(error)) throw error;
+        if (!(await examine(connection))) throw new StorageError("failed", error);
+        return task(turnOn(connection));
       }
-    });
+    }
+    return queue.runExclusive(() =>
+      isDamaged ? Promise.reject(new StorageError("damaged")) : onOpenFile(attempt),
+    );
+  }
+
+  function clearDamage(): void {
+    if (!isDamaged) return;
+    isDamaged = false;
+    announce("file");
   }
 
   return {
     read: (task) => inOneTurn(({ connection }) => task(sqlOn(connection, newId))),
     write: (task) => inOneTurn(({ write }) => write(task)),
     inOneTurn,
-    swapFile: (swap) => queue.runExclusive(() => commit("file", () => close().then(swap))),
+    examine: () => queue.runExclusive(() => onOpenFile(examine).then(clearDamage)),
+    swapFile: (swap) => queue.runExclusive(() => close().then(swap).then(clearDamage)),
     onCommit(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: () => queue.runExclusive(close),
+    close: () =>
+      queue.runExclusive(() => {
+        isDamaged = false;
+        return close();
+      }),
   };
 }

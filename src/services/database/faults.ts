@@ -1,4 +1,4 @@
-import { StorageError, type StorageFault } from "@/src/utils/errors";
+import { Refusal, StorageError, type StorageFault } from "@/src/utils/errors";
 
 // In a browser, a failed statement gives only SQLite's code: 11 is CORRUPT, and 26 NOTADB.
 const DAMAGE =
@@ -14,7 +14,8 @@ export function toStorageError(error: unknown): StorageError {
 }
 
 export function tellsOfDamage(error: unknown): boolean {
-  return toStorageError(error).fault === "damaged";
+  // A refusal can quote what the owner typed.
+  return !(error instanceof Refusal) && toStorageError(error).fault === "damaged";
 }
 
 /** A check that trips over damage has its answer. One that fails otherwise has none, and rejects. */

@@ -1,0 +1,24 @@
+import dayjs from "dayjs";
+
+import { shopFile } from "../device/storedFiles";
+import { repository } from "../repository";
+
+import { readRecord } from "./records";
+
+const DAYS_BEFORE_REMINDER = 14;
+
+/** When the shop's file was last written to, in milliseconds. */
+export function lastChangeTime(): Promise<number> {
+  return repository.inOneTurn(async () => (await shopFile()).lastModified ?? 0);
+}
+
+/** After 14 days with changes and no backup. Dismissing the reminder starts them again. */
+export async function isReminderDue(): Promise<boolean> {
+  const { savedAt, quietedAt } = await readRecord();
+  const isRecent = (time: string | null): boolean =>
+    time !== null && Math.abs(dayjs().diff(time, "day")) < DAYS_BEFORE_REMINDER;
+  if (isRecent(savedAt) || isRecent(quietedAt)) return false;
+  const foundedAt = await repository.backups.foundedAt();
+  if (foundedAt === null || isRecent(foundedAt)) return false;
+  return savedAt === null || dayjs(savedAt).isBefore(await lastChangeTime());
+}
