@@ -6,7 +6,7 @@ import type { BackupRecord } from "@/src/types/backup";
 import { logFailure } from "@/src/utils/logger";
 import { backupRecordSchema } from "@/src/validations/backup";
 
-import { storedFile, storedNames, storeFile } from "../device/storedFiles";
+import { removeFile, storedFile, storedNames, storeFile } from "../device/storedFiles";
 
 const RECORD = "record.json";
 const NO_BACKUPS: BackupRecord = { savedAt: null, quietedAt: null, folder: null };
