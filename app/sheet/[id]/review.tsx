@@ -9,7 +9,7 @@ import { t } from "@/src/utils/i18n";
 export default function ReviewSheet(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Loaded query={useSheetReview(id)} missing={t("sheets.missing")}>
+    <Loaded query={useSheetReview(id)} missing={t("missing.page")}>
       {(review) => <ReviewScreen review={review} />}
     </Loaded>
   );

@@ -60,7 +60,7 @@ export function OrderBoardList({ board }: { board: OrderBoard }): ReactElement {
           <EmptyState glyph="check" title={t("orders.empty")} hint={t("orders.emptyHint")} />
         }
         ListFooterComponent={
-          <AppButton look="plain" label={t("orders.another")} onPress={() => setPicking(true)} />
+          <RowCard glyph="plus" title={t("orders.another")} onPress={() => setPicking(true)} />
         }
       />
       {isPicking && (

@@ -6,12 +6,17 @@ import { selectAll } from "@/src/components/ui/fields/selectAll";
 import { RowCard } from "@/src/components/ui/lists/RowCard";
 import type { SheetDraft } from "@/src/hooks/data/sheets";
 import { CARET } from "@/src/theme/caret";
+import { useTextScale } from "@/src/theme/textScale";
 import type { SheetProduct } from "@/src/types/sheet";
 import { t } from "@/src/utils/i18n";
 import { dotted } from "@/src/utils/lines";
 import { changeOf } from "@/src/validations/sheet";
 
 import { RowProblem } from "./ListParts";
+
+// Seven digits. With the largest text the field stops growing, and leaves the name some room.
+const FIELD_WIDTH = 86;
+const LARGEST_WIDENING = 1.6;
 
 export type Fields = Map<string, ComponentRef<typeof TextInput> | null>;
 
@@ -37,6 +42,7 @@ export function QuantityRow({
   const { id, name, sku, quantity, onOrder } = product;
   const line = useStore(draft.state, () => draft.line(id));
   const [isFocused, setFocused] = useState(false);
+  const width = FIELD_WIDTH * Math.min(useTextScale(), LARGEST_WIDENING);
   const typed = line?.typed ?? "";
   const change = line && changeOf(draft.kind, line, product);
   const hasMoved = draft.kind === "count" && change && line.stockThen !== quantity;
@@ -81,7 +87,8 @@ export function QuantityRow({
             onSubmitEditing={() => onNext(nextId)}
             onFocus={select}
             onBlur={() => setFocused(false)}
-            className={`min-h-target w-[5.25rem] rounded-control border px-1 py-0 text-center font-semibold text-[1rem] text-ink web:outline-none ${change?.problem ? "border-accent-deep" : restingBorder}`}
+            style={{ width }}
+            className={`min-h-target rounded-control border px-1 py-0 text-center font-semibold text-[1rem] text-ink web:outline-none ${change?.problem ? "border-accent-deep" : restingBorder}`}
           />
         }
       />

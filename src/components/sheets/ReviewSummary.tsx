@@ -12,6 +12,9 @@ import { formatMoney, formatMoneyChange, groupDigits } from "@/src/utils/money";
 
 import { KINDS, type ReviewCard } from "./sheetKinds";
 
+// A longer figure would shrink past reading, so its card takes a row of its own.
+const LONGEST_IN_A_THIRD = 11;
+
 function cardsOf(
   { products, differing, units, valueMinor }: ReviewTotals,
   currency: Currency,
@@ -47,7 +50,11 @@ export function ReviewSummary({
     <View className="mb-2 gap-2">
       <CardGrid>
         {cards.map((card) => (
-          <SummaryCard key={card} {...figures[card]} />
+          <SummaryCard
+            key={card}
+            {...figures[card]}
+            isWide={figures[card].figure.length > LONGEST_IN_A_THIRD}
+          />
         ))}
       </CardGrid>
       {contactKind && (

@@ -1,14 +1,18 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/text/AppText";
 import { Glyph } from "@/src/components/ui/text/Glyph";
 import { useUnfinishedKinds } from "@/src/hooks/data/sheets";
 import { useOpen } from "@/src/hooks/ui/navigation";
+import { useTextScale } from "@/src/theme/textScale";
 import { SHEET_KINDS, type SheetKind } from "@/src/types/sheet";
 import { t } from "@/src/utils/i18n";
 
 import { KINDS } from "./sheetKinds";
+
+// At the designed text size. With less room, the buttons stand two by two.
+const WIDTH_FOR_FOUR = 280;
 
 interface SheetButtonProps {
   kind: SheetKind;
@@ -18,23 +22,24 @@ interface SheetButtonProps {
 
 function SheetButton({ kind, isUnfinished, onPress }: SheetButtonProps): ReactElement {
   const label = t(`sheets.${kind}.title`);
+  const fitsFour = useWindowDimensions().width >= WIDTH_FOR_FOUR * useTextScale();
   return (
     <Pressable
       role="button"
       aria-label={label}
       accessibilityValue={isUnfinished ? { text: t("sheets.unfinished") } : undefined}
       onPress={onPress}
-      className="min-w-[22%] grow items-center gap-0.5 rounded-control bg-panel px-1 py-2 active:bg-edge"
+      className={`grow items-center gap-0.5 rounded-control bg-panel py-2 active:bg-edge ${fitsFour ? "basis-[20%]" : "basis-[40%]"}`}
     >
       <Glyph name={KINDS[kind].glyph} />
       <AppText size="caption" weight="semibold">
         {label}
-        {isUnfinished && (
-          <AppText size="caption" weight="bold" tone="accent">
-            {"\u00a0•"}
-          </AppText>
-        )}
       </AppText>
+      {isUnfinished && (
+        <AppText size="display" weight="bold" tone="accent" className="absolute -top-1 right-2">
+          •
+        </AppText>
+      )}
     </Pressable>
   );
 }

@@ -30,6 +30,7 @@ import {
 } from "./sheetProducts";
 
 const ENTRY_KINDS = { sell: "sold", receive: "received", count: "counted" } as const;
+const BLANK_HEAD: SheetHead = { contact: null, category: null, orderId: null, reference: "" };
 
 const HEAD = {
   contact: named("contacts", "s.contact_id"),
@@ -69,7 +70,7 @@ async function openSheet(sql: Sql, id: string): Promise<Sheet | null> {
     [id],
   );
   if (!contact && id !== kind) return null;
-  const head = { contact, category: null, orderId: null, reference: "" };
+  const head = { ...BLANK_HEAD, contact };
   const lines = kind === "order" ? await suggestLines(sql, contact?.id ?? null) : [];
   return { id, kind, head, lines, isStored: false };
 }
@@ -113,15 +114,14 @@ async function saveSheet(sql: Sql, id: string, head: SheetHead, lines: SheetLine
   await sql.runAsync("DELETE FROM sheet_lines WHERE sheet_id = ? AND typed = ''", [id]);
 }
 
-/** Null if no line is filled. */
-async function reviewSheet(sql: Sql, id: string): Promise<SheetReview | null> {
-  const [kind, head] = [kindOf(id), await storedHead(sql, id)];
+async function reviewSheet(sql: Sql, id: string): Promise<SheetReview> {
+  const [kind, head] = [kindOf(id), (await storedHead(sql, id)) ?? BLANK_HEAD];
   const fields = { ...PRODUCT_FIELDS, ...LINE, unitPriceMinor: "p.unit_price_minor" };
   const review = reviewLines(
     kind,
     await selectRecords<PricedLine>(sql, fields, [LINES_OF_SHEET, id]),
   );
-  return head && review.lines.length > 0 ? { id, kind, head, ...review } : null;
+  return { id, kind, head, ...review };
 }
 
 /** The foreign key deletes its lines. */
@@ -135,9 +135,8 @@ async function confirmSheet(
   id: string,
   shortfallKind: ShortfallKind = "counted",
 ): Promise<SheetOutcome> {
-  const review = await reviewSheet(sql, id);
-  if (!review) throw new Refusal("missing", t("sheets.nothingFilled"));
-  const { kind, head, lines, totals } = review;
+  const { kind, head, lines, totals } = await reviewSheet(sql, id);
+  if (lines.length === 0) throw new Refusal("missing", t("sheets.nothingFilled"));
   const bad = lines.find(({ problem }) => problem);
   if (bad) throw new Refusal("invalid", t("sheets.badLine", { ...bad }));
   await discardSheet(sql, id);

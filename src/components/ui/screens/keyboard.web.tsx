@@ -9,8 +9,12 @@ export {
 } from "react";
 export { ScrollView as FieldScroller } from "react-native";
 
-// With "on-drag", any scroll would end the focus, even the one that brings a field into view.
-export const FIELD_LIST = { keyboardDismissMode: "none" };
+export const FIELD_LIST = {
+  // With "on-drag", any scroll would end the focus, even the one that brings a field into view.
+  keyboardDismissMode: "none",
+  // A browser would leave a field that is half in view where it is.
+  style: { scrollPaddingBottom: 96 },
+};
 
 export function AboveKeyboard({ children }: PropsWithChildren): ReactElement {
   return <View className="flex-1">{children}</View>;
