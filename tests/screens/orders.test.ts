@@ -54,7 +54,7 @@ test("looking at a suggestion leaves nothing unfinished, and changing it does", 
   await launch("/orders");
   await tap(/^Acme/, "Back");
   expect(isShown("Unfinished")).toBe(false);
-  await tap("Order from another supplier", "Brine");
+  await tap(/Order from another supplier/, "Brine");
   await fill({ "Quantity of Cider": "6" });
   await tap("Back");
   expect(isShown("Unfinished")).toBe(true);
