@@ -14,7 +14,7 @@ export const TABS = [
   { route: "(2-report)", label: "tabs.report", glyph: "chart-bar" },
   { route: "(3-contacts)", label: "tabs.contacts", glyph: "account-group" },
   { route: "notes", label: "tabs.notes", glyph: "note-text-outline" },
-  { route: "more", label: "tabs.more", glyph: "dots-horizontal" },
+  { route: "(more)", label: "tabs.more", glyph: "dots-horizontal" },
 ] as const;
 
 // iOS gives the roles `tab` and `tablist` no trait. To VoiceOver, a tab is a button in a tab bar.

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 
+import { BackupReminder } from "@/src/components/backup/BackupReminder";
+import { RestoreButton } from "@/src/components/backup/RestoreButton";
 import { EmptyState } from "@/src/components/ui/feedback/EmptyState";
 import { PagedList } from "@/src/components/ui/lists/PagedList";
 import { screenReaderActions } from "@/src/components/ui/lists/rowActions";
@@ -25,6 +27,7 @@ export function CategoryList({ onCreate }: { onCreate(): void }): ReactElement {
       <PagedList
         showsSaved
         list={list}
+        header={<BackupReminder />}
         renderItem={({ item }) => (
           <RowCard
             title={item.name}
@@ -40,7 +43,9 @@ export function CategoryList({ onCreate }: { onCreate(): void }): ReactElement {
             title={t("categories.empty")}
             hint={t("categories.emptyHint")}
             action={{ label: t("categories.create"), onPress: onCreate }}
-          />
+          >
+            <RestoreButton />
+          </EmptyState>
         }
       />
       {dialog}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { BackupRow } from "@/src/components/backup/BackupRow";
 import { AboutData } from "@/src/components/more/AboutData";
 import { CurrencySettings } from "@/src/components/more/CurrencySettings";
 import { ExportSection } from "@/src/components/more/ExportSection";
@@ -14,9 +15,12 @@ export default function MoreTab(): ReactElement {
     <AboveKeyboard>
       <Screen isTabRoot title={t("tabs.more")}>
         <ScrollingPage>
-          <View className="gap-4 px-1">
-            <CurrencySettings />
+          <View className="-mb-2">
+            <BackupRow />
+          </View>
+          <View className="gap-4">
             <ExportSection />
+            <CurrencySettings />
             <AboutData />
           </View>
         </ScrollingPage>
