@@ -8,9 +8,7 @@ import { lineValue } from "@/src/utils/stock";
 // Other programs rely on the CSV's columns, so only a workbook has Cost and Description.
 const COLUMN_COUNT: Record<TableFormat, number> = { csv: 8, xlsx: 10 };
 
-function cellsOf(
-  line: StockLine & { costMinor?: number | null; description?: string | null },
-): ExportCell[] {
+function cellsOf(line: StockLine): ExportCell[] {
   return [
     line.categoryName,
     line.name,
@@ -20,8 +18,8 @@ function cellsOf(
     { minor: lineValue(line) },
     line.lowStockLevel,
     line.supplierName,
-    line.costMinor == null ? null : { minor: line.costMinor },
-    line.description ?? null,
+    line.costMinor === null ? null : { minor: line.costMinor },
+    line.description,
   ];
 }
 
