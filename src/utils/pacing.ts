@@ -4,14 +4,19 @@ export type Pace = (share: number) => Promise<void>;
 const LONGEST_TURN_MS = 40;
 const ITEMS_PER_SLICE = 250;
 
-/** Lets taps and drawing through several times a second. `afterPause` may throw to stop the work. */
-export function createPace(afterPause?: (share: number) => void): Pace {
+/** Ends work that nobody waits for any more. */
+export class Cancelled extends Error {}
+
+/** Lets taps and drawing through many times a second. */
+export function createPace(onProgress?: (share: number) => void, signal?: AbortSignal): Pace {
   let resumedAt = performance.now();
   return async (share) => {
-    if (performance.now() - resumedAt < LONGEST_TURN_MS) return;
-    await new Promise((resume) => setTimeout(resume));
-    afterPause?.(share);
-    resumedAt = performance.now();
+    if (performance.now() - resumedAt >= LONGEST_TURN_MS && !signal?.aborted) {
+      onProgress?.(share);
+      await new Promise((resume) => setTimeout(resume));
+      resumedAt = performance.now();
+    }
+    if (signal?.aborted) throw new Cancelled();
   };
 }
 

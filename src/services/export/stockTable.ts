@@ -8,6 +8,10 @@ import { lineValue } from "@/src/utils/stock";
 // Other programs rely on the CSV's columns, so only a workbook has Cost and Description.
 const COLUMN_COUNT: Record<TableFormat, number> = { csv: 8, xlsx: 10 };
 
+export function stockHeader(format: TableFormat): string[] {
+  return t("export.columns", { returnObjects: true }).slice(0, COLUMN_COUNT[format]);
+}
+
 function cellsOf(line: StockLine): ExportCell[] {
   return [
     line.categoryName,
@@ -29,12 +33,12 @@ export function stockTable(
   at: Date,
   format: TableFormat,
 ): ExportTable {
-  const rows = [t("export.columns", { returnObjects: true }), ...lines.map(cellsOf)];
+  const header = stockHeader(format);
   return {
     name: `stock-${dayjs(at).format("YYYYMMDD-HHmm")}`,
     subject: t("export.subject", { date: dayjs(at).format("YYYY-MM-DD") }),
     sheet: t("export.sheet"),
     decimals,
-    rows: rows.map((row) => row.slice(0, COLUMN_COUNT[format])),
+    rows: [header, ...lines.map((line) => cellsOf(line).slice(0, header.length))],
   };
 }

@@ -1,0 +1,52 @@
+import type { FieldColumns, FileColumn, ImportPlan } from "@/src/types/import";
+import { IMPORT_FIELDS, isNumberField, NUMBER_FIELDS } from "@/src/utils/importFields";
+
+import { isNumeral } from "../numerals";
+
+import type { Role } from "./headerWords";
+import { fitOf } from "./roles";
+
+// What programs put under "Type" for their own use, and Odoo's ids.
+const NO_CATEGORY =
+  /^((simple|variable|variation|grouped|external)(,.*)?|goods|service|inventory|physical|consu(mable)?|(storable )?product|(__export__|product)\.\w+)$/i;
+const LAST_RESORT = 9;
+
+export interface Layout extends Pick<ImportPlan, "columns" | "undecided"> {
+  /** The columns that fit a role best. */
+  best(role: Role): number[];
+}
+
+/** A column's fit, once its values have been looked at too. */
+function rankColumn({ index, title, samples }: FileColumn): { index: number; role: Role; rank: number }[] {
+  const fit = fitOf(title);
+  if (!fit || samples.length === 0) return [];
+  if (fit.role === "categoryName" && fit.rank > 0 && samples.every((text) => NO_CATEGORY.test(text))) return [];
+  if (!isNumberField(fit.role) || samples.some(isNumeral)) return [{ index, ...fit }];
+  // Still taken, so that its cells are listed as unreadable.
+  return fit.isExact ? [{ index, role: fit.role, rank: LAST_RESORT }] : [];
+}
+
+/** Guesses the column of each field that the owner has not chosen one for. */
+export function chooseColumns(all: FileColumn[], chosen: FieldColumns = {}): Layout {
+  const taken = Object.values(chosen);
+  const fits = all.filter(({ index }) => !taken.includes(index)).flatMap(rankColumn);
+  const has = (role: Role): boolean => role in chosen || fits.some((fit) => fit.role === role);
+  // In "Code, Description, Qty" the description is the name. In "SKU, Description" it is not.
+  if (!has("name") && (!has("sku") || NUMBER_FIELDS.some(has))) {
+    for (const fit of fits) if (fit.role === "description") fit.role = "name";
+  }
+  function best(role: Role): number[] {
+    const own = fits.filter((fit) => fit.role === role);
+    const surest = Math.min(...own.map(({ rank }) => rank));
+    return own.filter(({ rank }) => rank === surest).map(({ index }) => index);
+  }
+
+  const layout: Layout = { columns: { ...chosen }, undecided: {}, best };
+  for (const field of IMPORT_FIELDS.filter((each) => !(each in chosen))) {
+    const fitting = best(field);
+    if (fitting.length > 1) layout.undecided[field] = fitting;
+    else layout.columns[field] = fitting[0] ?? null;
+  }
+  if (layout.columns.name === null && layout.columns.sku === null) layout.undecided.name = [];
+  return layout;
+}

@@ -1,0 +1,57 @@
+import { fold } from "@/src/utils/fold";
+
+import { HEADER_WORDS, LINKING_WORDS, ONLY_ALONE, OTHER_MATTERS, type Role } from "./headerWords";
+
+export interface Fit {
+  role: Role;
+  /** Lower is surer. */
+  rank: number;
+  /** The whole header is a known word, and does not merely hold one. */
+  isExact: boolean;
+}
+
+const LONGEST_HEADER = 100;
+// After the everyday words, and before the last resorts such as "Opening stock" and "RRP".
+const PARTIAL_RANK = 1.5;
+// In this order, so that "Min stock" is no quantity and "Price (cost)" is no price.
+const PARTIAL_ROLES: Role[] = ["costMinor", "unitPriceMinor", "lowStockLevel", "quantity"];
+
+const listed = (words: string): string[] => words.split(/,\s*/);
+const anyOf = (phrases: string[]): RegExp => new RegExp(`(^| )(${phrases.join("|")})( |$)`);
+
+const LINKS = new Set(listed(LINKING_WORDS));
+const ALONE = new Set(listed(ONLY_ALONE));
+const OTHER_MATTER = anyOf(listed(OTHER_MATTERS));
+const EXACT = new Map(
+  Object.entries(HEADER_WORDS).flatMap(([role, groups]) =>
+    groups.flatMap((group, rank) =>
+      listed(group).map((phrase): [string, Fit] => [phrase, { role: role as Role, rank, isExact: true }]),
+    ),
+  ).map(([phrase, fit]) => [phrase.replace(/ /g, ""), fit]),
+);
+const PARTIAL = PARTIAL_ROLES.map((role) => ({
+  role,
+  pattern: anyOf(HEADER_WORDS[role].flatMap(listed).filter((phrase) => !ALONE.has(phrase))),
+}));
+
+function wordsOf(title: string): string[] {
+  // Before folding, which would join the d' of "prix d'achat" to its noun.
+  const spaced = title.replace(/['’]/g, " ").replace(/#|n[°º]/gi, " no ");
+  const words = fold(spaced).replace(/\d+/g, " 1 ").split(/[^a-z1]+/);
+  return words.filter((word) => word !== "" && !LINKS.has(word));
+}
+
+/** What a column with this header is for, if the header tells. */
+export function fitOf(title: string): Fit | null {
+  // "In stock?" holds yes or no, even where it is written as 1 or 0.
+  if (title.length > LONGEST_HEADER || title.endsWith("?")) return null;
+  const words = wordsOf(title);
+  const exact = EXACT.get(words.join(""));
+  if (exact) return exact;
+  const [whole, unbracketed] = [words, wordsOf(title.replace(/[([].*[)\]]/, ""))];
+  // Square brackets hold the name of a shop, which may be any word.
+  const telling = (title.endsWith("]") ? unbracketed : whole).join(" ");
+  if (OTHER_MATTER.test(telling)) return null;
+  const { role } = PARTIAL.find(({ pattern }) => pattern.test(telling)) ?? EXACT.get(unbracketed.join("")) ?? {};
+  return role ? { role, rank: PARTIAL_RANK, isExact: false } : null;
+}

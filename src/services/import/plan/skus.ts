@@ -1,0 +1,46 @@
+import { countCharacters } from "@/src/utils/characters";
+import { skuKey } from "@/src/utils/fold";
+import { PRODUCT_LIMITS } from "@/src/validations/product";
+
+import { cleanLine } from "../text";
+
+import type { Reading } from "./amounts";
+import type { KnownProduct, KnownShop } from "./knownShop";
+
+// '007 and ="007" are how exports keep a spreadsheet from dropping the zeros.
+const KEPT_AS_TEXT = /^'(?=\d)|^="(.*)"$/;
+const SCIENTIFIC = /^(\d)(?:[.,](\d+))?e\+(\d\d)$/i;
+const WITH_POINT = /^\d+\.0$/;
+
+interface SkuReading extends Reading<string> {
+  /** The product that has this SKU. */
+  product?: KnownProduct;
+}
+
+/** Undoes what a program that took the code for a number did to it, if its digits are all there. */
+function restoreDigits(code: string, hasPoints: boolean): Reading<string> {
+  const [, first, rest = "", exponent] = SCIENTIFIC.exec(code) ?? [];
+  if (first === undefined) return { value: hasPoints && WITH_POINT.test(code) ? code.slice(0, -2) : code };
+  const length = Number(exponent);
+  const isWhole = rest.length >= length && Number(rest.slice(length)) === 0;
+  return isWhole ? { value: first + rest.slice(0, length) } : { problem: "roundedSku" };
+}
+
+/** Reads a column's filled cells from the top down, since a SKU goes to the first row that has it. */
+export function createSkuReader(samples: string[], { findBySku }: KnownShop): (said: string, hasName: boolean) => SkuReading {
+  const hasPoints = samples.every((sample) => WITH_POINT.test(sample));
+  const used = new Set<KnownProduct | string>();
+  return (said, hasName) => {
+    const { value, problem }: Reading<string> = findBySku(said)
+      ? { value: said }
+      : restoreDigits(cleanLine(cleanLine(said).replace(KEPT_AS_TEXT, "$1")), hasPoints);
+    if (!value) return { problem };
+    const product = findBySku(value);
+    if (!product && countCharacters(value) > PRODUCT_LIMITS.sku) return { problem: "longSku" };
+    const claim = product ?? skuKey(value);
+    if (used.has(claim)) return { problem: "repeatedSku" };
+    // A row with neither is skipped, and leaves the SKU to a later one.
+    if (product || hasName) used.add(claim);
+    return { value: product?.line.sku ?? value, product };
+  };
+}
