@@ -1,32 +1,30 @@
 import { readFileSync } from "node:fs";
 
-import { parse } from "csv-parse/sync";
+import { planImport } from "@/src/services/import/planImport";
+import { readTable } from "@/src/services/import/readTable";
+import type { Repository } from "@/src/services/repository/repository";
+import type { ImportPlan } from "@/src/types/import";
+import { t } from "@/src/utils/i18n";
+import { describeCheck } from "@/src/utils/importChecks";
+import { IMPORT_FIELDS } from "@/src/utils/importFields";
+import { createPace } from "@/src/utils/pacing";
 
-const COLUMNS = [
-  "Category",
-  "Product",
-  "SKU",
-  "Quantity",
-  "Unit price",
-  "Low stock level",
-  "Supplier",
-] as const;
+function openQuestion({ awaits, undecided, markQuestion }: ImportPlan): string {
+  if (awaits === "mark") return `what ${markQuestion?.said} in row ${markQuestion?.row} means`;
+  const fields = IMPORT_FIELDS.filter((field) => undecided[field]).map((field) =>
+    t(`import.fieldWords.${field}`),
+  );
+  return awaits === "columns"
+    ? `which column has the ${fields.join(", ")}`
+    : "which quantities to keep";
+}
 
-export type CatalogueRow = Record<(typeof COLUMNS)[number], string>;
-
-export function readCatalogue(path: string): CatalogueRow[] {
-  const text = new TextDecoder("utf-8", { fatal: true }).decode(readFileSync(path));
-  return parse<CatalogueRow>(text, {
-    trim: true,
-    record_delimiter: ["\r\n", "\n", "\r"],
-    skip_empty_lines: true,
-    skip_records_with_empty_values: true,
-    columns(header: string[]) {
-      const missing = COLUMNS.filter((name) => !header.includes(name));
-      if (missing.length === 0) return header;
-      throw new Error(
-        `${path} needs a first line of comma-separated columns, with: ${missing.join(", ")}`,
-      );
-    },
-  });
+/** Imports a file as the app does. Resolves to the rows that its preview would list. */
+export async function addCatalogue(repository: Repository, path: string): Promise<string[]> {
+  const [pace, shop] = [createPace(), await repository.imports.contents()];
+  const plan = await planImport(await readTable(readFileSync(path), pace), shop, {}, pace);
+  if (plan.awaits)
+    throw new Error(`${path} leaves open ${openQuestion(plan)}. Import it in the app, which asks.`);
+  await repository.imports.apply(plan.changes);
+  return plan.checks.map((check) => t("import.checks.line", describeCheck(check, shop)));
 }

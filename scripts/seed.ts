@@ -1,14 +1,14 @@
 // Fills a Chromium profile with a shop. See docs/benchmark.md.
 import { parseArgs } from "node:util";
 
-import { readCatalogue } from "./catalogue";
+import { addCatalogue } from "./catalogue";
 import { selectAll, openMemoryFile } from "./memoryConnection";
 import { installDatabase, openProfile } from "./profile";
 import { ORIGIN, serveBuild } from "./server";
-import { addCatalogue, addNotes, addProducts, buildShop } from "./shop";
+import { addNotes, addProducts, buildShop } from "./shop";
 
 const USAGE =
-  "npm run seed -- --profile DIR [--products N | --catalogue FILE.csv] [--notes N] [--seed S]";
+  "npm run seed -- --profile DIR [--products N | --catalogue FILE] [--notes N] [--seed S]";
 
 function wholeNumber(option: string, text: string): number {
   if (/^\d{1,7}$/.test(text)) return Number(text);
@@ -33,7 +33,8 @@ async function main(): Promise<void> {
   const notes = wholeNumber("notes", values.notes ?? "0");
 
   const bytes = await buildShop(async (repository) => {
-    if (values.catalogue) await addCatalogue(repository, readCatalogue(values.catalogue));
+    const toCheck = values.catalogue ? await addCatalogue(repository, values.catalogue) : [];
+    for (const line of toCheck) console.warn(line);
     await addProducts(repository, products, seed);
     await addNotes(repository, notes, seed);
   });

@@ -56,19 +56,13 @@ export interface ShopContents extends Currency {
   suppliers: (Named & { company: string | null })[];
 }
 
-export type RowProblem = "nameless" | "repeated" | "total" | "remark" | "header" | "split" | "group" | "bare";
+export type RowProblem =
+  "nameless" | "repeated" | "total" | "remark" | "header" | "split" | "group" | "bare";
 export type CellProblem =
-  | "adjusted"
-  | "unreadable"
-  | "outOfRange"
-  | "shortened"
-  | "longSku"
-  | "repeatedSku"
-  | "roundedSku";
+  "adjusted" | "unreadable" | "outOfRange" | "shortened" | "longSku" | "repeatedSku" | "roundedSku";
 
 export type RowNote = { said: string } & (
-  | { problem: RowProblem }
-  | { problem: CellProblem; field: ImportField }
+  { problem: RowProblem } | { problem: CellProblem; field: ImportField }
 );
 
 export interface RowCheck {

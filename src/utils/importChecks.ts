@@ -24,7 +24,10 @@ function storedText(line: StockLine | null, field: ImportField, currency: Curren
 }
 
 /** Which row it is, and what it says beside what will be stored. */
-export function describeCheck({ row, notes, stored }: RowCheck, currency: Currency): Record<"row" | "notes", string> {
+export function describeCheck(
+  { row, notes, stored }: RowCheck,
+  currency: Currency,
+): Record<"row" | "notes", string> {
   function describe(note: RowNote): string {
     const said = excerpt(note.said);
     if (!("field" in note)) return t(`import.checks.${note.problem}`, { said });
@@ -35,7 +38,9 @@ export function describeCheck({ row, notes, stored }: RowCheck, currency: Curren
     });
   }
   return {
-    row: stored ? t("import.checks.product", { row, name: stored.name }) : t("import.checks.row", { row }),
+    row: stored
+      ? t("import.checks.product", { row, name: stored.name })
+      : t("import.checks.row", { row }),
     notes: notes.map(describe).join("; "),
   };
 }

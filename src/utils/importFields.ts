@@ -13,8 +13,15 @@ export const IMPORT_FIELDS: ImportField[] = [
   "description",
 ];
 
-export const NUMBER_FIELDS: NumberField[] = ["quantity", "unitPriceMinor", "costMinor", "lowStockLevel"];
+export const NUMBER_FIELDS: NumberField[] = [
+  "quantity",
+  "unitPriceMinor",
+  "costMinor",
+  "lowStockLevel",
+];
 
-export const isNumberField = (field: string): field is NumberField => NUMBER_FIELDS.includes(field as NumberField);
+export const isNumberField = (field: string): field is NumberField =>
+  NUMBER_FIELDS.includes(field as NumberField);
 
-export const isMoneyField = (field: ImportField): boolean => field === "unitPriceMinor" || field === "costMinor";
+export const isMoneyField = (field: ImportField): boolean =>
+  field === "unitPriceMinor" || field === "costMinor";

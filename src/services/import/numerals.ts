@@ -19,12 +19,14 @@ export interface Numeral {
 const LONGEST_NUMERAL = 60;
 const PLAIN = /^(\d+)(?:\.(\d\d?))?$/;
 // A label's own dot, as in "Rs.5", is no decimal mark.
-const PARTS = /^(-?) ?((?:[^\d.,+-]*[^\d\s.,+$€£¥-]\.)|[^\d.,+-]*) ?([+-]?) ?([.,]?\d(?:[\d.,' ]*\d)?)(?:e([+-]?\d{1,3}))?(?:[.,]-{0,2})?(-?)(\D*)$/i;
+const PARTS =
+  /^(-?) ?((?:[^\d.,+-]*[^\d\s.,+$€£¥-]\.)|[^\d.,+-]*) ?([+-]?) ?([.,]?\d(?:[\d.,' ]*\d)?)(?:e([+-]?\d{1,3}))?(?:[.,]-{0,2})?(-?)(\D*)$/i;
 const CURRENCY_SIGN = /^[a-z]{0,3} ?[$£¤¥֏؋৳฿៛\u20a0-\u20c0﷼￡￥￦] ?[a-z]{0,3}$/i;
 const CURRENCY_CODE = /^[A-Z]{3}$/;
 const CURRENCY_WORD =
   /^(eur|euros?|usd|dollars?|gbp|pounds?|chf|s?fr|kr|zł|kč|ft|lei|лв|руб|р|грн|tl|r|rs|rp|rm|[kt]sh|s\/|bs|pesos?|reais|dh|円|元|원|đ|บาท|\/-|each|ea)\.?$/i;
-const PIECES = /^(x|pcs?|pieces?|pièces?|ea|each|units?|items?|nos|u|un|und|uds?|unid|unidades|unités?|pzas?|st|stk|stück|pz|pezzi)\.?$/i;
+const PIECES =
+  /^(x|pcs?|pieces?|pièces?|ea|each|units?|items?|nos|u|un|und|uds?|unid|unidades|unités?|pzas?|st|stk|stück|pz|pezzi)\.?$/i;
 
 function withExponent(mantissa: string, exponent: number): Digits | null {
   const [, whole, fraction = ""] = /^(\d*)(?:[.,](\d+))?$/.exec(mantissa) ?? [];
@@ -42,11 +44,19 @@ export function readNumeral(cell: Cell): Numeral | null {
   const [, whole, fraction = ""] = PLAIN.exec(text) ?? [];
   if (whole !== undefined) {
     const digits = { whole, fraction };
-    return { isNegative: false, readings: { ".": digits, ",": fraction && isTyped ? null : digits }, labels: [] };
+    return {
+      isNegative: false,
+      readings: { ".": digits, ",": fraction && isTyped ? null : digits },
+      labels: [],
+    };
   }
   if (text.trim().length > LONGEST_NUMERAL) return null;
   // Accountants put a negative number in brackets.
-  const parts = PARTS.exec(plainNumberText(text).replace(/^'/, "").replace(/^\((.*)\)$/, "-$1"));
+  const parts = PARTS.exec(
+    plainNumberText(text)
+      .replace(/^'/, "")
+      .replace(/^\((.*)\)$/, "-$1"),
+  );
   if (!parts) return null;
   const [, first, before = "", sign, number = "", exponent, last, after = ""] = parts;
   const readings =

@@ -28,7 +28,10 @@ export function cleanLine(text: string): string {
 /** The same with its line breaks kept. Of a web shop's HTML, only the words are. */
 export function cleanProse(text: string): string {
   const prose = clean(text, (spaced) =>
-    spaced.replace(/\r\n?/g, "\n").replace(/[^\S\n]+/g, " ").replace(/ ?\n ?/g, "\n"),
+    spaced
+      .replace(/\r\n?/g, "\n")
+      .replace(/[^\S\n]+/g, " ")
+      .replace(/ ?\n ?/g, "\n"),
   );
   if (!HTML.test(prose)) return prose;
   const words = prose
@@ -41,5 +44,8 @@ export function cleanProse(text: string): string {
 
 export function shorten(text: string, limit: number): string {
   if (text.length <= limit || countCharacters(text) <= limit) return text;
-  return Array.from(text.slice(0, 2 * limit)).slice(0, limit).join("").trimEnd();
+  return Array.from(text.slice(0, 2 * limit))
+    .slice(0, limit)
+    .join("")
+    .trimEnd();
 }

@@ -1,5 +1,6 @@
 import type { ImportChanges, ShopContents } from "@/src/types/import";
 import type { ProductInput, StockLine } from "@/src/types/product";
+import { t } from "@/src/utils/i18n";
 
 import type { Sql } from "../database/connection";
 
@@ -14,15 +15,15 @@ import { settingsSteps } from "./settings";
 const PRODUCTS_PER_READ = 5000;
 const NO_DETAILS = { company: null, phone: null, email: null, address: null, notes: null };
 
-interface ImportOptions {
-  /** Of the entry in History that changed quantities form. */
-  reason?: string;
-  onProgress?(share: number): void;
-}
-
 async function readProducts(sql: Sql): Promise<ShopContents["products"]> {
   const { categoryId, supplierId, ...own } = INPUT_FIELDS;
-  const fields = { seq: "p.seq", id: "p.id", ...own, categoryName: "c.name", supplierName: "s.name" };
+  const fields = {
+    seq: "p.seq",
+    id: "p.id",
+    ...own,
+    categoryName: "c.name",
+    supplierName: "s.name",
+  };
   const products: (ShopContents["products"][number] & { seq: number })[] = [];
   for (;;) {
     const more = await selectRecords<(typeof products)[number]>(sql, fields, [
@@ -40,14 +41,20 @@ async function readContents(sql: Sql): Promise<ShopContents> {
   return {
     ...(await settingsSteps.reads.get(sql)),
     products: await readProducts(sql),
-    categories: await selectRecords(sql, { id: "id", name: "name" }, ["FROM categories ORDER BY seq"]),
+    categories: await selectRecords(sql, { id: "id", name: "name" }, [
+      "FROM categories ORDER BY seq",
+    ]),
     suppliers: await selectRecords(sql, { id: "id", name: "name", company: "company" }, [
       "FROM contacts WHERE kind = 'supplier' ORDER BY seq",
     ]),
   };
 }
 
-export async function applyImport(sql: Sql, changes: ImportChanges, { reason, onProgress }: ImportOptions = {}): Promise<void> {
+export async function applyImport(
+  sql: Sql,
+  changes: ImportChanges,
+  onProgress?: (share: number) => void,
+): Promise<void> {
   const { added, changed } = changes;
   const lines = [...changed.map(({ fields }) => fields), ...added];
   async function idsOf(
@@ -56,21 +63,31 @@ export async function applyImport(sql: Sql, changes: ImportChanges, { reason, on
     insert: (name: string) => Promise<{ id: string }>,
   ): Promise<Map<string, string>> {
     const ids = new Map(known);
-    for (const { [field]: name } of lines) if (name && !ids.has(name)) ids.set(name, (await insert(name)).id);
+    for (const { [field]: name } of lines)
+      if (name && !ids.has(name)) ids.set(name, (await insert(name)).id);
     return ids;
   }
-  const categoryIds = await idsOf("categoryName", changes.categoryIds, (name) => insertCategory(sql, name));
-  const supplierIds = await idsOf("supplierName", changes.supplierIds, (name) => insertContact(sql, "supplier", { ...NO_DETAILS, name }));
+  const categoryIds = await idsOf("categoryName", changes.categoryIds, (name) =>
+    insertCategory(sql, name),
+  );
+  const supplierIds = await idsOf("supplierName", changes.supplierIds, (name) =>
+    insertContact(sql, "supplier", { ...NO_DETAILS, name }),
+  );
 
-  function inputOf({ categoryName, supplierName, ...own }: Partial<StockLine>): Partial<ProductInput> {
+  function inputOf({
+    categoryName,
+    supplierName,
+    ...own
+  }: Partial<StockLine>): Partial<ProductInput> {
     const input: Partial<ProductInput> = own;
     if (categoryName) input.categoryId = categoryIds.get(categoryName);
-    if (supplierName !== undefined) input.supplierId = supplierName && supplierIds.get(supplierName);
+    if (supplierName !== undefined)
+      input.supplierId = supplierName && supplierIds.get(supplierName);
     return input;
   }
   const onStored = (count: number): void => onProgress?.(count / lines.length);
   const edits = changed.map(({ id, fields }) => ({ id, fields: inputOf(fields) }));
-  await updateProducts(sql, edits, { reason, onStored });
+  await updateProducts(sql, edits, { reason: t("import.reason"), onStored });
   await insertProducts(sql, added.map(inputOf), (count) => onStored(changed.length + count));
 }
 

@@ -6,9 +6,10 @@ import { isNumeral } from "../numerals";
 import type { Role } from "./headerWords";
 import { fitOf } from "./roles";
 
-// What programs put under "Type" for their own use, and Odoo's ids.
-const NO_CATEGORY =
-  /^((simple|variable|variation|grouped|external)(,.*)?|goods|service|inventory|physical|consu(mable)?|(storable )?product|(__export__|product)\.\w+)$/i;
+// What programs put under "Type" for their own use.
+const PROGRAM_TYPE =
+  /^((simple|variable|variation|grouped|external)(,.*)?|goods|servi(ce|cio|zio)|inventory|sales( and purchases)?|physical( good)?|consu(mable|mabile|mible)?|consommable|product|.*(storable|stockable|stoccabile|almacenable).*)$/i;
+const ODOO_ID = /^(__export__|product)\.\w+$/;
 const LAST_RESORT = 9;
 
 export interface Layout extends Pick<ImportPlan, "columns" | "undecided"> {
@@ -17,10 +18,16 @@ export interface Layout extends Pick<ImportPlan, "columns" | "undecided"> {
 }
 
 /** A column's fit, once its values have been looked at too. */
-function rankColumn({ index, title, samples }: FileColumn): { index: number; role: Role; rank: number }[] {
+function rankColumn({
+  index,
+  title,
+  samples,
+}: FileColumn): { index: number; role: Role; rank: number }[] {
   const fit = fitOf(title);
   if (!fit || samples.length === 0) return [];
-  if (fit.role === "categoryName" && fit.rank > 0 && samples.every((text) => NO_CATEGORY.test(text))) return [];
+  const isInternal = (text: string): boolean =>
+    ODOO_ID.test(text) || (fit.rank > 0 && PROGRAM_TYPE.test(text));
+  if (fit.role === "categoryName" && samples.every(isInternal)) return [];
   if (!isNumberField(fit.role) || samples.some(isNumeral)) return [{ index, ...fit }];
   // Still taken, so that its cells are listed as unreadable.
   return fit.isExact ? [{ index, role: fit.role, rank: LAST_RESORT }] : [];

@@ -17,7 +17,8 @@ export interface Header {
   listsStock: boolean;
 }
 
-const titlesOf = (row: FileRow): string[] => Array.from(row.cells, (_, column) => cleanLine(textAt(row, column)));
+const titlesOf = (row: FileRow): string[] =>
+  Array.from(row.cells, (_, column) => cleanLine(textAt(row, column)));
 
 /** "Stock" over "North" and "South" gives "Stock North" and "Stock South". */
 function joinTitles(upper: string[], lower: string[]): string[] {
@@ -58,7 +59,8 @@ export function findHeader(rows: FileRow[]): Header {
   const known = [...singles, ...pairs].filter(
     ({ score, listsStock, rowCount }) => listsStock || (score > 1 && isWide(rowCount - 1)),
   );
-  if (known.length > 0) return known.reduce((best, next) => (next.score > best.score ? next : best));
+  if (known.length > 0)
+    return known.reduce((best, next) => (next.score > best.score ? next : best));
   // Words of another language are a header too. A row with a number in it is already a product.
   const first = singles.find((_, place) => isWide(place));
   return first && !first.titles.some(isNumeral) ? first : headerOf([], 0);

@@ -9,7 +9,7 @@ export type Role = ImportField | "handle" | "option" | "id" | "parent" | "attrib
 /** Each role's words, in groups from the surest to the least sure. Those of one group fit equally. */
 export const HEADER_WORDS: Record<Role, string[]> = {
   name: [
-    `product name, item name, article name, product title, item title, nombre producto,
+    `product name, item name, article name, product title, item title, composite item name, nombre producto,
      nombre articulo, nome produto, nome artigo, nom produit, nom article, produktname, artikelname,
      artikelbezeichnung, produktbezeichnung, nome prodotto, nome articolo`,
     `name, title, nombre, titulo, nome, nom, titre, designation, libelle, designacao, bezeichnung,
@@ -109,7 +109,7 @@ export const LINKING_WORDS = "of, de, del, do, da, du, d, l, la, di";
 export const OTHER_MATTERS = `total, subtotal, line, extended, ext, sum, value, worth, compare, was, old,
   previous, original, before, discount, discounted, margin, markup, profit, change, difference, sold,
   sales, order, ordered, incoming, committed, reserved, unavailable, forecast, forecasted, received,
-  damaged, out, max, maximum, optimal, included, mapped, pack, case, box, measure, unit price base,
+  damaged, out, max, maximum, optimal, included, mapped, pack, case, box, measure, 
   quantity per, qty per, units per, reorder quantity, reorder qty, in reorder, time, days, date, id,
   code, account, method, tracker, policy, enabled, status, location, weight, shipping, meta, metafields,
   importe, valor, valeur, montant, wert, gesamt, summe, totale, valore, importo, anterior, antigo,

@@ -23,11 +23,16 @@ const LINKS = new Set(listed(LINKING_WORDS));
 const ALONE = new Set(listed(ONLY_ALONE));
 const OTHER_MATTER = anyOf(listed(OTHER_MATTERS));
 const EXACT = new Map(
-  Object.entries(HEADER_WORDS).flatMap(([role, groups]) =>
-    groups.flatMap((group, rank) =>
-      listed(group).map((phrase): [string, Fit] => [phrase, { role: role as Role, rank, isExact: true }]),
-    ),
-  ).map(([phrase, fit]) => [phrase.replace(/ /g, ""), fit]),
+  Object.entries(HEADER_WORDS)
+    .flatMap(([role, groups]) =>
+      groups.flatMap((group, rank) =>
+        listed(group).map((phrase): [string, Fit] => [
+          phrase,
+          { role: role as Role, rank, isExact: true },
+        ]),
+      ),
+    )
+    .map(([phrase, fit]) => [phrase.replace(/ /g, ""), fit]),
 );
 const PARTIAL = PARTIAL_ROLES.map((role) => ({
   role,
@@ -37,7 +42,9 @@ const PARTIAL = PARTIAL_ROLES.map((role) => ({
 function wordsOf(title: string): string[] {
   // Before folding, which would join the d' of "prix d'achat" to its noun.
   const spaced = title.replace(/['’]/g, " ").replace(/#|n[°º]/gi, " no ");
-  const words = fold(spaced).replace(/\d+/g, " 1 ").split(/[^a-z1]+/);
+  const words = fold(spaced)
+    .replace(/\d+/g, " 1 ")
+    .split(/[^a-z1]+/);
   return words.filter((word) => word !== "" && !LINKS.has(word));
 }
 
@@ -52,6 +59,7 @@ export function fitOf(title: string): Fit | null {
   // Square brackets hold the name of a shop, which may be any word.
   const telling = (title.endsWith("]") ? unbracketed : whole).join(" ");
   if (OTHER_MATTER.test(telling)) return null;
-  const { role } = PARTIAL.find(({ pattern }) => pattern.test(telling)) ?? EXACT.get(unbracketed.join("")) ?? {};
+  const { role } =
+    PARTIAL.find(({ pattern }) => pattern.test(telling)) ?? EXACT.get(unbracketed.join("")) ?? {};
   return role ? { role, rank: PARTIAL_RANK, isExact: false } : null;
 }

@@ -67,7 +67,12 @@ export async function readDelimited(bytes: Uint8Array, pace: Pace): Promise<File
         take(slice).then(() => parser.resume(), fail);
       },
     };
-    Papa.parse(withoutSpaceBeforeQuotes(text, delimiter), { delimiter, newline: "\n", complete, ...inSlices });
+    Papa.parse(withoutSpaceBeforeQuotes(text, delimiter), {
+      delimiter,
+      newline: "\n",
+      complete,
+      ...inSlices,
+    });
   });
   return rows;
 }

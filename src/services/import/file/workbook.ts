@@ -44,7 +44,8 @@ export async function openWorkbook(zip: Uint8Array, pace: Pace): Promise<Sheet[]
   const { sheets } = await listElements(part("workbook.xml"), starting);
   if (!sheets) throw fileRefusal("other");
   const { Relationships: links = [] } = await listElements(part("workbook.xml.rels"), starting);
-  const partOfType = (type: string): Uint8Array => part(links.find(({ Type }) => Type?.endsWith(type))?.Target);
+  const partOfType = (type: string): Uint8Array =>
+    part(links.find(({ Type }) => Type?.endsWith(type))?.Target);
   const { cellXfs = [], numFmts = [] } = await listElements(partOfType("/styles"), starting);
   const shared: Shared = {
     formats: tellingFormats(cellXfs, numFmts),
@@ -53,6 +54,7 @@ export async function openWorkbook(zip: Uint8Array, pace: Pace): Promise<Sheet[]
   const visible = sheets.filter(({ state = "visible" }) => state === "visible");
   return [...new Set([...visible, ...sheets])].map(({ name = "", id }) => ({
     name,
-    read: (reading) => readWorksheet(part(links.find(({ Id }) => Id === id)?.Target), shared, reading),
+    read: (reading) =>
+      readWorksheet(part(links.find(({ Id }) => Id === id)?.Target), shared, reading),
   }));
 }

@@ -15,7 +15,9 @@ export interface Shared {
 }
 
 function unescaped(text: string): string {
-  return text.replace(/_x([\da-f]{4})_/gi, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
+  return text.replace(/_x([\da-f]{4})_/gi, (_, code: string) =>
+    String.fromCharCode(parseInt(code, 16)),
+  );
 }
 
 /** A text comes in runs, one for each style. A run inside `rPh` is only a guide to its sound. */
@@ -28,7 +30,8 @@ export async function readSharedStrings(xml: Uint8Array, pace: Pace): Promise<st
   const [strings, runs]: [string[], string[]] = [[], []];
   await walkXml(xml, pace, {
     open() {},
-    close: (tag, text) => (tag === "si" ? strings.push(runs.splice(0).join("")) : gatherRun(runs, tag, text)),
+    close: (tag, text) =>
+      tag === "si" ? strings.push(runs.splice(0).join("")) : gatherRun(runs, tag, text),
   });
   return strings;
 }
@@ -55,7 +58,11 @@ function spreadMerged(rows: FileRow[], ranges: string[]): void {
   }
 }
 
-export async function readWorksheet(xml: Uint8Array, shared: Shared, pace: Pace): Promise<FileRow[]> {
+export async function readWorksheet(
+  xml: Uint8Array,
+  shared: Shared,
+  pace: Pace,
+): Promise<FileRow[]> {
   const rows: FileRow[] = [];
   const [merged, runs]: [string[], string[]] = [[], []];
   let row: FileRow = { number: 0, cells: [] };
@@ -73,7 +80,8 @@ export async function readWorksheet(xml: Uint8Array, shared: Shared, pace: Pace)
       } else if (tag === "mergeCell") merged.push(attributes().ref ?? "");
     },
     close(tag, text) {
-      if (tag === "v" && (text !== "" || cell.t === "str")) row.cells[column] = cellOf(cell, text, shared);
+      if (tag === "v" && (text !== "" || cell.t === "str"))
+        row.cells[column] = cellOf(cell, text, shared);
       // Stays only if the workbook holds no result for it, and is then listed as unreadable.
       else if (tag === "f") row.cells[column] = `=${text}`;
       else if (tag === "is") row.cells[column] = runs.splice(0).join("");

@@ -18,7 +18,8 @@ interface XmlVisitor {
 const localName = (name: string): string => name.slice(name.indexOf(":") + 1);
 
 // Not saxen's own, which garbles an emoji that is written as a number.
-const decode = (text: string): string => (text.includes("&") ? decodeEntities(text, { level: "xml" }) : text);
+const decode = (text: string): string =>
+  text.includes("&") ? decodeEntities(text, { level: "xml" }) : text;
 
 export async function walkXml(bytes: Uint8Array, pace: Pace, visitor: XmlVisitor): Promise<void> {
   const parser = new Parser();
@@ -48,7 +49,10 @@ export async function listElements(
   const path = [""];
   await walkXml(bytes, pace, {
     open(tag, attributes) {
-      const named = Object.entries(attributes()).map(([name, value = ""]) => [localName(name), decode(value)]);
+      const named = Object.entries(attributes()).map(([name, value = ""]) => [
+        localName(name),
+        decode(value),
+      ]);
       (children[path[0] as string] ??= []).push(Object.fromEntries(named));
       path.unshift(tag);
     },

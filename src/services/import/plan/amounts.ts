@@ -9,10 +9,17 @@ import { isCurrency, isPieces, readNumeral, type Digits } from "../numerals";
 export interface Reading<Value> {
   value?: Value;
   problem?: CellProblem;
+  /** The whole of a text that was shortened. */
+  said?: string;
 }
 
 /** Reads a filled cell into units or minor units, never through a float. */
-export function readAmount(cell: Cell, field: NumberField, mark: DecimalMark, currency: Currency): Reading<number> {
+export function readAmount(
+  cell: Cell,
+  field: NumberField,
+  mark: DecimalMark,
+  currency: Currency,
+): Reading<number> {
   const isMoney = isMoneyField(field);
   const belongs = (label: string): boolean =>
     isMoney ? label === currency.currencySymbol.trim() || isCurrency(label) : isPieces(label);

@@ -1,4 +1,10 @@
-import type { DecimalMark, FieldColumns, FileRow, FileTable, MarkQuestion } from "@/src/types/import";
+import type {
+  DecimalMark,
+  FieldColumns,
+  FileRow,
+  FileTable,
+  MarkQuestion,
+} from "@/src/types/import";
 import { NUMBER_FIELDS } from "@/src/utils/importFields";
 import { inSlices, stageOf, type Pace } from "@/src/utils/pacing";
 
@@ -22,7 +28,11 @@ async function gather(rows: FileRow[], columns: number[], pace: Pace): Promise<E
     const { ".": byPoint, ",": byComma } = numeral.readings;
     if (!byPoint || !byComma) evidence.votes[byPoint ? "." : ","]++;
     else if (byPoint.whole !== byComma.whole) {
-      evidence.doubt ??= { row, said: said.trim(), readings: { ".": written(byPoint), ",": written(byComma) } };
+      evidence.doubt ??= {
+        row,
+        said: said.trim(),
+        readings: { ".": written(byPoint), ",": written(byComma) },
+      };
     }
   }
   await inSlices(rows, pace, (slice) => {
@@ -47,9 +57,11 @@ export async function settleMark(
   const { doubt, ...found } = await gather(table.rows, numbers, pace);
   let { votes } = found;
   if (doubt && votes["."] + votes[","] === 0) {
-    const isOwnFile = String(table.columns.map(({ title }) => title)) === String(stockHeader("csv"));
+    const isOwnFile =
+      String(table.columns.map(({ title }) => title)) === String(stockHeader("csv"));
     // With three decimals, every price in the app's own file looks like thousands.
-    if (decimals === 3 && doubt.said.includes(".") && isOwnFile) return { mark: ".", question: null };
+    if (decimals === 3 && doubt.said.includes(".") && isOwnFile)
+      return { mark: ".", question: null };
     const taken = Object.values(columns);
     const others = table.columns
       .filter(({ index, samples }) => !taken.includes(index) && samples.every(isNumeral))

@@ -26,7 +26,11 @@ export interface KnownShop {
 }
 
 function namesOf(records: (Named & { company?: string | null })[]): Names {
-  const [byKey, byText, ids] = [new Map<string, string>(), new Map<string, string>(), new Map<string, string>()];
+  const [byKey, byText, ids] = [
+    new Map<string, string>(),
+    new Map<string, string>(),
+    new Map<string, string>(),
+  ];
   function spell(text: string, spelling = text): string {
     if (!byText.has(text)) {
       const key = uniqueKey(cleanLine(text));

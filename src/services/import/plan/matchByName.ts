@@ -25,7 +25,8 @@ interface Alike {
 /** Finds the products that agree with every given field, however many share the name. */
 function createFinder(products: KnownProduct[]): (wanted: Partial<StockLine>) => Alike {
   const indexes = new Map<string, Map<string, Alike>>();
-  const keyOf = (line: Partial<StockLine>, fields: ImportField[]): string => JSON.stringify(fields.map((field) => line[field]));
+  const keyOf = (line: Partial<StockLine>, fields: ImportField[]): string =>
+    JSON.stringify(fields.map((field) => line[field]));
   function indexBy(fields: ImportField[]): Map<string, Alike> {
     const index = new Map<string, Alike>();
     for (const product of products) {
@@ -64,7 +65,10 @@ function pairOff({ drafts, products }: Namesakes, editOf: EditOf): void {
     const alike = find(editOf(draft));
     if (searched.has(alike)) return false;
     searched.add(alike);
-    return give(draft, firstFree(alike) ?? alike.products.find((held) => giveUnchanged(holders.get(held) as Draft)));
+    return give(
+      draft,
+      firstFree(alike) ?? alike.products.find((held) => giveUnchanged(holders.get(held) as Draft)),
+    );
   }
   for (const draft of drafts) if (giveUnchanged(draft)) searched.clear();
 
@@ -78,7 +82,12 @@ function pairOff({ drafts, products }: Namesakes, editOf: EditOf): void {
 }
 
 /** Finds the product of each row whose SKU found none. No product goes to two rows. */
-export async function matchByName(drafts: Draft[], products: KnownProduct[], editOf: EditOf, pace: Pace): Promise<void> {
+export async function matchByName(
+  drafts: Draft[],
+  products: KnownProduct[],
+  editOf: EditOf,
+  pace: Pace,
+): Promise<void> {
   const taken = new Set(drafts.map(({ product }) => product));
   const byName = new Map<string, Namesakes>();
   await inSlices(products, stageOf(pace, 0, 0.2), (slice) => {
@@ -96,5 +105,7 @@ export async function matchByName(drafts: Draft[], products: KnownProduct[], edi
     }
   });
   const contested = [...byName.values()].filter((namesakes) => namesakes.drafts.length > 0);
-  await inSlices(contested, stageOf(pace, 0.4, 1), (slice) => slice.forEach((namesakes) => pairOff(namesakes, editOf)));
+  await inSlices(contested, stageOf(pace, 0.4, 1), (slice) =>
+    slice.forEach((namesakes) => pairOff(namesakes, editOf)),
+  );
 }

@@ -4,8 +4,12 @@ import { NUMBER_FIELDS } from "@/src/utils/importFields";
 import { isFilled, textAt } from "../cells";
 import { fitOf } from "../columns/roles";
 
-const TOTAL_WORD = "(grand |sub[ -]?|sous[ -])?(totals?|totale?s?|totali|totaux|totais)|sum|suma|soma|somme|(gesamt|zwischen)?summe|gesamt|insgesamt";
-const TOTAL = new RegExp(`^(${TOTAL_WORD})( (g[eé]n[eé]rale?|geral|stock|value|units|items|products|inventory))*[ :.]*$`, "i");
+const TOTAL_WORD =
+  "(grand |sub[ -]?|sous[ -])?(totals?|totale?s?|totali|totaux|totais)|sum|suma|soma|somme|(gesamt|zwischen)?summe|gesamt|insgesamt";
+const TOTAL = new RegExp(
+  `^(${TOTAL_WORD})( (g[eé]n[eé]rale?|geral|stock|value|units|items|products|inventory))*[ :.]*$`,
+  "i",
+);
 const TOTAL_OF_SOMETHING = new RegExp(`^(${TOTAL_WORD})[ :]| (${TOTAL_WORD}):?$`, "i");
 const REMARK_SIGNS = /^[#*(`=/-]|[.!?:]$|: |^(\S+ ){7}/;
 const REMARK_WORDS =
@@ -14,15 +18,25 @@ const REMARK_WORDS =
 /** `texts` are its name, category, SKU and supplier. A yoghurt may be called Total too. */
 function isTotal(row: FileRow, columns: FieldColumns, texts: string[]): boolean {
   const hasPrice = textAt(row, columns.unitPriceMinor) !== "";
-  if (texts.length > 1) return !hasPrice && !textAt(row, columns.sku) && TOTAL.test(textAt(row, columns.name));
+  if (texts.length > 1)
+    return !hasPrice && !textAt(row, columns.sku) && TOTAL.test(textAt(row, columns.name));
   const [label = ""] = texts;
-  return TOTAL.test(label) || (columns.unitPriceMinor !== null && !hasPrice && TOTAL_OF_SOMETHING.test(label));
+  return (
+    TOTAL.test(label) ||
+    (columns.unitPriceMinor !== null && !hasPrice && TOTAL_OF_SOMETHING.test(label))
+  );
 }
 
 /** Why a row under the header is no product, if it is none. "bare" is a product that may be a remark. */
-export function judgeRow(row: FileRow, above: FileRow | undefined, columns: FieldColumns, width: number): RowProblem | null {
+export function judgeRow(
+  row: FileRow,
+  above: FileRow | undefined,
+  columns: FieldColumns,
+  width: number,
+): RowProblem | null {
   if (row.cells.length > width && row.cells.slice(width).some(isFilled)) return "split";
-  const filledIn = (places: FieldColumns["name"][]): string[] => places.map((column) => textAt(row, column)).filter(Boolean);
+  const filledIn = (places: FieldColumns["name"][]): string[] =>
+    places.map((column) => textAt(row, column)).filter(Boolean);
   const texts = filledIn([columns.name, columns.categoryName, columns.sku, columns.supplierName]);
   if (isTotal(row, columns, texts)) return "total";
 

@@ -1,17 +1,14 @@
 import type { ImportPlan } from "@/src/types/import";
 import type { StockLine } from "@/src/types/product";
-import { countCharacters } from "@/src/utils/characters";
 import { t } from "@/src/utils/i18n";
 import { IMPORT_FIELDS } from "@/src/utils/importFields";
 import { inSlices, type Pace } from "@/src/utils/pacing";
 import { lineValue } from "@/src/utils/stock";
-import { PRODUCT_LIMITS } from "@/src/validations/product";
 
-import { shorten } from "../text";
-
-import { withFullName, type Draft } from "./drafts";
+import type { Draft } from "./drafts";
 import type { KnownShop } from "./knownShop";
 import type { EditOf } from "./matchByName";
+import { describeWithName } from "./texts";
 
 type Outcome = Pick<ImportPlan, "changes" | "checks" | "tally" | "quantityQuestion">;
 
@@ -25,25 +22,43 @@ function newLine({ fields, fullName }: Draft, uncategorised: string): StockLine 
     costMinor: fields.costMinor ?? null,
     lowStockLevel: fields.lowStockLevel ?? null,
     supplierName: fields.supplierName ?? null,
-    description: fields.description ?? (shorten(withFullName("", fullName), PRODUCT_LIMITS.description) || null),
+    description: fields.description ?? (fullName && describeWithName("", fullName).value) ?? null,
   };
 }
 
-function changedFields(edit: Partial<StockLine>, line: StockLine, fullName?: string): Partial<StockLine> {
-  const differing = IMPORT_FIELDS.filter((field) => edit[field] !== undefined && edit[field] !== line[field]);
-  const fields: Partial<StockLine> = Object.fromEntries(differing.map((field) => [field, edit[field]]));
+function changedFields(
+  edit: Partial<StockLine>,
+  line: StockLine,
+  fullName?: string,
+): Partial<StockLine> {
+  const differing = IMPORT_FIELDS.filter(
+    (field) => edit[field] !== undefined && edit[field] !== line[field],
+  );
+  const fields: Partial<StockLine> = Object.fromEntries(
+    differing.map((field) => [field, edit[field]]),
+  );
   if (fullName && fields.name && !edit.description) {
     // The owner's own description is never cut to make room.
-    const description = withFullName(line.description ?? "", fullName);
-    if (countCharacters(description) <= PRODUCT_LIMITS.description) fields.description = description;
+    const { value, problem } = describeWithName(line.description ?? "", fullName);
+    if (!problem) fields.description = value;
   }
   return fields;
 }
 
 /** What the matched rows add and change, and what the shop then holds. */
-export async function workOutOutcome(drafts: Draft[], shop: KnownShop, editOf: EditOf, pace: Pace): Promise<Outcome> {
+export async function workOutOutcome(
+  drafts: Draft[],
+  shop: KnownShop,
+  editOf: EditOf,
+  pace: Pace,
+): Promise<Outcome> {
   const outcome: Outcome = {
-    changes: { added: [], changed: [], categoryIds: shop.categories.ids, supplierIds: shop.suppliers.ids },
+    changes: {
+      added: [],
+      changed: [],
+      categoryIds: shop.categories.ids,
+      supplierIds: shop.suppliers.ids,
+    },
     checks: [],
     tally: { added: 0, changed: 0, unchanged: 0, skipped: 0, units: 0, valueMinor: 0n },
     quantityQuestion: null,

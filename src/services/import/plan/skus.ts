@@ -20,14 +20,18 @@ interface SkuReading extends Reading<string> {
 /** Undoes what a program that took the code for a number did to it, if its digits are all there. */
 function restoreDigits(code: string, hasPoints: boolean): Reading<string> {
   const [, first, rest = "", exponent] = SCIENTIFIC.exec(code) ?? [];
-  if (first === undefined) return { value: hasPoints && WITH_POINT.test(code) ? code.slice(0, -2) : code };
+  if (first === undefined)
+    return { value: hasPoints && WITH_POINT.test(code) ? code.slice(0, -2) : code };
   const length = Number(exponent);
   const isWhole = rest.length >= length && Number(rest.slice(length)) === 0;
   return isWhole ? { value: first + rest.slice(0, length) } : { problem: "roundedSku" };
 }
 
 /** Reads a column's filled cells from the top down, since a SKU goes to the first row that has it. */
-export function createSkuReader(samples: string[], { findBySku }: KnownShop): (said: string, hasName: boolean) => SkuReading {
+export function createSkuReader(
+  samples: string[],
+  { findBySku }: KnownShop,
+): (said: string, hasName: boolean) => SkuReading {
   const hasPoints = samples.every((sample) => WITH_POINT.test(sample));
   const used = new Set<KnownProduct | string>();
   return (said, hasName) => {

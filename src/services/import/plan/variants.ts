@@ -27,23 +27,34 @@ export function findVariants(rows: FileRow[], { columns, best }: Layout): Varian
 
   const heads = new Map<string, FileRow>();
   for (const row of link === undefined ? [] : rows) {
-    const keys = link === handle ? [textAt(row, handle)] : [`id:${textAt(row, id)}`, textAt(row, columns.sku)];
-    for (const key of keys) if (key && !heads.has(key) && textAt(row, columns.name)) heads.set(key, row);
+    const keys =
+      link === handle ? [textAt(row, handle)] : [`id:${textAt(row, id)}`, textAt(row, columns.sku)];
+    for (const key of keys)
+      if (key && !heads.has(key) && textAt(row, columns.name)) heads.set(key, row);
   }
   const headOf = (row: FileRow): FileRow => heads.get(textAt(row, link)) ?? row;
-  const parents = new Set(link === handle ? [] : rows.filter((row) => headOf(row) !== row).map(headOf));
+  const parents = new Set(
+    link === handle ? [] : rows.filter((row) => headOf(row) !== row).map(headOf),
+  );
   const sharesName = (row: FileRow): boolean =>
-    headOf(row) !== row && ["", textAt(headOf(row), columns.name)].includes(textAt(row, columns.name));
+    headOf(row) !== row &&
+    ["", textAt(headOf(row), columns.name)].includes(textAt(row, columns.name));
 
   return {
     headOf,
     optionOf(row) {
       // Any product may have attributes. They only tell apart variants that have no name of their own.
       const telling = options.length === 0 && sharesName(row) ? attributes : options;
-      const option = telling.map((column) => cleanLine(textAt(row, column))).filter(Boolean).join(" / ");
+      const option = telling
+        .map((column) => cleanLine(textAt(row, column)))
+        .filter(Boolean)
+        .join(" / ");
       return PLACEHOLDER.test(option) ? "" : option;
     },
     isContinuation: (row) => sharesName(row) && ownColumns.every((column) => !textAt(row, column)),
-    isGroup: (row) => parents.has(row) && !Number(textAt(row, columns.quantity)) && !textAt(row, columns.unitPriceMinor),
+    isGroup: (row) =>
+      parents.has(row) &&
+      !Number(textAt(row, columns.quantity)) &&
+      !textAt(row, columns.unitPriceMinor),
   };
 }

@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from "react";
+
+import { ImportPreview } from "@/src/components/import/ImportPreview";
+import { ImportResult } from "@/src/components/import/ImportResult";
+import { ImportStart, ImportWaiting } from "@/src/components/import/ImportStart";
+import { Screen } from "@/src/components/ui/screens/Screen";
+import { useImportFile, type Imported } from "@/src/hooks/data/imports";
+import { t } from "@/src/utils/i18n";
+
+export default function ImportScreen(): ReactElement {
+  const { file, share, error, choose, chooseSheet, cancel } = useImportFile();
+  const [imported, setImported] = useState<Imported | null>(null);
+
+  function step(): ReactElement {
+    if (imported) return <ImportResult {...imported} />;
+    if (file) {
+      return (
+        <ImportPreview
+          file={file}
+          onFile={choose}
+          onSheet={chooseSheet}
+          onCancel={cancel}
+          onImported={setImported}
+        />
+      );
+    }
+    if (share !== null)
+      return <ImportWaiting label={t("import.reading")} share={share} onCancel={cancel} />;
+    return <ImportStart error={error} onChoose={choose} />;
+  }
+  return <Screen title={t("import.title")}>{step()}</Screen>;
+}

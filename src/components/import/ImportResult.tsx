@@ -1,0 +1,55 @@
+import { usePreventRemove } from "expo-router";
+import { useEffect, useState, type ReactElement } from "react";
+
+import { AppButton } from "@/src/components/ui/buttons/AppButton";
+import { ButtonRow } from "@/src/components/ui/dialogs/AppDialog";
+import { Failure } from "@/src/components/ui/feedback/Problem";
+import { AppText } from "@/src/components/ui/text/AppText";
+import { Heading } from "@/src/components/ui/text/Heading";
+import { useImportUndo, type Imported } from "@/src/hooks/data/imports";
+import { useLeave } from "@/src/hooks/ui/navigation";
+import { Locked } from "@/src/hooks/ui/useLocked";
+import { t } from "@/src/utils/i18n";
+
+import { ImportFigures } from "./ImportFigures";
+import { ImportStep } from "./ImportStep";
+
+export function ImportResult({ tally, copy }: Imported): ReactElement {
+  const leave = useLeave();
+  const undo = useImportUndo();
+  const [isUndone, setUndone] = useState(false);
+  usePreventRemove(undo.isBusy && !isUndone, () => {});
+  // In an effect, so that the guard is down by the time the screen goes.
+  useEffect(() => {
+    if (isUndone) leave();
+  }, [isUndone, leave]);
+
+  const bar = (
+    <Locked value={undo.isBusy || isUndone}>
+      <Failure error={undo.error} />
+      <ButtonRow>
+        {copy && (
+          <AppButton
+            grow
+            look="plain"
+            label={t("common.undo")}
+            isBusy={undo.isBusy}
+            onPress={() => undo.run(copy, () => setUndone(true))}
+          />
+        )}
+        <AppButton grow label={t("common.done")} onPress={leave} />
+      </ButtonRow>
+    </Locked>
+  );
+  return (
+    <ImportStep bar={bar}>
+      <Heading>{t("import.result.title", { count: tally.added + tally.changed })}</Heading>
+      <ImportFigures tally={tally} isDone />
+      {copy && (
+        <AppText size="caption" tone="quiet">
+          {t("import.result.hint")}
+        </AppText>
+      )}
+    </ImportStep>
+  );
+}

@@ -1,0 +1,122 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useEffect, useRef, useState } from "react";
+
+import { backups } from "@/src/services/backup";
+import { pickFile, type PickedFile } from "@/src/services/device/pickFile";
+import { checkFileSize } from "@/src/services/import/limits";
+import { planImport } from "@/src/services/import/planImport";
+import { readTable } from "@/src/services/import/readTable";
+import { repository } from "@/src/services/repository";
+import { applyImport } from "@/src/services/repository/imports";
+import { showToast, withdrawUndo } from "@/src/stores/toast";
+import type { KeptCopy } from "@/src/types/backup";
+import type { FileTable, ImportChoices, ImportPlan, ImportTally } from "@/src/types/import";
+import { t } from "@/src/utils/i18n";
+import { Cancelled, createPace } from "@/src/utils/pacing";
+
+import { recordKey } from "./cache";
+import { useWrite, type Write, type WriteState } from "./useWrite";
+
+export interface OpenFile {
+  picked: PickedFile;
+  table: FileTable;
+}
+
+export interface Imported {
+  tally: ImportTally;
+  /** The shop as it was. Null if the file changed nothing. */
+  copy: KeptCopy | null;
+}
+
+/** The share of the work that is done, or null when none is under way. */
+interface Progressing {
+  share: number | null;
+}
+
+interface FileReading extends Progressing, Pick<WriteState, "error"> {
+  file: OpenFile | null;
+  choose(): void;
+  chooseSheet(sheet: number): void;
+  /** Stops the reading, and lets go of the file. */
+  cancel(): void;
+}
+
+function unlessCancelled(error: unknown): null {
+  if (error instanceof Cancelled) return null;
+  throw error;
+}
+
+export function useImportFile(): FileReading {
+  const [file, setFile] = useState<OpenFile | null>(null);
+  const [share, setShare] = useState<number | null>(null);
+  const stopper = useRef<AbortController>(null);
+  useEffect(() => () => stopper.current?.abort(), []);
+
+  async function read(picked: PickedFile, sheet?: number): Promise<OpenFile> {
+    stopper.current = new AbortController();
+    const pace = createPace(setShare, stopper.current.signal);
+    checkFileSize(picked.size);
+    return { picked, table: await readTable(await picked.bytes(), pace, sheet) };
+  }
+  const { run, error } = useWrite(async (sheet: number | undefined) => {
+    const picked = sheet === undefined ? await pickFile() : file?.picked;
+    if (!picked) return;
+    setFile(null);
+    setShare(0);
+    await read(picked, sheet)
+      .then(setFile, unlessCancelled)
+      .finally(() => setShare(null));
+  });
+  function cancel(): void {
+    stopper.current?.abort();
+    setFile(null);
+  }
+  return { file, share, error, choose: () => run(undefined), chooseSheet: run, cancel };
+}
+
+/** Follows the owner's choices. The last plan stays on screen until the next is ready. */
+export function useImportPlan(
+  { picked, table }: OpenFile,
+  choices: ImportChoices,
+  isOn: boolean,
+): Progressing & { query: UseQueryResult<ImportPlan> } {
+  const [share, setShare] = useState(0);
+  const query = useQuery({
+    queryKey: recordKey("import", [picked.name, table.sheet, choices]),
+    async queryFn({ signal }) {
+      setShare(0);
+      return planImport(
+        table,
+        await repository.imports.contents(),
+        choices,
+        createPace(setShare, signal),
+      );
+    },
+    enabled: isOn,
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+  });
+  return { query, share: query.isFetching ? share : null };
+}
+
+export function useImport(): Write<ImportPlan, Imported> & Progressing {
+  const [share, setShare] = useState(0);
+  const write = useWrite(async ({ tally, changes }: ImportPlan): Promise<Imported> => {
+    if (tally.added + tally.changed === 0) return { tally, copy: null };
+    setShare(0);
+    // Restoring the copy would silently take back anything else that was written after it.
+    withdrawUndo();
+    const { copy } = await backups.writeAfterCopy("import", (sql) =>
+      applyImport(sql, changes, setShare),
+    );
+    return { tally, copy };
+  });
+  return { ...write, share: write.isBusy ? share : null };
+}
+
+export function useImportUndo(): Write<KeptCopy> {
+  return useWrite(
+    (copy: KeptCopy) => backups.restoreCopy(copy),
+    () => showToast(t("import.result.undone")),
+  );
+}
