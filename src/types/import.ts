@@ -48,12 +48,16 @@ export interface Named {
   name: string;
 }
 
+export interface Supplier extends Named {
+  company: string | null;
+}
+
 /** What a file is compared with. */
 export interface ShopContents extends Currency {
   /** Oldest first. */
   products: (StockLine & { id: string })[];
   categories: Named[];
-  suppliers: (Named & { company: string | null })[];
+  suppliers: Supplier[];
 }
 
 export type RowProblem =

@@ -10,7 +10,7 @@ import { formatMoney, groupDigits } from "./money";
 const LONGEST_QUOTE = 120;
 const END_LENGTH = 40;
 
-function excerpt(text: string): string {
+export function excerpt(text: string): string {
   const line = text.replace(/\s+/g, " ");
   if (line.length <= LONGEST_QUOTE) return line;
   const characters = Array.from(line);

@@ -1,4 +1,4 @@
-import type { ImportChanges, ShopContents } from "@/src/types/import";
+import type { ImportChanges, Named, ShopContents, Supplier } from "@/src/types/import";
 import type { ProductInput, StockLine } from "@/src/types/product";
 import { t } from "@/src/utils/i18n";
 
@@ -41,10 +41,10 @@ async function readContents(sql: Sql): Promise<ShopContents> {
   return {
     ...(await settingsSteps.reads.get(sql)),
     products: await readProducts(sql),
-    categories: await selectRecords(sql, { id: "id", name: "name" }, [
+    categories: await selectRecords<Named>(sql, { id: "id", name: "name" }, [
       "FROM categories ORDER BY seq",
     ]),
-    suppliers: await selectRecords(sql, { id: "id", name: "name", company: "company" }, [
+    suppliers: await selectRecords<Supplier>(sql, { id: "id", name: "name", company: "company" }, [
       "FROM contacts WHERE kind = 'supplier' ORDER BY seq",
     ]),
   };

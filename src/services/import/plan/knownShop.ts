@@ -1,4 +1,4 @@
-import type { Named, ShopContents } from "@/src/types/import";
+import type { Named, ShopContents, Supplier } from "@/src/types/import";
 import type { StockLine } from "@/src/types/product";
 import { skuKey, uniqueKey } from "@/src/utils/fold";
 import { inSlices, type Pace } from "@/src/utils/pacing";
@@ -25,21 +25,24 @@ export interface KnownShop {
   suppliers: Names;
 }
 
-function namesOf(records: (Named & { company?: string | null })[]): Names {
-  const [byKey, byText, ids] = [
-    new Map<string, string>(),
-    new Map<string, string>(),
-    new Map<string, string>(),
-  ];
-  function spell(text: string, spelling = text): string {
-    if (!byText.has(text)) {
-      const key = uniqueKey(cleanLine(text));
-      if (!byKey.has(key)) byKey.set(key, spelling);
-      byText.set(text, byKey.get(key) as string);
-    }
-    return byText.get(text) as string;
+function namesOf(records: (Named & Partial<Supplier>)[]): Names {
+  const ids = new Map<string, string>();
+  const byText = new Map<string, string>();
+  const byKey = new Map<string, string>();
+  function spell(name: string, spelling = name): string {
+    const text = cleanLine(name);
+    if (byText.has(text)) return byText.get(text) as string;
+    // "Acme Ltd." is "acme ltd".
+    const key = uniqueKey(text).replace(/\.$/, "");
+    if (!byKey.has(key)) byKey.set(key, spelling);
+    return byKey.get(key) as string;
   }
-  for (const { id, name } of records) if (!ids.has(spell(name))) ids.set(name, id);
+  for (const { id, name } of records) {
+    if (byText.has(cleanLine(name))) continue;
+    spell(name);
+    byText.set(cleanLine(name), name);
+    ids.set(name, id);
+  }
   // A file often names the firm where the shop has the person.
   for (const { name, company } of records) if (company) spell(company, spell(name));
   return { spell, ids };
