@@ -22,6 +22,7 @@ const decode = (text: string): string =>
   text.includes("&") ? decodeEntities(text, { level: "xml" }) : text;
 
 export async function walkXml(bytes: Uint8Array, pace: Pace, visitor: XmlVisitor): Promise<void> {
+  if (bytes.length === 0) return;
   const parser = new Parser();
   let text = "";
   parser.on("openTag", (name, attributes) => {
