@@ -119,7 +119,7 @@ test("the seed script's catalogue is imported, unless it leaves a question open"
 });
 
 test("a second import changes nothing, whatever the shop held and however names repeat", async () => {
-  const cells = [["Nut", "nut", "Bolt", "", `${"x".repeat(80)}1`, `${"x".repeat(80)}2`], ["", "A", "B", "Uncategorised"], ["", "", "", "1", "2", "'2"], ["", "1", "2", "-1"], ["", "1", "2.555", "?"], ["", "", "<p>d</p>"]];
+  const cells = [["Nut", "nut", "Bolt", "", `${"x".repeat(80)}1`, `${"x".repeat(80)}2`], ["", "A", "B", "Uncategorised"], ["", "", "", "1", "2", "'2"], ["", "1", "2", "-1"], ["", "1", "2.5555", "?"], ["", "", "<p>d</p>"]];
   const files = fc
     .array(fc.tuple(...cells.map((values) => fc.constantFrom(...values))), { maxLength: 14, size: "max" })
     .map((rows) => ["Name,Category,SKU,Qty,Price,Description", "Pin,A,9,1,1,", ...rows].join("\n"));
@@ -148,7 +148,7 @@ test.each(["csv", "xlsx"])("the app's own %s changes nothing, in any order, and 
   await fc.assert(
     fc.asyncProperty(fc.array(product, { minLength: 1 }), fc.nat(3), async (products, decimals) => {
       const [shop, other] = [await openShop(), await openShop()];
-      for (const each of [shop, other]) each.file.run(`UPDATE settings SET decimals = ${decimals}`);
+      for (const each of [shop, other]) await each.settings.update({ currencySymbol: "$", decimals });
       const supplier = await shop.contacts.insert("supplier", contactInput({ name: "@Acme" }));
       const categories = {};
       for (const { category, hasSupplier, ...fields } of products) {

@@ -18,9 +18,17 @@ export interface Numeral {
 
 const LONGEST_NUMERAL = 60;
 const PLAIN = /^(\d+)(?:\.(\d\d?))?$/;
-// A label's own dot, as in "Rs.5", is no decimal mark.
-const PARTS =
-  /^(-?) ?((?:[^\d.,+-]*[^\d\s.,+$€£¥-]\.)|[^\d.,+-]*) ?([+-]?) ?([.,]?\d(?:[\d.,' ]*\d)?)(?:e([+-]?\d{1,3}))?(?:[.,]-{0,2})?(-?)(\D*)$/i;
+const PARTS = new RegExp(
+  [
+    /^(-?) ?/,
+    // A label before the number. Its own dot, as in "Rs.5", is no decimal mark.
+    /([a-z/]+\.|[^\d.,+-]*) ?([+-]?) ?/,
+    /([.,]?\d(?:[\d.,' ]*\d)?)(?:e([+-]?\d{1,3}))?/,
+    // "12,-" is a round price, and "12-" a negative number. Then a label after it.
+    /(?:[.,]-{0,2})?(-?)(\D*)$/,
+  ].map(({ source }) => source).join(""),
+  "i",
+);
 const CURRENCY_SIGN = /^[a-z]{0,3} ?[$£¤¥֏؋৳฿៛\u20a0-\u20c0﷼￡￥￦] ?[a-z]{0,3}$/i;
 const CURRENCY_CODE = /^[A-Z]{3}$/;
 const CURRENCY_WORD =

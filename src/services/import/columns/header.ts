@@ -34,11 +34,12 @@ function headerOf(titles: string[], rowCount: number): Header {
   const fits = titles.flatMap((title) => fitOf(title) ?? []);
   const has = (...roles: string[]): boolean => fits.some(({ role }) => roles.includes(role));
   const exactCount = fits.filter(({ isExact }) => isExact).length;
+  // Beside a number, one known word is more likely the name of a product.
+  const wordsNeeded = titles.some(isNumeral) ? 2 : 1;
   return {
     titles,
     rowCount,
-    // Beside a number, one known word is more likely a product, such as a stock pot.
-    score: exactCount < 2 && titles.some(isNumeral) ? 0 : fits.length + exactCount,
+    score: exactCount < wordsNeeded ? 0 : 2 * fits.length + exactCount,
     listsStock: has("name", "sku", "description") && has("quantity", "unitPriceMinor"),
   };
 }
@@ -57,7 +58,7 @@ export function findHeader(rows: FileRow[]): Header {
     return upper && !titles.some(isNumeral) ? headerOf(joinTitles(upper, titles), place + 1) : [];
   });
   const known = [...singles, ...pairs].filter(
-    ({ score, listsStock, rowCount }) => listsStock || (score > 1 && isWide(rowCount - 1)),
+    ({ score, listsStock, rowCount }) => score > 0 && (listsStock || isWide(rowCount - 1)),
   );
   if (known.length > 0)
     return known.reduce((best, next) => (next.score > best.score ? next : best));

@@ -106,7 +106,8 @@ export const HEADER_WORDS: Record<Role, string[]> = {
 export const LINKING_WORDS = "of, de, del, do, da, du, d, l, la, di";
 
 /** A longer header that has one of these is about something else: "Stock value", "Compare at price". */
-export const OTHER_MATTERS = `total, subtotal, line, extended, ext, sum, value, worth, compare, was, old,
+export const OTHER_MATTERS = `total, subtotal, line, x, qty price, quantity price, price qty, price quantity,
+  extended, ext, sum, value, worth, compare, was, old,
   previous, original, before, discount, discounted, margin, markup, profit, change, difference, sold,
   sales, order, ordered, incoming, committed, reserved, unavailable, forecast, forecasted, received,
   damaged, out, max, maximum, optimal, included, mapped, pack, case, box, measure, 

@@ -15,6 +15,9 @@ const LONGEST_HEADER = 100;
 const PARTIAL_RANK = 1.5;
 // In this order, so that "Min stock" is no quantity and "Price (cost)" is no price.
 const PARTIAL_ROLES: Role[] = ["costMinor", "unitPriceMinor", "lowStockLevel", "quantity"];
+const BRACKETED = /[([].*[)\]]/;
+// Square and Loyverse end a header with the name of a shop, which may hold any word.
+const WITH_SHOP_NAME = /^(current quantity|new quantity|stock alert count) .*|\[.*\]$/i;
 
 const listed = (words: string): string[] => words.split(/,\s*/);
 const anyOf = (phrases: string[]): RegExp => new RegExp(`(^| )(${phrases.join("|")})( |$)`);
@@ -52,14 +55,11 @@ function wordsOf(title: string): string[] {
 export function fitOf(title: string): Fit | null {
   // "In stock?" holds yes or no, even where it is written as 1 or 0.
   if (title.length > LONGEST_HEADER || title.endsWith("?")) return null;
-  const words = wordsOf(title);
-  const exact = EXACT.get(words.join(""));
+  const exact = EXACT.get(wordsOf(title).join(""));
   if (exact) return exact;
-  const [whole, unbracketed] = [words, wordsOf(title.replace(/[([].*[)\]]/, ""))];
-  // Square brackets hold the name of a shop, which may be any word.
-  const telling = (title.endsWith("]") ? unbracketed : whole).join(" ");
+  const telling = wordsOf(title.replace(WITH_SHOP_NAME, "$1")).join(" ");
   if (OTHER_MATTER.test(telling)) return null;
   const { role } =
-    PARTIAL.find(({ pattern }) => pattern.test(telling)) ?? EXACT.get(unbracketed.join("")) ?? {};
+    PARTIAL.find(({ pattern }) => pattern.test(telling)) ?? EXACT.get(wordsOf(title.replace(BRACKETED, "")).join("")) ?? {};
   return role ? { role, rank: PARTIAL_RANK, isExact: false } : null;
 }
