@@ -5,31 +5,57 @@ import { readTable } from "@/src/services/import/readTable";
 import { Refusal } from "@/src/utils/errors";
 import { Cancelled, createPace } from "@/src/utils/pacing";
 
-import { addedBy, importInto, listed, planOf, sample, tableOf, workbookOf } from "../support/imports";
+import {
+  addedBy,
+  importInto,
+  listed,
+  planOf,
+  sample,
+  tableOf,
+  workbookOf,
+} from "../support/imports";
 import { openShop, SEED } from "../support/shop";
 
 const HEADER = "Product,Category,SKU,Quantity,Price";
 const [FIRST, SECOND] = ["Crème fraîche,Dairy,007,12,1.50", '"Mug, ""Harbour""",Gifts,M-1,1200,6'];
 const CLEAN = `${HEADER}\n${FIRST}\n${SECOND}\n`;
 const separated = (by) => CLEAN.replace(/,(?! )/g, by);
-const ROWS = [HEADER.split(","), ["Crème fraîche", "Dairy", "007", 12, 1.5], ['Mug, "Harbour"', "Gifts", "M-1", 1200, 6]];
+const ROWS = [
+  HEADER.split(","),
+  ["Crème fraîche", "Dairy", "007", 12, 1.5],
+  ['Mug, "Harbour"', "Gifts", "M-1", 1200, 6],
+];
 
 /** A workbook whose XML is spelt out, as programs other than spreadsheets write it. */
 function rawWorkbook(rows, parts = {}) {
   const files = {
-    "xl/workbook.xml": '<x:workbook><x:sheets><x:sheet name="A &amp; B" r:id="s"/></x:sheets></x:workbook>',
-    "xl/_rels/workbook.xml.rels": '<Relationships><Relationship Id="s" Target="/xl/data.xml"/></Relationships>',
+    "xl/workbook.xml":
+      '<x:workbook><x:sheets><x:sheet name="A &amp; B" r:id="s"/></x:sheets></x:workbook>',
+    "xl/_rels/workbook.xml.rels":
+      '<Relationships><Relationship Id="s" Target="/xl/data.xml"/></Relationships>',
     "xl/data.xml": `<x:worksheet><x:sheetData>${rows}</x:sheetData></x:worksheet>`,
     ...parts,
   };
-  return zipSync(Object.fromEntries(Object.entries(files).map(([path, xml]) => [path, new Uint8Array(Buffer.from(xml))])));
+  return zipSync(
+    Object.fromEntries(
+      Object.entries(files).map(([path, xml]) => [path, new Uint8Array(Buffer.from(xml))]),
+    ),
+    { level: 0 },
+  );
 }
-const words = (...texts) => texts.map((text) => `<x:c t="inlineStr"><x:is><x:t>${text}</x:t></x:is></x:c>`).join("");
+const words = (...texts) =>
+  texts.map((text) => `<x:c t="inlineStr"><x:is><x:t>${text}</x:t></x:is></x:c>`).join("");
 
 test("a clean file is read as it is", async () => {
   expect(await addedBy(CLEAN)).toMatchObject([
     { name: "Crème fraîche", categoryName: "Dairy", sku: "007", quantity: 12, unitPriceMinor: 150 },
-    { name: 'Mug, "Harbour"', categoryName: "Gifts", sku: "M-1", quantity: 1200, unitPriceMinor: 600 },
+    {
+      name: 'Mug, "Harbour"',
+      categoryName: "Gifts",
+      sku: "M-1",
+      quantity: 1200,
+      unitPriceMinor: 600,
+    },
   ]);
 });
 
@@ -48,15 +74,31 @@ test.each(
     "a header split over two rows": `Product,Category,SKU,Stock,Unit\n,,,on hand,price\n${FIRST}\n${SECOND}`,
     "a second header below": `${HEADER}\nname,categ_id,default_code,qty_available,list_price\n${FIRST}\n${SECOND}`,
     "empty, remark and total rows": `${HEADER}\n,,,pcs,$\n${FIRST}\nSubtotal,Dairy,,12,\n , ,,,\nGIFTS\n${SECOND}\nTotal gifts,,,1200,\nGrand total:,,,1212,7.50\nPrices include VAT,,,,\n* ask Sam\n`,
-    "other and reordered columns": 'Stock value, PRICE ,Shelf,qty,sku,item_name,category\n18,1.50,A,12,007,Crème fraîche,Dairy\n7200,6,B,1200,M-1,"Mug, ""Harbour""",Gifts',
-    "stray spaces and decomposed accents": CLEAN.replace("Crème f", "\u200b Crème \u00a0f").replace("Dairy", "Dairy\0").normalize("NFD"),
-    "currencies, units, points and exponents": CLEAN.replace("12,1.50", "12.0 pcs,USD 1.50").replace("1200,6", "1.2E+3,6\u00a0€"),
+    "other and reordered columns":
+      'Stock value, PRICE ,Shelf,qty,sku,item_name,category\n18,1.50,A,12,007,Crème fraîche,Dairy\n7200,6,B,1200,M-1,"Mug, ""Harbour""",Gifts',
+    "stray spaces and decomposed accents": CLEAN.replace("Crème f", "\u200b Crème \u00a0f")
+      .replace("Dairy", "Dairy\0")
+      .normalize("NFD"),
+    "currencies, units, points and exponents": CLEAN.replace(
+      "12,1.50",
+      "12.0 pcs,USD 1.50",
+    ).replace("1200,6", "1.2E+3,6\u00a0€"),
     "an apostrophe before a SKU": CLEAN.replace("007", "'007"),
     "a SKU as a formula": CLEAN.replace("007", '"=""007"""'),
     "a workbook": workbookOf({ Stock: ROWS }),
     "a workbook without shared strings": workbookOf({ Stock: ROWS }, undefined, { bookSST: false }),
     "a workbook's float noise and padded codes": workbookOf({
-      Stock: [ROWS[0], ["Crème fraîche", "Dairy", { t: "n", v: 7, z: "000" }, 11.999999999999998, 1.4999999999999858], ROWS[2]],
+      Stock: [
+        ROWS[0],
+        [
+          "Crème fraîche",
+          "Dairy",
+          { t: "n", v: 7, z: "000" },
+          11.999999999999998,
+          1.4999999999999858,
+        ],
+        ROWS[2],
+      ],
     }),
   }),
 )("%s: the same as a clean file", async (_, file) => {
@@ -66,8 +108,14 @@ test.each(
 });
 
 test("a product that only looks like a total or a remark comes in, and every skipped row is listed", async () => {
-  const plan = await planOf("Name,Category,Qty,Price\nTotal,Dairy,3,1.20\nTotal Greek yoghurt,,4,2\nWidget,,,\nMug,Gifts,1,200,6.50\nTotal,,7,");
-  expect(plan.changes.added.map(({ name }) => name)).toEqual(["Total", "Total Greek yoghurt", "Widget"]);
+  const plan = await planOf(
+    "Name,Category,Qty,Price\nTotal,Dairy,3,1.20\nTotal Greek yoghurt,,4,2\nWidget,,,\nMug,Gifts,1,200,6.50\nTotal,,7,",
+  );
+  expect(plan.changes.added.map(({ name }) => name)).toEqual([
+    "Total",
+    "Total Greek yoghurt",
+    "Widget",
+  ]);
   expect(listed(plan)).toEqual([
     "Row 4, Widget: has only a name, and is taken for a product",
     "Row 5: “Mug, Gifts, 1, 200, 6.50” has more cells than the header and is skipped",
@@ -76,7 +124,10 @@ test("a product that only looks like a total or a remark comes in, and every ski
 });
 
 test("quoted line breaks survive the slices that a long file is read in", async () => {
-  const rows = Array.from({ length: 6000 }, (_, index) => [`P${index}`, `a "b",\n${"c".repeat(index % 70)}`]);
+  const rows = Array.from({ length: 6000 }, (_, index) => [
+    `P${index}`,
+    `a "b",\n${"c".repeat(index % 70)}`,
+  ]);
   const text = rows.map(([name, about]) => `${name},"${about.replaceAll('"', '""')}"`).join("\r\n");
   const table = await tableOf(`Name,Description\r\n${text}`);
   expect(table.rows).toEqual(rows.map((cells, index) => ({ number: index + 2, cells })));
@@ -84,17 +135,34 @@ test("quoted line breaks survive the slices that a long file is read in", async 
 
 test("a workbook opens on its first visible list of stock, and any sheet can be chosen", async () => {
   const file = workbookOf(
-    { Old: ROWS.slice(0, 2), Help: [["Fill in the next sheet"]], Suppliers: [["Name", "Phone"], ["Acme", "555"]], Stock: ROWS },
+    {
+      Old: ROWS.slice(0, 2),
+      Help: [["Fill in the next sheet"]],
+      Suppliers: [
+        ["Name", "Phone"],
+        ["Acme", "555"],
+      ],
+      Stock: ROWS,
+    },
     (book) => (book.Workbook = { Sheets: [{ Hidden: 1 }] }),
   );
-  expect(await tableOf(file)).toMatchObject({ sheets: ["Help", "Suppliers", "Stock", "Old"], sheet: 2 });
+  expect(await tableOf(file)).toMatchObject({
+    sheets: ["Help", "Suppliers", "Stock", "Old"],
+    sheet: 2,
+  });
   expect(await addedBy(file, { sheet: 3 })).toHaveLength(1);
 });
 
 test("merged words go to each row and a merged amount to one; dates and errors are no numbers", async () => {
-  const rows = [["Category", "Name", "Qty", "Price"], ["Tea", "Green", 5, { t: "n", v: 45413, z: "d.mmm" }], [null, "Black", null, { t: "e", v: 0x2a }]];
+  const rows = [
+    ["Category", "Name", "Qty", "Price"],
+    ["Tea", "Green", 5, { t: "n", v: 45413, z: "d.mmm" }],
+    [null, "Black", null, { t: "e", v: 0x2a }],
+  ];
   const down = (c) => ({ s: { r: 1, c }, e: { r: 2, c } });
-  const plan = await planOf(workbookOf({ S: rows }, ({ Sheets }) => (Sheets.S["!merges"] = [down(0), down(2)])));
+  const plan = await planOf(
+    workbookOf({ S: rows }, ({ Sheets }) => (Sheets.S["!merges"] = [down(0), down(2)])),
+  );
   expect(plan.changes.added).toMatchObject([{ quantity: 5 }, { categoryName: "Tea", quantity: 0 }]);
   expect(listed(plan)).toEqual([
     "Row 2, Green: price “2024-05-01” cannot be read, so it will be $0.00",
@@ -103,13 +171,16 @@ test("merged words go to each row and a merged amount to one; dates and errors a
 });
 
 test("a program's workbook: prefixes, no addresses, text in runs, long digits and a stray cell", async () => {
-  const name = '<x:c t="inlineStr"><x:is><x:r><x:t>Tea </x:t></x:r><x:r><x:t>&#127861;</x:t></x:r><x:rPh><x:t>ti</x:t></x:rPh></x:is></x:c>';
+  const name =
+    '<x:c t="inlineStr"><x:is><x:r><x:t>Tea </x:t></x:r><x:r><x:t>&#127861;</x:t></x:r><x:rPh><x:t>ti</x:t></x:rPh></x:is></x:c>';
   const file = rawWorkbook(`<x:row>${words("Name", "SKU", "Qty", "Price")}</x:row>
     <x:row>${name}<x:c><x:v>12345678901234567890</x:v></x:c><x:c><x:f>1+1</x:f><x:v/></x:c><x:c><x:f>1+2</x:f><x:v>3</x:v></x:c></x:row>
     <x:row r="1048576"><x:c r="Z1048576"><x:v>1</x:v></x:c></x:row>`);
   const [table, plan] = [await tableOf(file), await planOf(file)];
   expect([table.sheets, table.rows.length, table.columns.length]).toEqual([["A & B"], 2, 5]);
-  expect(plan.changes.added).toMatchObject([{ name: "Tea 🍵", sku: "12345678901234567890", unitPriceMinor: 300 }]);
+  expect(plan.changes.added).toMatchObject([
+    { name: "Tea 🍵", sku: "12345678901234567890", unitPriceMinor: 300 },
+  ]);
   expect(listed(plan)).toEqual([
     "Row 2, Tea 🍵: quantity “=1+1” cannot be read, so it will be 0",
     "Row 1048576: “1” has no name and is skipped",
@@ -123,14 +194,33 @@ function claimingToUnpackTo(size) {
 }
 
 test.each([
-  ["an old code page", () => sample("old-code-page.csv"), /old encoding.*“CSV UTF-8” or as an Excel workbook/],
-  ["an old .xls", () => workbookOf({ S: ROWS }, undefined, { bookType: "xls" }), /old \.xls.*CSV UTF-8/],
-  ["an OpenDocument sheet", () => workbookOf({ S: ROWS }, undefined, { bookType: "ods" }), /neither.*CSV UTF-8/],
+  [
+    "an old code page",
+    () => sample("old-code-page.csv"),
+    /old encoding.*“CSV UTF-8” or as an Excel workbook/,
+  ],
+  [
+    "an old .xls",
+    () => workbookOf({ S: ROWS }, undefined, { bookType: "xls" }),
+    /old \.xls.*CSV UTF-8/,
+  ],
+  [
+    "an OpenDocument sheet",
+    () => workbookOf({ S: ROWS }, undefined, { bookType: "ods" }),
+    /neither.*CSV UTF-8/,
+  ],
   ["unmarked UTF-16", () => Buffer.from("Name,Qty\nTea,1", "utf16le"), /CSV UTF-8/],
   ["a web page", () => "<html><table><tr><td>Name,Qty\nTea,1", /neither/],
   ["JSON", () => '[{"name":"Tea",\n"qty":1}]', /neither/],
   ["half a workbook", () => workbookOf({ S: ROWS }).subarray(0, 3000), /damaged or incomplete/],
-  ["a sheet that breaks off", () => rawWorkbook("", { "xl/data.xml": `<s><row>${words("Name")}</row><row>${words("Tea")}</row>` }), /damaged/],
+  [
+    "a sheet that breaks off",
+    () =>
+      rawWorkbook("", {
+        "xl/data.xml": `<s><row>${words("Name")}</row><row>${words("Tea")}</row>`,
+      }),
+    /damaged/,
+  ],
   ["an open quote", () => 'Name,Qty\nTea,1\n"Best mug,2\nCup,3', /^Row 3 has a quotation mark/],
   ["an empty file", () => "", /no rows/],
   ["a header alone", () => HEADER, /no rows/],
@@ -141,26 +231,50 @@ test.each([
   await expect(tableOf(file())).rejects.toThrow(message);
 });
 
-test.each([["CSV", CLEAN], ["a workbook", workbookOf({ S: ROWS })]])("the reading of %s can be cancelled", async (_, file) => {
-  const reading = readTable(new Uint8Array(Buffer.from(file)), createPace(undefined, AbortSignal.abort()));
+test.each([
+  ["CSV", CLEAN],
+  ["a workbook", workbookOf({ S: ROWS })],
+])("the reading of %s can be cancelled", async (_, file) => {
+  const reading = readTable(
+    new Uint8Array(Buffer.from(file)),
+    createPace(undefined, AbortSignal.abort()),
+  );
   await expect(reading).rejects.toBeInstanceOf(Cancelled);
 });
 
 test("a damaged file is refused, or else stored as its preview says, once", async () => {
-  const files = [...["own-sheet", "repeats", "semicolons", "till-export", "web-shop"].map((name) => sample(`${name}.csv`)), workbookOf({ S: ROWS }, undefined, { compression: false })];
+  const files = [
+    ...["own-sheet", "repeats", "semicolons", "till-export", "web-shop"].map((name) =>
+      sample(`${name}.csv`),
+    ),
+    workbookOf({ S: ROWS }, undefined, { compression: false }),
+  ];
   const byte = fc.constantFrom(...Buffer.from(",;\"'\n\r\t .-0159eE=<>/&\0a"));
   await fc.assert(
-    fc.asyncProperty(fc.constantFrom(...files), fc.array(fc.tuple(fc.noBias(fc.nat()), byte), { maxLength: 6 }), async (whole, slips) => {
-      const file = Buffer.from(whole);
-      for (const [place, value] of slips) file[place % file.length] = value;
-      const first = await planOf(file).catch((error) => void expect(error).toBeInstanceOf(Refusal));
-      if (!first || first.awaits === "columns") return;
-      const shop = await openShop();
-      const { tally } = await importInto(shop, file, { mark: "." });
-      const { totals } = await shop.categories.report();
-      expect(totals).toMatchObject({ productCount: tally.added, units: tally.units, valueMinor: tally.valueMinor });
-      expect((await planOf(file, { shop, mark: "." })).tally).toMatchObject({ added: 0, changed: 0 });
-    }),
+    fc.asyncProperty(
+      fc.constantFrom(...files),
+      fc.array(fc.tuple(fc.noBias(fc.nat()), byte), { maxLength: 6 }),
+      async (whole, slips) => {
+        const file = Buffer.from(whole);
+        for (const [place, value] of slips) file[place % file.length] = value;
+        const first = await planOf(file).catch(
+          (error) => void expect(error).toBeInstanceOf(Refusal),
+        );
+        if (!first || first.awaits === "columns") return;
+        const shop = await openShop();
+        const { tally } = await importInto(shop, file, { mark: "." });
+        const { totals } = await shop.categories.report();
+        expect(totals).toMatchObject({
+          productCount: tally.added,
+          units: tally.units,
+          valueMinor: tally.valueMinor,
+        });
+        expect((await planOf(file, { shop, mark: "." })).tally).toMatchObject({
+          added: 0,
+          changed: 0,
+        });
+      },
+    ),
     { seed: SEED, numRuns: 150 },
   );
 });

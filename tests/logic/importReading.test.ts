@@ -7,33 +7,53 @@ import { readAmount } from "@/src/services/import/plan/amounts";
 import { addedBy, listed, planOf, sample } from "../support/imports";
 import { SEED } from "../support/shop";
 
-const amountOf = (cell, field, mark = ".", decimals = 2) => readAmount(cell, field, mark, { currencySymbol: "Q", decimals });
+const amountOf = (cell, field, mark = ".", decimals = 2) =>
+  readAmount(cell, field, mark, { currencySymbol: "Q", decimals });
 
 /** The headers taken for name, quantity, price, cost, category, SKU, level, supplier and description. */
 async function takenFrom(header, row = header.replace(/[^,]+/g, "1")) {
   const { columns, undecided } = await planOf(`${header}\n${row}`);
   expect(undecided).toEqual({});
-  return Object.values(columns).map((column) => header.split(",")[column] ?? "-").join("|");
+  return Object.values(columns)
+    .map((column) => header.split(",")[column] ?? "-")
+    .join("|");
 }
 
 test.each([
-  ["Handle,Title,Body (HTML),Vendor,Product Category,Type,Option1 Name,Variant SKU,Variant Inventory Tracker,Variant Inventory Qty,Variant Price,Variant Compare At Price,Variant Barcode,SEO Title,Cost per item,Price / France",
-   "Title|Variant Inventory Qty|Variant Price|Cost per item|Type|Variant SKU|-|Vendor|Body (HTML)"],
-  ["Token,Item Name,SKU,Description,Categories,Reporting Category,Price,Online Sale Price,Default Unit Cost,Default Vendor Name,Default Vendor Code,Current Quantity Old Town,Stock Alert Enabled Old Town,Stock Alert Count Old Town",
-   "Item Name|Current Quantity Old Town|Price|Default Unit Cost|Reporting Category|SKU|Stock Alert Count Old Town|Default Vendor Name|Description"],
-  ["SKU,Name,Cost,SKU of included item,Quantity of included item,Supplier,Purchase cost,Price [Low Cost Shop],In stock [Low Cost Shop],Low stock [Low Cost Shop],Optimal stock [Low Cost Shop]",
-   "Name|In stock [Low Cost Shop]|Price [Low Cost Shop]|Cost|-|SKU|Low stock [Low Cost Shop]|Supplier|-"],
-  ["ID,SKU,Name,Short description,Description,Date sale price starts,In stock?,Stock,Low stock amount,Sale price,Regular price,Categories",
-   "Name|Stock|Regular price|-|Categories|SKU|Low stock amount|-|Description"],
-  ["Item ID,Item Name,SKU,Rate,Tax Rate,Purchase Rate,Purchase Account,Reorder Point,Vendor,Opening Stock,Opening Stock Value,Stock On Hand",
-   "Item Name|Stock On Hand|Rate|Purchase Rate|-|SKU|Reorder Point|Vendor|-"],
-  ["Name,Internal Reference,Sales Price,Cost,Product Category,Product Type,Quantity On Hand,Forecasted Quantity",
-   "Name|Quantity On Hand|Sales Price|Cost|Product Category|Internal Reference|-|-|-"],
+  [
+    "Handle,Title,Body (HTML),Vendor,Product Category,Type,Option1 Name,Variant SKU,Variant Inventory Tracker,Variant Inventory Qty,Variant Price,Variant Compare At Price,Variant Barcode,SEO Title,Cost per item,Price / France",
+    "Title|Variant Inventory Qty|Variant Price|Cost per item|Type|Variant SKU|-|Vendor|Body (HTML)",
+  ],
+  [
+    "Token,Item Name,SKU,Description,Categories,Reporting Category,Price,Online Sale Price,Default Unit Cost,Default Vendor Name,Default Vendor Code,Current Quantity Old Town,Stock Alert Enabled Old Town,Stock Alert Count Old Town",
+    "Item Name|Current Quantity Old Town|Price|Default Unit Cost|Reporting Category|SKU|Stock Alert Count Old Town|Default Vendor Name|Description",
+  ],
+  [
+    "SKU,Name,Cost,SKU of included item,Quantity of included item,Supplier,Purchase cost,Price [Low Cost Shop],In stock [Low Cost Shop],Low stock [Low Cost Shop],Optimal stock [Low Cost Shop]",
+    "Name|In stock [Low Cost Shop]|Price [Low Cost Shop]|Cost|-|SKU|Low stock [Low Cost Shop]|Supplier|-",
+  ],
+  [
+    "ID,SKU,Name,Short description,Description,Date sale price starts,In stock?,Stock,Low stock amount,Sale price,Regular price,Categories",
+    "Name|Stock|Regular price|-|Categories|SKU|Low stock amount|-|Description",
+  ],
+  [
+    "Item ID,Item Name,SKU,Rate,Tax Rate,Purchase Rate,Purchase Account,Reorder Point,Vendor,Opening Stock,Opening Stock Value,Stock On Hand",
+    "Item Name|Stock On Hand|Rate|Purchase Rate|-|SKU|Reorder Point|Vendor|-",
+  ],
+  [
+    "Name,Internal Reference,Sales Price,Cost,Product Category,Product Type,Quantity On Hand,Forecasted Quantity",
+    "Name|Quantity On Hand|Sales Price|Cost|Product Category|Internal Reference|-|-|-",
+  ],
   ["Item #,Description,Qty.,Price (€)", "Description|Qty.|Price (€)|-|-|Item #|-|-|-"],
   ["SKU,Description", "-|-|-|-|-|SKU|-|-|Description"],
-  ["ProductName,QuantityPerUnit,UnitsInStock,UnitsOnOrder,UnitPrice", "ProductName|UnitsInStock|UnitPrice|-|-|-|-|-|-"],
-  ["Name,Cost price (USD),Compare-at price,Total price,Price (total),Stock value,Qty x Price,Qty sold,Reorder qty",
-   "Name|-|-|Cost price (USD)|-|-|-|-|-"],
+  [
+    "ProductName,QuantityPerUnit,UnitsInStock,UnitsOnOrder,UnitPrice",
+    "ProductName|UnitsInStock|UnitPrice|-|-|-|-|-|-",
+  ],
+  [
+    "Name,Cost price (USD),Compare-at price,Total price,Price (total),Stock value,Qty x Price,Qty sold,Reorder qty",
+    "Name|-|-|Cost price (USD)|-|-|-|-|-",
+  ],
 ])("%s", async (header, taken) => expect(await takenFrom(header)).toBe(taken));
 
 test.each([
@@ -42,12 +62,15 @@ test.each([
   "Désignation,Qté,Prix de vente TTC,Prix d’achat HT,Famille,Réf.,Seuil d'alerte,Fournisseur,Description",
   "Artikel,Menge,VK-Preis,EK-Preis,Kategorie,Art.-Nr.,Mindestbestand,Lieferant,Beschreibung",
   "Prodotto,Giacenza,Prezzo,Prezzo d'acquisto,Reparto,Codice,Scorta minima,Fornitore,Descrizione",
-])("every field is found in %s", async (header) => expect(await takenFrom(header)).toBe(header.replaceAll(",", "|")));
+])("every field is found in %s", async (header) =>
+  expect(await takenFrom(header)).toBe(header.replaceAll(",", "|")),
+);
 
 test("each header word is written so that it can match, and has one meaning", () => {
   for (const [role, groups] of Object.entries(HEADER_WORDS)) {
     groups.forEach((group, rank) => {
-      for (const word of group.split(/,\s*/)) expect({ word, ...fitOf(word) }).toMatchObject({ word, role, rank });
+      for (const word of group.split(/,\s*/))
+        expect({ word, ...fitOf(word) }).toMatchObject({ word, role, rank });
     });
   }
 });
@@ -55,76 +78,162 @@ test("each header word is written so that it can match, and has one meaning", ()
 test("where columns fit equally the owner must choose, and can also leave the field out", async () => {
   const file = sample("two-locations.csv");
   expect(await planOf(file)).toMatchObject({ awaits: "columns", undecided: { quantity: [4, 6] } });
-  expect(await planOf(file, { columns: { quantity: null } })).toMatchObject({ awaits: null, tally: { units: 0 } });
-  expect((await planOf("Name,Stock,\n,North,South\nTea,1,2")).undecided).toEqual({ quantity: [1, 2] });
+  expect(await planOf(file, { columns: { quantity: null } })).toMatchObject({
+    awaits: null,
+    tally: { units: 0 },
+  });
+  expect((await planOf("Name,Stock,\n,North,South\nTea,1,2")).undecided).toEqual({
+    quantity: [1, 2],
+  });
 });
 
 test("a file without a header loses no row", async () => {
   const file = "Stock pot,4,25.00\nLadle,9,3.00";
   expect((await planOf(file)).awaits).toBe("columns");
-  expect(await addedBy(file, { columns: { name: 0, quantity: 1 } })).toMatchObject([{ name: "Stock pot", quantity: 4 }, { name: "Ladle" }]);
+  expect(await addedBy(file, { columns: { name: 0, quantity: 1 } })).toMatchObject([
+    { name: "Stock pot", quantity: 4 },
+    { name: "Ladle" },
+  ]);
 });
 
 test("WooCommerce variations take their parent's category, and the parent is no product", async () => {
-  const plan = await planOf(`ID,Type,SKU,Name,In stock?,Stock,Regular price,Categories,Parent,Attribute 1 value(s)
+  const plan =
+    await planOf(`ID,Type,SKU,Name,In stock?,Stock,Regular price,Categories,Parent,Attribute 1 value(s)
 1,variable,hood,Hoodie,1,,,Tops,,"Red, Blue"
 2,variation,hood-r,Hoodie - Red,1,,45,,hood,Red
 3,variation,,Hoodie,1,,45,,id:1,Blue
 4,simple,cap,Cap,1,,18,Hats (DAC5A7Y2QHF3CRRAJ3IYZKUQ),,Yellow`);
-  expect(plan.changes.added.map(({ name, categoryName, quantity }) => [name, categoryName, quantity])).toEqual([
-    ["Hoodie - Red", "Tops", 0], ["Hoodie – Blue", "Tops", 0], ["Cap", "Hats", 0],
+  expect(
+    plan.changes.added.map(({ name, categoryName, quantity }) => [name, categoryName, quantity]),
+  ).toEqual([
+    ["Hoodie - Red", "Tops", 0],
+    ["Hoodie – Blue", "Tops", 0],
+    ["Cap", "Hats", 0],
   ]);
-  expect(listed(plan)).toEqual([expect.stringMatching(/^Row 2: .*Hoodie.* only groups its variants/)]);
+  expect(listed(plan)).toEqual([
+    expect.stringMatching(/^Row 2: .*Hoodie.* only groups its variants/),
+  ]);
   expect(await takenFrom("Type,Name", "simple,Cap")).toBe("Name|-|-|-|-|-|-|-|-");
 });
 
 test.each([
-  ["36.000;0.50;", 36], ["1.250;2,49;", 1250], ["1,250;2.49;", 1250], ["1.250;1.000.000;", 1250], ["36.000;2;0.5", 36],
+  ["36.000;0.50;", 36],
+  ["1.250;2,49;", 1250],
+  ["1,250;2.49;", 1250],
+  ["1.250;1.000.000;", 1250],
+  ["36.000;2;0.5", 36],
 ])("the decimal mark of %s is settled by its neighbours", async (cells, quantity) => {
   const plan = await planOf(`Name;Qty;Price;Weight\nTea;${cells}`);
   expect([plan.awaits, plan.tally.units]).toEqual([null, quantity]);
 });
 
-test.each(["2", "2.50\nMug;1;2,50"])("where nothing settles the mark, both readings are offered", async (rest) => {
-  const file = `Name;Qty;Price\nTea;1.250;${rest}`;
-  expect(await planOf(file)).toMatchObject({ awaits: "mark", markQuestion: { row: 2, said: "1.250", readings: { ".": "1.25", ",": "1250" } } });
-  expect((await addedBy(file, { mark: "," }))[0].quantity).toBe(1250);
-  expect((await addedBy(file, { mark: "." }))[0].quantity).toBe(1);
-});
+test.each(["2", "2.50\nMug;1;2,50"])(
+  "where nothing settles the mark, both readings are offered",
+  async (rest) => {
+    const file = `Name;Qty;Price\nTea;1.250;${rest}`;
+    expect(await planOf(file)).toMatchObject({
+      awaits: "mark",
+      markQuestion: { row: 2, said: "1.250", readings: { ".": "1.25", ",": "1250" } },
+    });
+    expect((await addedBy(file, { mark: "," }))[0].quantity).toBe(1250);
+    expect((await addedBy(file, { mark: "." }))[0].quantity).toBe(1);
+  },
+);
 
-test.each([
-  ["$1,099.00", 109900], ["1 099.5 kr", 109950], ["CHF 1’099.-", 109900], ["Rs.5", 500], ["R$ 5", 500], ["Q5", 500], ["$.99", 99], ["₹.5", 50], [".5", 50],
-  ["₹1,00,000", 10000000], ["１２", 1200], ["1.5e-1", 15], ["+3", 300], ["-0.00", 0], ["2.500000", 250], ["999999999.99", 99999999999],
-  ["1.005", 101, "adjusted"], ["1.00499", 100, "adjusted"], [1.005, 101, "adjusted"], [1e-7, 0, "adjusted"], ["2,49", 249, "adjusted"],
-  ["999999999.995", undefined, "outOfRange"], ["-$5", undefined, "outOfRange"], ["(5.00)", undefined, "outOfRange"], ["1e999", undefined, "outOfRange"],
-  ...["99¢", "50p", "5k", "10%", "1/2", "2-3", "1.2.3", "from 5", "0x10", "NaN", "-"].map((cell) => [cell, undefined, "unreadable"]),
-].map(([cell, value, problem]) => ({ cell, value, problem })))("the price $cell is $value", ({ cell, ...expected }) => {
+test.each(
+  [
+    ["$1,099.00", 109900],
+    ["1 099.5 kr", 109950],
+    ["CHF 1’099.-", 109900],
+    ["Rs.5", 500],
+    ["R$ 5", 500],
+    ["Q5", 500],
+    ["$.99", 99],
+    ["₹.5", 50],
+    [".5", 50],
+    ["₹1,00,000", 10000000],
+    ["１２", 1200],
+    ["1.5e-1", 15],
+    ["+3", 300],
+    ["-0.00", 0],
+    ["2.500000", 250],
+    ["999999999.99", 99999999999],
+    ["1.005", 101, "adjusted"],
+    ["1.00499", 100, "adjusted"],
+    [1.005, 101, "adjusted"],
+    [1e-7, 0, "adjusted"],
+    ["2,49", 249, "adjusted"],
+    ["999999999.995", undefined, "outOfRange"],
+    ["-$5", undefined, "outOfRange"],
+    ["(5.00)", undefined, "outOfRange"],
+    ["1e999", undefined, "outOfRange"],
+    ...["99¢", "50p", "5k", "10%", "1/2", "2-3", "1.2.3", "from 5", "0x10", "NaN", "-"].map(
+      (cell) => [cell, undefined, "unreadable"],
+    ),
+  ].map(([cell, value, problem]) => ({ cell, value, problem })),
+)("the price $cell is $value", ({ cell, ...expected }) => {
   expect(amountOf(cell, "unitPriceMinor")).toEqual(expected);
 });
 
 test.each([
-  ["7.9", { value: 7, problem: "adjusted" }], ["'-3", { value: 0, problem: "adjusted" }], ["−3", { value: 0, problem: "adjusted" }], ["3-", { value: 0, problem: "adjusted" }],
-  ["9999999", { value: 9999999 }], ["10000000", { problem: "outOfRange" }], ["3 Stk.", { value: 3 }], ["3 BOX", { problem: "unreadable" }],
-])("the quantity %s is %j", (cell, expected) => expect(amountOf(cell, "quantity")).toEqual(expected));
+  ["7.9", { value: 7, problem: "adjusted" }],
+  ["'-3", { value: 0, problem: "adjusted" }],
+  ["−3", { value: 0, problem: "adjusted" }],
+  ["3-", { value: 0, problem: "adjusted" }],
+  ["9999999", { value: 9999999 }],
+  ["10000000", { problem: "outOfRange" }],
+  ["3 Stk.", { value: 3 }],
+  ["3 BOX", { problem: "unreadable" }],
+])("the quantity %s is %j", (cell, expected) =>
+  expect(amountOf(cell, "quantity")).toEqual(expected),
+);
 
 test("any price, as any region writes it, is read exactly", () => {
-  const regions = { "en-US": "USD", "en-IN": "INR", "de-DE": "EUR", "de-CH": "CHF", "fr-FR": "CAD", "pt-BR": "BRL", "pl-PL": "PLN", "da-DK": "DKK", "en-ZA": "ZAR" };
+  const regions = {
+    "en-US": "USD",
+    "en-IN": "INR",
+    "de-DE": "EUR",
+    "de-CH": "CHF",
+    "fr-FR": "CAD",
+    "pt-BR": "BRL",
+    "pl-PL": "PLN",
+    "da-DK": "DKK",
+    "en-ZA": "ZAR",
+  };
   fc.assert(
-    fc.property(fc.integer({ min: 0, max: 99_999_999_999 }), fc.nat(3), fc.constantFrom(...Object.entries(regions)), (minor, decimals, [region, currency]) => {
-      const style = { style: "currency", currency, minimumFractionDigits: decimals, maximumFractionDigits: decimals };
-      const cell = (minor / 10 ** decimals).toLocaleString(region, style);
-      expect(amountOf(cell, "costMinor", (0.5).toLocaleString(region)[1], decimals)).toEqual({ value: minor });
-    }),
+    fc.property(
+      fc.integer({ min: 0, max: 99_999_999_999 }),
+      fc.nat(3),
+      fc.constantFrom(...Object.entries(regions)),
+      (minor, decimals, [region, currency]) => {
+        const style = {
+          style: "currency",
+          currency,
+          minimumFractionDigits: decimals,
+          maximumFractionDigits: decimals,
+        };
+        const cell = (minor / 10 ** decimals).toLocaleString(region, style);
+        expect(amountOf(cell, "costMinor", (0.5).toLocaleString(region)[1], decimals)).toEqual({
+          value: minor,
+        });
+      },
+    ),
     { seed: SEED, numRuns: 2000 },
   );
 });
 
 test("any cell gives a number within the limits, or a reason to list its row", () => {
-  const cells = fc.string({ unit: fc.constantFrom(..."0159.,' -+e$(€)a"), minLength: 1, maxLength: 14 });
+  const cells = fc.string({
+    unit: fc.constantFrom(..."0159.,' -+e$(€)a"),
+    minLength: 1,
+    maxLength: 14,
+  });
   fc.assert(
     fc.property(fc.oneof(cells, fc.double()), fc.constantFrom(".", ","), (cell, mark) => {
       const { value, problem } = amountOf(cell, "quantity", mark);
-      return value === undefined ? problem !== undefined : Number.isInteger(value) && value >= 0 && value <= 9_999_999;
+      return value === undefined
+        ? problem !== undefined
+        : Number.isInteger(value) && value >= 0 && value <= 9_999_999;
     }),
     { seed: SEED, numRuns: 5000 },
   );
@@ -132,21 +241,43 @@ test("any cell gives a number within the limits, or a reason to list its row", (
 
 test("text over a limit is shortened and listed, and a name's whole text is kept", async () => {
   const long = "😀".repeat(90);
-  const plan = await planOf(`Name,Variation Name,Category,SKU,Supplier,Description\n${long},Red,${long},${long},${long},${"d".repeat(600)}`);
-  expect(plan.changes.added).toMatchObject([{
-    name: `${"😀".repeat(74)} – Red`, categoryName: "😀".repeat(50), sku: null, supplierName: "😀".repeat(80),
-    description: `${long} – Red\n${"d".repeat(403)}`,
-  }]);
-  expect(plan.checks[0].notes.map(({ field }) => field)).toEqual(["name", "categoryName", "supplierName", "description", "sku"]);
+  const plan = await planOf(
+    `Name,Variation Name,Category,SKU,Supplier,Description\n${long},Red,${long},${long},${long},${"d".repeat(600)}`,
+  );
+  expect(plan.changes.added).toMatchObject([
+    {
+      name: `${"😀".repeat(74)} – Red`,
+      categoryName: "😀".repeat(50),
+      sku: null,
+      supplierName: "😀".repeat(80),
+      description: `${long} – Red\n${"d".repeat(403)}`,
+    },
+  ]);
+  expect(plan.checks[0].notes.map(({ field }) => field)).toEqual([
+    "name",
+    "categoryName",
+    "supplierName",
+    "description",
+    "sku",
+  ]);
 });
 
 test("a SKU keeps all of its digits, or is left out where a spreadsheet has lost some", async () => {
-  const skusOf = async (...codes) => (await addedBy(`Name,SKU\nA,${codes.join("\nA,")}`)).map(({ sku }) => sku);
-  expect(await skusOf("4.006381333931E+12", "4.00638E+12", "12E3", "7.0")).toEqual(["4006381333931", null, "12E3", "7.0"]);
+  const skusOf = async (...codes) =>
+    (await addedBy(`Name,SKU\nA,${codes.join("\nA,")}`)).map(({ sku }) => sku);
+  expect(await skusOf("4.006381333931E+12", "4.00638E+12", "12E3", "7.0")).toEqual([
+    "4006381333931",
+    null,
+    "12E3",
+    "7.0",
+  ]);
   expect(await skusOf("100.0", "101.0")).toEqual(["100", "101"]);
 });
 
 test("of a description in HTML, the words and lines are kept", async () => {
   const html = "<style>p{}</style><p>Soft &amp; <b>warm</b></p>\\n<ul><li>5&nbsp;&lt; 6</li></ul>";
-  expect(await addedBy(`Name,Description\nA,${html}\nB,1 < 2 &amp; 3 > 2`)).toMatchObject([{ description: "Soft & warm\n5 < 6" }, { description: "1 < 2 &amp; 3 > 2" }]);
+  expect(await addedBy(`Name,Description\nA,${html}\nB,1 < 2 &amp; 3 > 2`)).toMatchObject([
+    { description: "Soft & warm\n5 < 6" },
+    { description: "1 < 2 &amp; 3 > 2" },
+  ]);
 });

@@ -26,7 +26,9 @@ const PARTS = new RegExp(
     /([.,]?\d(?:[\d.,' ]*\d)?)(?:e([+-]?\d{1,3}))?/,
     // "12,-" is a round price, and "12-" a negative number. Then a label after it.
     /(?:[.,]-{0,2})?(-?)(\D*)$/,
-  ].map(({ source }) => source).join(""),
+  ]
+    .map(({ source }) => source)
+    .join(""),
   "i",
 );
 const CURRENCY_SIGN = /^[a-z]{0,3} ?[$£¤¥֏؋৳฿៛\u20a0-\u20c0﷼￡￥￦] ?[a-z]{0,3}$/i;

@@ -60,6 +60,8 @@ export function fitOf(title: string): Fit | null {
   const telling = wordsOf(title.replace(WITH_SHOP_NAME, "$1")).join(" ");
   if (OTHER_MATTER.test(telling)) return null;
   const { role } =
-    PARTIAL.find(({ pattern }) => pattern.test(telling)) ?? EXACT.get(wordsOf(title.replace(BRACKETED, "")).join("")) ?? {};
+    PARTIAL.find(({ pattern }) => pattern.test(telling)) ??
+    EXACT.get(wordsOf(title.replace(BRACKETED, "")).join("")) ??
+    {};
   return role ? { role, rank: PARTIAL_RANK, isExact: false } : null;
 }

@@ -82,7 +82,7 @@ export async function readDrafts(reader: Reader, pace: Pace): Promise<Draft[]> {
     put(draft, "description", readDescription(textAt(row, columns.description), draft.fullName));
 
     const code = textAt(row, columns.sku);
-    const sku = code ? readSku(code, draft.fields.name !== undefined) : {};
+    const sku = code ? readSku(code) : {};
     put(draft, "sku", sku, code);
     draft.product = sku.product;
     if (!draft.product && !draft.fields.name)

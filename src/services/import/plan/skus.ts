@@ -31,10 +31,10 @@ function restoreDigits(code: string, hasPoints: boolean): Reading<string> {
 export function createSkuReader(
   samples: string[],
   { findBySku }: KnownShop,
-): (said: string, hasName: boolean) => SkuReading {
+): (said: string) => SkuReading {
   const hasPoints = samples.every((sample) => WITH_POINT.test(sample));
   const used = new Set<KnownProduct | string>();
-  return (said, hasName) => {
+  return (said) => {
     const { value, problem }: Reading<string> = findBySku(said)
       ? { value: said }
       : restoreDigits(cleanLine(cleanLine(said).replace(KEPT_AS_TEXT, "$1")), hasPoints);
@@ -43,8 +43,7 @@ export function createSkuReader(
     if (!product && countCharacters(value) > PRODUCT_LIMITS.sku) return { problem: "longSku" };
     const claim = product ?? skuKey(value);
     if (used.has(claim)) return { problem: "repeatedSku" };
-    // A row with neither is skipped, and leaves the SKU to a later one.
-    if (product || hasName) used.add(claim);
+    used.add(claim);
     return { value: product?.line.sku ?? value, product };
   };
 }
