@@ -1,5 +1,3 @@
-import { readFileSync } from "node:fs";
-
 import { planImport } from "@/src/services/import/planImport";
 import { readTable } from "@/src/services/import/readTable";
 import type { Repository } from "@/src/services/repository/repository";
@@ -20,11 +18,13 @@ function openQuestion({ awaits, undecided, markQuestion }: ImportPlan): string {
 }
 
 /** Imports a file as the app does. Resolves to the rows that its preview would list. */
-export async function addCatalogue(repository: Repository, path: string): Promise<string[]> {
+export async function addCatalogue(repository: Repository, file: Uint8Array): Promise<string[]> {
   const [pace, shop] = [createPace(), await repository.imports.contents()];
-  const plan = await planImport(await readTable(readFileSync(path), pace), shop, {}, pace);
+  const plan = await planImport(await readTable(file, pace), shop, {}, pace);
   if (plan.awaits)
-    throw new Error(`${path} leaves open ${openQuestion(plan)}. Import it in the app, which asks.`);
+    throw new Error(
+      `The file leaves open ${openQuestion(plan)}. Import it in the app, which asks.`,
+    );
   await repository.imports.apply(plan.changes);
   return plan.checks.map((check) => t("import.checks.line", describeCheck(check, shop)));
 }

@@ -1,4 +1,5 @@
 // Fills a Chromium profile with a shop. See docs/benchmark.md.
+import { readFileSync } from "node:fs";
 import { parseArgs } from "node:util";
 
 import { addCatalogue } from "./catalogue";
@@ -33,7 +34,9 @@ async function main(): Promise<void> {
   const notes = wholeNumber("notes", values.notes ?? "0");
 
   const bytes = await buildShop(async (repository) => {
-    const toCheck = values.catalogue ? await addCatalogue(repository, values.catalogue) : [];
+    const toCheck = values.catalogue
+      ? await addCatalogue(repository, readFileSync(values.catalogue))
+      : [];
     for (const line of toCheck) console.warn(line);
     await addProducts(repository, products, seed);
     await addNotes(repository, notes, seed);

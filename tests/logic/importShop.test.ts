@@ -196,10 +196,10 @@ test("an import is stored whole or not at all", async () => {
 
 test("the seed script's catalogue is imported, unless it leaves a question open", async () => {
   const shop = await openShop();
-  await expect(addCatalogue(shop, "tests/fixtures/import/two-locations.csv")).rejects.toThrow(
+  await expect(addCatalogue(shop, sample("two-locations.csv"))).rejects.toThrow(
     "which column has the quantity",
   );
-  expect(await addCatalogue(shop, "tests/fixtures/import/till-export.csv")).toHaveLength(3);
+  expect(await addCatalogue(shop, sample("till-export.csv"))).toHaveLength(3);
   expect(await linesOf(shop)).toHaveLength(4);
 });
 

@@ -7,6 +7,7 @@ export function fixedRows<Row>(rows: Row[], filter = ""): PagedRows<Row> {
     rows,
     filter,
     isCurrent: true,
+    isBehind: false,
     error: null,
     retry() {},
     loadMore() {},
