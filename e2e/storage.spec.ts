@@ -2,19 +2,20 @@ import { readFileSync } from "node:fs";
 
 import { installDatabase, readDatabase } from "../scripts/profile";
 import { buildShop } from "../scripts/shop";
+import { withBrokenRoot } from "../tests/support/spoil";
 
 import { expect, test, tools } from "./app";
 
 const SPOILED = [
   ["a broken header", "The data file is damaged", (bytes) => bytes.fill(7, 0, 50)],
-  ["a broken page", "The data file is damaged", (bytes) => bytes.fill(7, 9 * 4096, 10 * 4096)],
+  ["a broken page", "The data file is damaged", (bytes) => withBrokenRoot(bytes, "products")],
   ["its end cut off", "The data file is damaged", (bytes) => bytes.slice(0, 5 * 4096)],
   ["a later schema", "Your data is from a newer version", (bytes) => bytes.fill(99, 63, 64)],
 ];
 
 for (const [name, message, spoil] of SPOILED) {
   test(`a file with ${name} is reported and left byte for byte`, async ({ app }) => {
-    const bytes = spoil(await buildShop(tools({})));
+    const bytes = await spoil(await buildShop(tools({})));
     await app.launchBrowser();
     await installDatabase(app.context, bytes);
     await app.open();

@@ -4,7 +4,9 @@ import { compareSchema } from "./schema";
 import { totalsAgree } from "./totals";
 
 async function checkRecords(connection: Connection): Promise<boolean> {
-  return (await readPragma(connection, "integrity_check(1)")) === "ok" && totalsAgree(connection);
+  if ((await readPragma(connection, "integrity_check(1)")) !== "ok") return false;
+  const settings = await connection.getFirstAsync("SELECT 1 FROM settings", []);
+  return settings !== null && totalsAgree(connection);
 }
 
 async function checkAll(connection: Connection): Promise<boolean> {
@@ -40,6 +42,14 @@ async function indexesToRebuild(connection: Connection): Promise<string[]> {
   return indexes.map(({ name }) => name);
 }
 
+async function tablesAreIntact(connection: Connection): Promise<boolean> {
+  const source = "SELECT name FROM sqlite_schema WHERE type = 'table'";
+  for (const { name } of await connection.getAllAsync<{ name: string }>(source, [])) {
+    if ((await readPragma(connection, `integrity_check(${name})`)) !== "ok") return false;
+  }
+  return true;
+}
+
 async function rebuild(connection: Connection): Promise<boolean> {
   if (!(await compareSchema(connection)).hasOurs || !(await totalsAgree(connection))) return false;
   for (const index of await indexesToRebuild(connection)) {
@@ -54,7 +64,8 @@ async function rebuild(connection: Connection): Promise<boolean> {
       REINDEX ${index};
     `);
   }
-  // Leaves the old trees' pages behind.
+  // VACUUM frees the old trees' pages. It could also hide that a table has lost rows.
+  if (!(await tablesAreIntact(connection))) return false;
   await connection.execAsync("VACUUM");
   return (await checkRecords(connection)) && !(await hasLooseRows(connection));
 }
