@@ -70,6 +70,7 @@ test("offline, a backup is saved, a 1.0 file restored, and the backup restored o
   await pick(app, backup.bytes);
   await app.tap("Restore");
   await expect(app.button(/Before a restore/)).toHaveCount(2);
+  await app.context.setOffline(false);
   expect(everyRow({ select: await app.inspect() })).toEqual(await rowsOf(large));
 });
 

@@ -10,7 +10,7 @@ import { t } from "@/src/utils/i18n";
 export function OpeningScreen({ job }: { job: OpeningJob }): ReactElement {
   return (
     <View className="w-full max-w-page flex-1 justify-center self-center px-8">
-      <AppText role="heading" size="heading" weight="semibold">
+      <AppText role="heading" aria-level={1} size="heading" weight="semibold">
         {t(`opening.${job}.title`)}
       </AppText>
       <Progress label={t(`opening.${job}.hint`)} />

@@ -21,7 +21,13 @@ export function RecoveryScreen(): ReactElement {
         >
           <View className="items-center gap-2 px-1 pb-3 pt-6">
             <Glyph name="database-alert-outline" size={48} color="accent" />
-            <AppText role="heading" size="heading" weight="semibold" className="text-center">
+            <AppText
+              role="heading"
+              aria-level={1}
+              size="heading"
+              weight="semibold"
+              className="text-center"
+            >
               {t("storage.damaged.title")}
             </AppText>
             <AppText tone="quiet" className="text-center">

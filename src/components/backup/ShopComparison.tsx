@@ -2,20 +2,48 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/src/components/ui/text/AppText";
+import { FitText } from "@/src/components/ui/text/FitText";
 import type { Preview } from "@/src/hooks/data/restore";
 import { useToday } from "@/src/hooks/ui/useToday";
 import type { ShopSummary } from "@/src/types/backup";
 import { formatMoment } from "@/src/utils/dates";
 import { t } from "@/src/utils/i18n";
-import { formatMoney, groupDigits } from "@/src/utils/money";
+import { formatMoney } from "@/src/utils/money";
 
-const FACTS = ["products", "value", "contacts", "notes"] as const;
-// A long figure drops to a line of its own rather than losing digits.
-const LINE = "flex-row flex-wrap items-center justify-end gap-x-2";
-const CELL = "min-w-[33%] max-w-full text-right";
+const SIDES = {
+  inBackup: { tone: "info", look: "border-info-edge bg-info-tint" },
+  now: { tone: "ink", look: "border-edge bg-panel" },
+} as const;
 
-function figureOf(shop: ShopSummary, fact: (typeof FACTS)[number]): string {
-  return fact === "value" ? formatMoney(BigInt(shop.valueMinor), shop) : groupDigits(shop[fact]);
+function ShopCard({ side, shop }: { side: keyof typeof SIDES; shop: ShopSummary }): ReactElement {
+  const { tone, look } = SIDES[side];
+  const title = t(`backup.preview.${side}`);
+  const value = formatMoney(BigInt(shop.valueMinor), shop);
+  const counts = [
+    t("counts.products", { count: shop.products }),
+    t("backup.preview.contacts", { count: shop.contacts }),
+    t("backup.preview.notes", { count: shop.notes }),
+  ];
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${title}: ${[value, ...counts].join(", ")}`}
+      className={`min-w-[7rem] flex-1 items-center gap-0.5 rounded-control border px-2 py-3 ${look}`}
+    >
+      <AppText size="caption" weight="semibold" tone={tone}>
+        {title}
+      </AppText>
+      <FitText tone={tone} fontSize={18}>
+        {value}
+      </FitText>
+      {counts.map((count) => (
+        <AppText key={count} size="caption" tone={tone} className="text-center">
+          {count}
+        </AppText>
+      ))}
+    </View>
+  );
 }
 
 /** A backup beside the shop as it is today. */
@@ -28,41 +56,9 @@ export function ShopComparison({ backup, today }: Preview): ReactElement {
           {t("backup.preview.date", { when: formatMoment(backup.madeAt, day) })}
         </AppText>
       )}
-      <View className="gap-2 rounded-control bg-panel p-3">
-        <View aria-hidden className={LINE}>
-          <AppText size="caption" weight="semibold" className={CELL}>
-            {t("backup.preview.inBackup")}
-          </AppText>
-          {today && (
-            <AppText size="caption" tone="quiet" className={CELL}>
-              {t("backup.preview.now")}
-            </AppText>
-          )}
-        </View>
-        {FACTS.map((fact) => {
-          const label = t(`backup.preview.${fact}`);
-          const [then, now] = [figureOf(backup.summary, fact), today && figureOf(today, fact)];
-          const spoken = t(now ? "backup.preview.both" : "backup.preview.one", {
-            label,
-            then,
-            now,
-          });
-          return (
-            <View key={fact} accessible role="group" aria-label={spoken} className={LINE}>
-              <AppText size="caption" tone="quiet" className="grow">
-                {label}
-              </AppText>
-              <AppText figures size="caption" weight="semibold" className={CELL}>
-                {then}
-              </AppText>
-              {now !== null && (
-                <AppText figures size="caption" tone="quiet" className={CELL}>
-                  {now}
-                </AppText>
-              )}
-            </View>
-          );
-        })}
+      <View className="flex-row flex-wrap gap-2">
+        <ShopCard side="inBackup" shop={backup.summary} />
+        {today && <ShopCard side="now" shop={today} />}
       </View>
     </>
   );
