@@ -1,15 +1,14 @@
 // Runs when CATALOGUE names the Northwind sample's products as a CSV file.
 import { readFileSync } from "node:fs";
 
-import { readCatalogue } from "../scripts/catalogue";
-import { addCatalogue } from "../scripts/shop";
+import { addCatalogue } from "../scripts/catalogue";
 
 import { expect, test } from "./app";
 
 test.beforeEach(async ({ app }) => {
   const path = process.env.CATALOGUE;
   test.skip(!readFileSync(path).includes("Exotic Liquids"), "The catalogue is not Northwind");
-  await app.start((repository) => addCatalogue(repository, readCatalogue(path)));
+  await app.start((repository) => addCatalogue(repository, readFileSync(path)));
   await app.page.evaluate(() => {
     globalThis.taps = 0;
     addEventListener("pointerdown", () => globalThis.taps++, true);

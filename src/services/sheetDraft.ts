@@ -125,13 +125,22 @@ export function createSheetDraft(opened: Sheet, sheets: Repository["sheets"]): S
     state.setState(({ misses }) => ({ misses: [...misses, { message, unknownCode }] }));
   }
 
-  async function addScanned(code: string): Promise<void> {
-    const product = await sheets.productByCode(code);
+  function addScanned(code: string, product: SheetProduct | null): void {
     if (!product) return miss(t("sheets.unknownCode", { code }), code);
     const units = lines.get(product.id)?.units ?? { value: 0 };
     if ("message" in units) miss(t("sheets.badLine", { ...product, problem: units.message }));
     else type(product, String(units.value + 1));
     lift([product.id]);
+  }
+
+  function scan(code: string): Promise<void> {
+    // Looked up at once, so that a run of scans does not wait for the list to follow each one.
+    const lookup = Promise.allSettled([sheets.productByCode(code)]);
+    return turns.runExclusive(async () => {
+      const [found] = await lookup;
+      if (found.status === "fulfilled") addScanned(code, found.value);
+      else miss(t("sheets.unreadCode", { code }));
+    });
   }
 
   function takeUnknownCode(): string | undefined {
@@ -187,10 +196,7 @@ export function createSheetDraft(opened: Sheet, sheets: Repository["sheets"]): S
     type,
     changeHead: publishEdit,
     lift,
-    scan: (code) =>
-      turns.runExclusive(() =>
-        addScanned(code).catch(() => miss(t("sheets.unreadCode", { code }))),
-      ),
+    scan,
     forgetMisses: () => state.setState({ misses: [] }),
     takeUnknownCode,
     clashesWith,

@@ -1,5 +1,5 @@
-import { router, usePreventRemove } from "expo-router";
-import { useEffect, useState, type ReactElement } from "react";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
 
 import { AppButton } from "@/src/components/ui/buttons/AppButton";
 import { Failure } from "@/src/components/ui/feedback/Problem";
@@ -10,6 +10,7 @@ import { Screen } from "@/src/components/ui/screens/Screen";
 import { Heading } from "@/src/components/ui/text/Heading";
 import { useCurrency } from "@/src/hooks/data/settings";
 import { useSheetConfirmation } from "@/src/hooks/data/sheets";
+import { useExitGuard } from "@/src/hooks/ui/useExitGuard";
 import { Locked, useLocked } from "@/src/hooks/ui/useLocked";
 import { markSaved } from "@/src/stores/justSaved";
 import {
@@ -68,18 +69,13 @@ function showOutcome(kind: SheetKind, { id }: SheetOutcome): void {
 export function ReviewScreen({ review }: { review: SheetReview }): ReactElement {
   const { kind, lines } = review;
   const [shortfallKind, setShortfallKind] = useState<ShortfallKind>("counted");
-  const [outcome, setOutcome] = useState<SheetOutcome | null>(null);
   const confirmation = useSheetConfirmation(review);
   const hasShortfall = kind === "count" && lines.some(({ delta }) => delta < 0);
-
-  usePreventRemove(confirmation.isBusy && !outcome);
-  // In an effect, so that the guard is down by the time the screen goes.
-  useEffect(() => {
-    if (outcome) showOutcome(kind, outcome);
-  }, [kind, outcome]);
+  const { isLeaving, go } = useExitGuard(confirmation.isBusy);
+  const finish = (outcome: SheetOutcome): void => go({ repeat: () => showOutcome(kind, outcome) });
 
   return (
-    <Locked value={confirmation.isBusy || outcome !== null}>
+    <Locked value={confirmation.isBusy || isLeaving}>
       <Screen title={t(`sheets.${kind}.reviewTitle`)}>
         <WholeList
           data={lines}
@@ -105,7 +101,7 @@ export function ReviewScreen({ review }: { review: SheetReview }): ReactElement 
           <AppButton
             label={t("sheets.confirm")}
             isBusy={confirmation.isBusy}
-            onPress={() => confirmation.run(shortfallKind, setOutcome)}
+            onPress={() => confirmation.run(shortfallKind, finish)}
           />
         </BottomBar>
       </Screen>

@@ -1,5 +1,4 @@
-import { usePreventRemove } from "expo-router";
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { Keyboard } from "react-native";
 import { useStore } from "zustand";
 
@@ -7,15 +6,12 @@ import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
 import { ConfirmDialog } from "@/src/components/ui/dialogs/ConfirmDialog";
 import { useSheetDiscard, type SheetDraft } from "@/src/hooks/data/sheets";
 import { useLeave } from "@/src/hooks/ui/navigation";
+import { useExitGuard, type Exit } from "@/src/hooks/ui/useExitGuard";
 import { t } from "@/src/utils/i18n";
 import { inBackground } from "@/src/utils/logger";
 
 interface DraftProps {
   draft: SheetDraft;
-}
-
-interface Exit {
-  repeat(): void;
 }
 
 export function DiscardButton({ draft }: DraftProps): ReactElement | null {
@@ -57,17 +53,12 @@ export function DiscardButton({ draft }: DraftProps): ReactElement | null {
 export function SaveGuard({ draft }: DraftProps): ReactElement | null {
   const isSaving = useStore(draft.state, ({ status }) => status === "saving");
   const [held, setHeld] = useState<Exit | null>(null);
-  const [exit, setExit] = useState<Exit | null>(null);
+  const guard = useExitGuard(isSaving, (way, go) => {
+    const leaving = draft.flush().then((isStored) => (isStored ? go(way) : setHeld(way)));
+    inBackground("task", leaving);
+  });
 
-  async function saveAndGo(way: Exit): Promise<void> {
-    if (await draft.flush()) setExit((first) => first ?? way);
-    else setHeld(way);
-  }
-
-  usePreventRemove(isSaving && !exit, (way) => inBackground("task", saveAndGo(way)));
-  useEffect(() => exit?.repeat(), [exit]);
-
-  if (!held || exit) return null;
+  if (!held || guard.isLeaving) return null;
   return (
     <ConfirmDialog
       title={t("common.discardTitle")}
@@ -76,7 +67,7 @@ export function SaveGuard({ draft }: DraftProps): ReactElement | null {
       cancelLabel={t("common.keepEditing")}
       onConfirm={() => {
         draft.abandon();
-        setExit(held);
+        guard.go(held);
       }}
       onCancel={() => setHeld(null)}
     />

@@ -1,0 +1,25 @@
+import { usePreventRemove } from "expo-router";
+import { useEffect, useState } from "react";
+
+export interface Exit {
+  repeat(): void;
+}
+
+interface ExitGuard {
+  isLeaving: boolean;
+  /** Lowers the guard and takes this way out. Only the first call counts. */
+  go(way: Exit): void;
+}
+
+/** While `isUp`, every way out of the screen is held, and handed to `onHeld`. */
+export function useExitGuard(
+  isUp: boolean,
+  onHeld?: (way: Exit, go: ExitGuard["go"]) => void,
+): ExitGuard {
+  const [exit, setExit] = useState<Exit | null>(null);
+  const go = (way: Exit): void => setExit((first) => first ?? way);
+  usePreventRemove(isUp && !exit, (way) => onHeld?.(way, go));
+  // In an effect, so that the guard is down by the time the screen goes.
+  useEffect(() => exit?.repeat(), [exit]);
+  return { isLeaving: exit !== null, go };
+}
