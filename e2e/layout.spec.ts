@@ -108,7 +108,7 @@ for (const size of SIZES) {
     await visit("contact-form", ["Edit"], app.field("Phone"));
     await app.tap("Back");
     await app.openTab("More");
-    await visit("decimals", ["3", "Save"], app.button("Change"));
+    await visit("decimals", ["3", "Save"], app.button("Keep prices"));
     await app.tap("Cancel");
     await app.openTab("Notes");
     await app.fill({ Search: "long" });
