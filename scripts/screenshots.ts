@@ -5,13 +5,15 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import type { Page } from "@playwright/test";
+import Papa from "papaparse";
 
 import type { Repository } from "../src/services/repository/repository";
 import { colors } from "../src/theme/tokens.json";
 
+import { addCatalogue } from "./catalogue";
 import { installDatabase, openProfile } from "./profile";
 import { serveBuild } from "./server";
-import { addCatalogue, buildShop } from "./shop";
+import { buildShop } from "./shop";
 
 const STOCK = [
   ["Coffee", "Espresso beans 1 kg", "14", "21.50"],
@@ -39,7 +41,7 @@ async function fillShop(repository: Repository): Promise<void> {
     ...{ Category, Product, Quantity, SKU: String(1001 + index), Supplier: "Harbour Roasters" },
     ...{ "Unit price": price, "Low stock level": "5" },
   }));
-  await addCatalogue(repository, rows);
+  await addCatalogue(repository, Buffer.from(Papa.unparse(rows)));
   const [decaf] = (await repository.products.list({ kind: "search", search: "decaf" })).rows;
   for (const [delta, reason] of [
     [12, "Received"],

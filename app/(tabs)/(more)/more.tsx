@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { BackupRow } from "@/src/components/backup/BackupRow";
+import { ImportRow } from "@/src/components/import/ImportEntrances";
 import { AboutData } from "@/src/components/more/AboutData";
 import { CurrencySettings } from "@/src/components/more/CurrencySettings";
 import { ExportSection } from "@/src/components/more/ExportSection";
@@ -17,6 +18,7 @@ export default function MoreTab(): ReactElement {
         <ScrollingPage>
           <View className="-mb-2">
             <BackupRow />
+            <ImportRow />
           </View>
           <View className="gap-4">
             <ExportSection />

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { BackupReminder } from "@/src/components/backup/BackupReminder";
 import { RestoreButton } from "@/src/components/backup/RestoreButton";
+import { ImportButton } from "@/src/components/import/ImportEntrances";
 import { EmptyState } from "@/src/components/ui/feedback/EmptyState";
 import { PagedList } from "@/src/components/ui/lists/PagedList";
 import { screenReaderActions } from "@/src/components/ui/lists/rowActions";
@@ -44,6 +45,7 @@ export function CategoryList({ onCreate }: { onCreate(): void }): ReactElement {
             hint={t("categories.emptyHint")}
             action={{ label: t("categories.create"), onPress: onCreate }}
           >
+            <ImportButton />
             <RestoreButton />
           </EmptyState>
         }
