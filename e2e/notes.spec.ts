@@ -1,13 +1,5 @@
-import { noteInput } from "../tests/support/shop";
-
 import { expect, test } from "./app";
-
-async function openNotes(app, notes = [], options = {}) {
-  await app.start(async (repository) => {
-    for (const note of notes) await repository.notes.save(noteInput(note));
-  }, options);
-  await app.openTab("Notes");
-}
+import { openNotes } from "./notes";
 
 test("a new note starts in the title, and its text comes back exactly after a kill", async ({
   app,
@@ -150,4 +142,63 @@ test("search highlights deep in a body, and Back keeps place, filter and search"
   expect(await row.boundingBox()).toEqual(place);
   await expect(app.button("Pin")).toHaveCount(0);
   await expect(app.field("Search")).toHaveValue("cafe");
+});
+
+test("a search result opens with its match selected and in view", async ({ app }) => {
+  const lines = (count) => "Große Straße 😀\n".repeat(count);
+  await openNotes(app, [{ title: "Walk", body: `${lines(400)}Le Café & 50%\n${lines(400)}` }]);
+  await app.fill({ Search: "50% & cafe" });
+  await app.tap(/Café/);
+  const view = () =>
+    app.field("Body").evaluate((body) => {
+      const depth = 400 * parseFloat(getComputedStyle(body).lineHeight) - body.scrollTop;
+      const selected = body.value.slice(body.selectionStart, body.selectionEnd);
+      return { selected, isInView: depth > 0 && depth < body.clientHeight / 2 };
+    });
+  await expect.poll(view).toEqual({ selected: "Café", isInView: true });
+  await app.page.keyboard.press("ArrowRight");
+  await app.page.keyboard.type("s");
+  await app.tap("Back");
+  await expect(app.button(/^Walk/)).toContainText("Le Cafés & 50%");
+});
+
+test("an untitled note's heading keeps its height in search results", async ({ app }) => {
+  await openNotes(app, [{ body: `Order ${"more and more ".repeat(9)}milk` }]);
+  const heading = app.text(/^Order more/);
+  const { height } = await heading.boundingBox();
+  await app.fill({ Search: "milk" });
+  await expect(app.text("…more and more milk")).toBeVisible();
+  expect((await heading.boundingBox()).height).toBe(height);
+});
+
+test("Share copies the note in a browser that cannot share", async ({ app }) => {
+  const permissions = ["clipboard-read", "clipboard-write"];
+  await openNotes(app, [{ title: "Bills", body: "rent" }], { permissions });
+  await app.tap(/^Bills/, "Share");
+  await expect(app.text("Copied to the clipboard")).toBeVisible();
+  expect(await app.page.evaluate(() => navigator.clipboard.readText())).toBe("Bills\n\nrent");
+});
+
+test("a double tap unpins one note, one on Undo opens none, and the tab leads to the top", async ({
+  app,
+}) => {
+  await openNotes(
+    app,
+    Array.from({ length: 30 }, (_, index) => ({ title: `Note ${index}`, pinned: true })),
+  );
+  await app.tap("Pinned");
+  await app.button("Unpin").first().dblclick({ delay: 100 });
+  await expect(app.button(/Today/).first()).toHaveText(/^Note 28/);
+
+  await app.tap(/^Note 28/, "Delete");
+  await app.button("Undo").dblclick({ delay: 100, position: { x: 5, y: 24 } });
+  await expect(app.button(/Today/).first()).toHaveText(/^Note 28/);
+
+  await app.page.mouse.wheel(0, 1500);
+  await expect(app.button(/^Note 28/)).not.toBeInViewport();
+  await app.openTab("Notes");
+  await expect(app.button(/^Note 28/)).toBeInViewport();
+  expect((await app.inspect())("SELECT title FROM notes WHERE NOT pinned")).toEqual([
+    { title: "Note 29" },
+  ]);
 });

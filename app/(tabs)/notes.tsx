@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 
+import { DeletedNotesButton } from "@/src/components/notes/DeletedNotesButton";
 import { NoteList } from "@/src/components/notes/NoteList";
 import { SearchField } from "@/src/components/ui/fields/SearchField";
 import { Segments } from "@/src/components/ui/fields/Segments";
@@ -18,6 +19,7 @@ export default function NotesTab(): ReactElement {
     <Screen
       isTabRoot
       title={t("tabs.notes")}
+      actions={<DeletedNotesButton onPress={() => open("/deleted-notes")} />}
       controls={
         <>
           <SearchField hint={t("notes.searchHint")} search={search} onSearch={setSearch} />

@@ -1,48 +1,75 @@
-import type { NoteInput, NoteSummary } from "@/src/types/note";
+import type { NoteLines, NoteText, TextRange } from "@/src/types/note";
 
-import { splitClusters } from "./fold";
+import { isBlank } from "./characters";
+import { fold, splitClusters } from "./fold";
 import { markMatches } from "./search";
 
+const LINE_BREAK = /[\n\r\u2028\u2029]/;
 // More than a row can show on a tablet.
-const LINE = /\S[^\n\r\u2028\u2029]{0,159}/u;
+const ROW_OF_TEXT = /.{0,160}/u;
+// It ends at a space, so no search word lies across two pieces.
+const PIECE = /[\s\S]{1,200}[^ \n]*/g;
 const CLUSTERS_BEFORE_MATCH = 16;
-
-type NoteText = Pick<NoteInput, "title" | "body">;
+const CLUSTERS_IN_NAME = 40;
 
 export function isBlankNote({ title, body }: NoteText): boolean {
-  return !/\S/.test(title) && !/\S/.test(body);
+  return isBlank(title) && isBlank(body);
 }
 
-function firstLine(text: string): string {
-  return LINE.exec(text)?.[0].trimEnd() ?? "";
+export function isSameText(one: NoteText | null, other: NoteText | null): boolean {
+  return one?.title === other?.title && one?.body === other?.body;
 }
 
-/** The two lines of a note's row. Without a title, the body's first line stands in. */
-export function leadingLines({ title, body }: NoteText): Pick<NoteSummary, "heading" | "preview"> {
-  if (/\S/.test(title)) return { heading: title.trim(), preview: firstLine(body) };
-  return { heading: firstLine(body), preview: firstLine(body.trimStart().replace(/.*/, "")) };
+/** The title and the body as one text. */
+export function joinedText({ title, body }: NoteText): string {
+  return [title, body].filter((part) => !isBlank(part)).join("\n\n");
 }
 
-/**
- * The line of `excerpt` on which a word first matches, from shortly before the match.
- * `cutAtStart` says that the excerpt begins somewhere inside the body.
- */
-export function matchingPassage(excerpt: string, words: string[], cutAtStart: boolean): string {
-  const runs = markMatches(excerpt, words);
-  const matchAt = runs[0]?.matched ? 0 : (runs[0]?.text.length ?? 0);
-  if (matchAt === excerpt.length) return "";
-  const lines = excerpt.slice(0, matchAt).split(/[\n\r\u2028\u2029]/);
-  const before = splitClusters((lines[lines.length - 1] as string).trimStart());
-  const isCut = before.length > CLUSTERS_BEFORE_MATCH || (cutAtStart && lines.length === 1);
+function rowOf(text = ""): string {
+  return ROW_OF_TEXT.exec(text.trimStart())?.[0].trimEnd() ?? "";
+}
+
+/** Without a title, the body's first line stands in. */
+export function leadingLines({ title, body }: NoteText): NoteLines {
+  const lines = [title.split(LINE_BREAK).join(" "), ...body.split(LINE_BREAK)];
+  const [first, second] = lines.filter((line) => !isBlank(line));
+  return { heading: rowOf(first), preview: rowOf(second) };
+}
+
+/** Each word once: a search word holds no space, so it finds the same notes in much less text. */
+export function wordsOfNote(text: NoteText): string {
+  return [...new Set(fold(joinedText(text)).split(/\s+/))].join(" ");
+}
+
+/** Enough of a heading to name its note in a sentence. */
+export function shortName(heading: string): string {
+  const name = splitClusters(heading).slice(0, CLUSTERS_IN_NAME).join("");
+  return name === heading ? name : `${name.trimEnd()}…`;
+}
+
+/** Goes piece by piece, since folding is slow and the text after the match needs none. */
+export function firstMatch(text: string, words: string[]): TextRange | null {
+  if (words.length === 0) return null;
+  for (const { 0: piece, index } of text.matchAll(PIECE)) {
+    const folded = fold(piece);
+    if (!words.some((word) => folded.includes(word))) continue;
+    let start = index;
+    for (const run of markMatches(piece, words)) {
+      if (run.matched) return { start, end: start + run.text.length };
+      start += run.text.length;
+    }
+  }
+  return null;
+}
+
+/** The line on which a word first matches, from shortly before the match. */
+export function matchingPassage(text: string, words: string[]): string | null {
+  const match = firstMatch(text, words);
+  if (!match) return null;
+  const line = text.slice(0, match.start).split(LINE_BREAK).pop() as string;
+  const before = splitClusters(line.trimStart());
   const lead = before.slice(-CLUSTERS_BEFORE_MATCH).join("");
-  const rest = firstLine(excerpt.slice(matchAt));
+  const rest = rowOf(text.slice(match.start));
+  const isCut = before.length > CLUSTERS_BEFORE_MATCH;
   return isCut ? `…${lead.replace(/^\S*\s+/, "")}${rest}` : lead + rest;
-}
-
-/** A row shows the passage, unless there is none or its heading is that very line. */
-export function previewWithPassage(
-  row: Pick<NoteSummary, "heading" | "preview">,
-  passage: string,
-): string {
-  return passage === "" || passage === row.heading ? row.preview : passage;
 }

@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 
+import { findNotes } from "@/src/services/notes/search";
 import { fold } from "@/src/utils/fold";
 
 import { allRows, noteInput, openShop, SEED } from "../support/shop";
@@ -17,6 +18,8 @@ test.each([
   [{ title: " Bills ", body: "\n \n  rent\nwater" }, ["Bills", "rent"]],
   [{ title: " ", body: "\r\n rent \r\n\r\nwater\ngas" }, ["rent", "water"]],
   [{ body: "rent" }, ["rent", ""]],
+  [{ title: "\u200b", body: "\u2060\nrent\n\u200b\ufe0f\nwater" }, ["rent", "water"]],
+  [{ title: "Bills\ndue", body: "rent" }, ["Bills due", "rent"]],
 ])("the row of %j reads %j", async (note, expected) => {
   expect(await rowFor(note)).toEqual(expected);
 });
@@ -26,6 +29,7 @@ test.each([
   ["счет", "first\nСЧЁТ", "СЧЁТ"],
   ["占位", "first\n测试搜索占位符", "测试搜索占位符"],
   ["456", "first\n123456", "123456"],
+  ["0012", "first\n0012345678905", "0012345678905"],
   ["50%", "500 off\n50% off", "50% off"],
   ["bills", "first\nsecond", "first"],
   ["rent bills", "first\nthe rent", "the rent"],
@@ -76,11 +80,11 @@ test("pinning keeps date and place, an edit moves to the top, and Undo restores 
   expect(await shop.notes.save({ ...b, pinned: true })).toEqual({ ...b, pinned: true });
   expect([await headings(), await headings({ ...ALL, pinnedOnly: true })]).toEqual(["CBA", "BA"]);
 
-  const deleted = await shop.notes.delete(b.id);
+  await shop.notes.delete(b.id);
   await shop.notes.save({ ...a, body: "more" });
-  await shop.notes.restore(deleted);
+  await shop.notes.restore(b.id);
   expect(await headings()).toBe("ACB");
-  expect(await shop.notes.get(b.id)).toEqual({ ...b, pinned: true });
+  expect(await shop.notes.get(b.id)).toEqual({ ...b, pinned: true, whole: null });
 });
 
 test("pages of notes saved in one instant repeat and miss none", async () => {
@@ -91,4 +95,54 @@ test("pages of notes saved in one instant repeat and miss none", async () => {
   expect((await allRows(shop.notes.list, ALL)).map(({ id }) => id)).toEqual(
     saved.reverse().map(({ id }) => id),
   );
+});
+
+test("an untitled note's result shows a late match under its heading, and an early one only once", async () => {
+  const body = `Order ${"more ".repeat(50)}milk\nsecond`;
+  expect((await rowFor({ body }, "milk"))[1]).toBe("…more more more milk");
+  expect((await rowFor({ body }, "more"))[1]).toBe("second");
+});
+
+describe("a search through 1,200 notes", () => {
+  let shop;
+  beforeAll(async () => {
+    shop = await openShop();
+    for (let index = 0; index < 1200; index++) {
+      // Those at each end of a turn are the ones that a search could miss or repeat.
+      const body = `<${index}> ${index % 100 === 0 || index % 100 === 99 ? "rare" : "common"}`;
+      await shop.notes.save(noteInput({ body, pinned: index % 3 === 0 }));
+    }
+  });
+  afterEach(() => (shop.hooks.before = undefined));
+
+  test.each([
+    [{ ...ALL, search: "rare" }, 24],
+    [{ ...ALL, search: "7>" }, 120],
+    [{ pinnedOnly: true, search: "<" }, 400],
+    [{ ...ALL, search: "zzq" }, 0],
+  ])("finds each note of %j once, in order and in full pages", async (filter, count) => {
+    const found = await allRows((asked, range) => findNotes(shop, asked, range), filter);
+    expect(found).toHaveLength(count);
+    expect(found).toEqual(await allRows(shop.notes.list, filter));
+    expect((await findNotes(shop, filter)).rows).toEqual(found.slice(0, 40));
+  });
+
+  test("lets a later read go first", async () => {
+    const finished = [];
+    await Promise.all([
+      findNotes(shop, { ...ALL, search: "zzq" }).then(() => finished.push("search")),
+      shop.settings.get().then(() => finished.push("read")),
+    ]);
+    expect(finished).toEqual(["read", "search"]);
+  });
+
+  test("stops once it is overtaken", async () => {
+    const overtaking = new AbortController();
+    let scans = 0;
+    shop.hooks.before = (source) => {
+      if (source.includes("instr") && ++scans === 1) overtaking.abort();
+    };
+    await findNotes(shop, { ...ALL, search: "zzq" }, { signal: overtaking.signal });
+    expect(scans).toBe(1);
+  });
 });

@@ -1,8 +1,9 @@
 import { useState, type ComponentProps, type ReactElement } from "react";
 import { TextInput } from "react-native";
+import { useStore } from "zustand";
 
 import { PasteGuard } from "@/src/components/ui/fields/PasteGuard";
-import type { NoteDraft } from "@/src/hooks/data/useNoteDraft";
+import type { NoteDraft } from "@/src/hooks/data/notes";
 import { CARET } from "@/src/theme/caret";
 import { useTextScale } from "@/src/theme/textScale";
 import { colors } from "@/src/theme/tokens";
@@ -17,7 +18,7 @@ interface DraftInputProps extends ComponentProps<typeof TextInput> {
 
 /** Saving never touches this input, so it cannot move the cursor or end a composition. */
 function UncontrolledInput({ draft, field, ...props }: DraftInputProps): ReactElement {
-  const [startingText] = useState(() => draft.typedText(field));
+  const [startingText] = useState(() => draft.state.getState().shown[field]);
   return (
     <TextInput
       multiline
@@ -34,9 +35,10 @@ function UncontrolledInput({ draft, field, ...props }: DraftInputProps): ReactEl
 export function DraftInput(props: DraftInputProps): ReactElement {
   // When the text size changes, iOS puts `defaultValue` back. A new input starts from the latest text.
   const scale = useTextScale();
+  const rewrites = useStore(props.draft.state, (state) => state.rewrites);
   return (
     <PasteGuard limit={NOTE_LIMITS[props.field]}>
-      <UncontrolledInput key={scale} {...props} />
+      <UncontrolledInput key={`${scale} ${rewrites}`} {...props} />
     </PasteGuard>
   );
 }

@@ -10,6 +10,7 @@ import { t } from "@/src/utils/i18n";
 import { searchWords } from "@/src/utils/search";
 
 import { NoteRow, useNoteActions } from "./NoteRow";
+import { SearchProgress } from "./SearchProgress";
 import { SwipeArea } from "./swipe";
 
 function NoNotes({ pinnedOnly, search }: NoteFilter): ReactElement {
@@ -35,7 +36,8 @@ export function NoteList({ filter, onSavedHidden }: NoteListProps): ReactElement
   const [inMenu, showMenu] = useState<NoteSummary | null>(null);
   const { search } = list.filter;
   const words = searchWords(search);
-  const openNote = (id: string): void => open(`/note/${id}`);
+  const openNote = (id: string): void =>
+    open({ pathname: "/note/[id]", params: search ? { id, search } : { id } });
   return (
     <SwipeArea>
       <PagedList
@@ -53,6 +55,7 @@ export function NoteList({ filter, onSavedHidden }: NoteListProps): ReactElement
         )}
         empty={<NoNotes {...list.filter} />}
       />
+      <SearchProgress isReading={filter.search !== "" && !list.isCurrent && !list.error} />
       {inMenu && (
         <MenuDialog
           title={inMenu.heading}

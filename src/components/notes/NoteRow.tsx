@@ -1,16 +1,15 @@
-import type { ReactElement, ReactNode } from "react";
-import { Keyboard, Pressable, Text, View } from "react-native";
+import type { ReactElement } from "react";
+import { Keyboard, Pressable, View } from "react-native";
 
 import { screenReaderActions, type RowAction } from "@/src/components/ui/lists/rowActions";
-import { AppText } from "@/src/components/ui/text/AppText";
 import { useNoteDeletion, usePinToggle } from "@/src/hooks/data/notes";
 import { useToday } from "@/src/hooks/ui/useToday";
 import type { NoteSummary } from "@/src/types/note";
 import { formatDay } from "@/src/utils/dates";
 import { t } from "@/src/utils/i18n";
-import { markMatches } from "@/src/utils/search";
 
 import { PinButton, pinLabel } from "./PinButton";
+import { RowLines } from "./RowLines";
 import { SwipeRow } from "./swipe";
 
 type NoteActions = (note: NoteSummary) => [pin: RowAction, remove: RowAction];
@@ -31,18 +30,6 @@ export function useNoteActions(): NoteActions {
       },
     },
   ];
-}
-
-function highlighted(text: string, words: string[]): ReactNode {
-  return markMatches(text, words).map((run, index) =>
-    run.matched ? (
-      <Text key={index} testID="match" className="bg-caution-edge text-ink">
-        {run.text}
-      </Text>
-    ) : (
-      run.text
-    ),
-  );
 }
 
 interface NoteRowProps {
@@ -67,21 +54,7 @@ export function NoteRow({ note, words, actionsFor, onOpen, onMenu }: NoteRowProp
             {...screenReaderActions([pin, remove])}
             className="gap-0.5 rounded-control py-3 pl-4 pr-12 active:bg-panel"
           >
-            <AppText
-              size="strong"
-              weight="semibold"
-              numberOfLines={words.length > 0 ? undefined : 2}
-            >
-              {highlighted(note.heading, words)}
-            </AppText>
-            {note.preview !== "" && (
-              <AppText size="caption" tone="quiet" numberOfLines={words.length > 0 ? 2 : 1}>
-                {highlighted(note.preview, words)}
-              </AppText>
-            )}
-            <AppText size="small" tone="quiet">
-              {formatDay(note.updatedAt, today)}
-            </AppText>
+            <RowLines lines={note} words={words} footer={formatDay(note.updatedAt, today)} />
           </Pressable>
           <View className="absolute right-1">
             <PinButton pinned={note.pinned} onPress={() => isSwiping || pin.run()} />

@@ -1,51 +1,71 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+import { useState } from "react";
 
-import type { NoteWriter } from "@/src/services/noteDraft";
+import { createNoteDraft } from "@/src/services/notes/draft";
+import type { NoteDraft, NoteWriter } from "@/src/services/notes/draftTypes";
+import { findNotes } from "@/src/services/notes/search";
 import { newId, repository } from "@/src/services/repository";
 import { markSaved } from "@/src/stores/justSaved";
 import { offerUndo } from "@/src/stores/toast";
-import type { Note, NoteFilter, NoteInput, NoteSummary } from "@/src/types/note";
+import type { NoteFilter, NoteInput, NoteSummary, OpenedNote } from "@/src/types/note";
 import { t } from "@/src/utils/i18n";
+import { leadingLines, shortName } from "@/src/utils/noteText";
 
 import { recordKey } from "./cache";
+import { restoreNote } from "./deletedNotes";
+import { useAutosave } from "./useAutosave";
 import { usePagedRows, type PagedRows } from "./usePagedRows";
 import { useOpeningQuery } from "./useReads";
 import { useTapWrite } from "./useWrite";
+
+export type { NoteDraft } from "@/src/services/notes/draftTypes";
 
 const { notes } = repository;
 
 export const newNoteId: () => string = newId;
 
 export function useNoteList(filter: NoteFilter): PagedRows<NoteSummary, NoteFilter> {
-  return usePagedRows("notes", filter, notes.list);
+  return usePagedRows("notes", filter, (asked, range) => findNotes(repository, asked, range));
 }
 
-export function useNote(id: string): UseQueryResult<Note | null> {
-  return useOpeningQuery(recordKey("notes", id), () => notes.get(id));
+async function openNote(id: string, isNew: boolean): Promise<OpenedNote | null> {
+  const stored = await notes.get(id);
+  // A new note's link can be opened again after that note was emptied, and must not overwrite it.
+  if (stored || !isNew || (await notes.getDeleted(id))) return stored;
+  return { id, title: "", body: "", pinned: false, updatedAt: null, whole: null };
+}
+
+export function useNote(id: string, isNew: boolean): UseQueryResult<OpenedNote | null> {
+  return useOpeningQuery(recordKey("notes", id), () => openNote(id, isNew));
 }
 
 export function usePinToggle(): (note: NoteSummary) => void {
   return useTapWrite(({ id, pinned }: NoteSummary) => notes.setPinned(id, !pinned));
 }
 
-/** With `undoTo`, the note was emptied, and Undo brings back that earlier version. */
-async function deleteNote(id: string, undoTo?: Note): Promise<void> {
-  const deleted = await notes.delete(id);
-  if (!deleted) return;
+function onDeleted(note: NoteInput): void {
   markSaved("notes", undefined);
-  const message = t(undoTo ? "notes.discarded" : "notes.deleted");
-  offerUndo({ message, isStacked: true, undo: () => notes.restore(undoTo ?? deleted) });
+  const message = t("notes.deleted", { name: shortName(leadingLines(note).heading) });
+  offerUndo({ message, isStacked: true, undo: () => restoreNote(note.id) });
 }
 
 export function useNoteDeletion(): (id: string) => void {
-  return useTapWrite(deleteNote);
+  return useTapWrite(notes.delete, (note) => note && onDeleted(note));
 }
 
-export const noteWriter: NoteWriter = {
-  async save(input: NoteInput): Promise<Note> {
-    const note = await notes.save(input);
+const writer: NoteWriter = {
+  ...notes,
+  newId,
+  onDeleted,
+  async save(input, whole) {
+    const note = await notes.save(input, whole);
     markSaved("notes", note);
     return note;
   },
-  delete: deleteNote,
 };
+
+export function useNoteDraft(opened: OpenedNote): NoteDraft {
+  const [draft] = useState(() => createNoteDraft(opened, writer));
+  useAutosave(draft);
+  return draft;
+}

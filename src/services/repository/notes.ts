@@ -1,57 +1,30 @@
-import type { Note, NoteFilter, NoteInput, NoteSummary } from "@/src/types/note";
-import type { Page, PageRange } from "@/src/types/paging";
-import { leadingLines, matchingPassage, previewWithPassage } from "@/src/utils/noteText";
-import { searchWords } from "@/src/utils/search";
+// `notes` holds the notes in the list. `kept_notes` holds those in Recently deleted and, with no
+// `deleted_at`, the whole text of each listed note that is being erased.
+import type { Note, NoteInput, NoteText, OpenedNote } from "@/src/types/note";
+import { textToKeep } from "@/src/utils/noteErasing";
+import { isSameText, leadingLines, wordsOfNote } from "@/src/utils/noteText";
 import { accept } from "@/src/validations/fields";
 import { noteSchema } from "@/src/validations/note";
 
 import type { Sql } from "../database/connection";
 
-import { excerptColumn, searchColumns } from "./noteExcerpts";
-import { matching, readPage, type ListQuery } from "./paging";
+import { IS_PINNED, listDeletedNotes, listNotes, listSomeNotes } from "./noteLists";
+import { deleteExpired, deleteForever, hasExpired } from "./notePurge";
 import { selectRecords } from "./records";
-import { deleteRow, insertRow, mustExist, timestamp, updateRow } from "./rows";
+import { deleteRow, insertRow, mustExist, timestamp, updateRow, type Columns } from "./rows";
 
-type Stored<Row> = Omit<Row, "pinned"> & { pinned: number };
-type SummaryRow = Stored<NoteSummary> & { excerpt: string };
+const FIELDS = {
+  id: "id",
+  title: "title",
+  body: "body",
+  pinned: IS_PINNED,
+  createdAt: "created_at",
+  updatedAt: "updated_at",
+  editOrder: "edit_order",
+};
 
-const STATE = { id: "id", pinned: "pinned", updatedAt: "updated_at", editOrder: "edit_order" };
-
-function listQuery({ pinnedOnly, search }: NoteFilter, words: string[]): ListQuery<SummaryRow> {
-  const excerpt = words.length > 0 ? excerptColumn(words) : "''";
-  const where = matching("search_text", search);
+function columnsOf(note: Note): Columns {
   return {
-    fields: { ...STATE, heading: "heading", preview: "preview", excerpt },
-    from: "notes",
-    where: pinnedOnly ? [["pinned"], ...where] : where,
-    order: ["edit_order", "seq"],
-    descending: true,
-  };
-}
-
-function toSummary({ excerpt, ...row }: SummaryRow, words: string[]): NoteSummary {
-  const passage = matchingPassage(excerpt.slice(1), words, excerpt.startsWith("1"));
-  return { ...row, pinned: row.pinned === 1, preview: previewWithPassage(row, passage) };
-}
-
-async function findNote(sql: Sql, id: string): Promise<Note | null> {
-  const fields = { ...STATE, title: "title", body: "body", createdAt: "created_at" };
-  const [row] = await selectRecords<Stored<Note>>(sql, fields, ["FROM notes WHERE id = ?", id]);
-  return row ? { ...row, pinned: row.pinned === 1 } : null;
-}
-
-async function nextEditOrder(sql: Sql): Promise<number> {
-  const row = await sql.getFirstAsync<{ last: number | null }>(
-    "SELECT max(edit_order) AS last FROM notes",
-    [],
-  );
-  // Following the clock keeps a deleted note's place free for its Undo.
-  return Math.max((row?.last ?? 0) + 1, Date.now());
-}
-
-async function replaceNote(sql: Sql, note: Note): Promise<void> {
-  await deleteRow(sql, "notes", note.id);
-  await insertRow(sql, "notes", {
     id: note.id,
     title: note.title,
     body: note.body,
@@ -60,51 +33,112 @@ async function replaceNote(sql: Sql, note: Note): Promise<void> {
     updated_at: note.updatedAt,
     edit_order: note.editOrder,
     ...leadingLines(note),
-    ...searchColumns(note.title, note.body),
-  });
+  };
 }
 
-async function pin(sql: Sql, note: Note, pinned: boolean): Promise<Note> {
-  await updateRow(sql, "notes", note.id, { pinned: Number(pinned) });
-  return { ...note, pinned };
+function putInList(sql: Sql, note: Note): Promise<void> {
+  return insertRow(sql, "notes", { ...columnsOf(note), search_text: wordsOfNote(note) });
 }
 
-async function listNotes(
-  sql: Sql,
-  filter: NoteFilter,
-  range?: PageRange,
-): Promise<Page<NoteSummary>> {
-  const words = searchWords(filter.search);
-  const page = await readPage(sql, listQuery(filter, words), range);
-  return { ...page, rows: page.rows.map((row) => toSummary(row, words)) };
+function keep(sql: Sql, note: Note, deletedAt: string | null): Promise<void> {
+  return insertRow(sql, "kept_notes", { ...columnsOf(note), deleted_at: deletedAt });
 }
 
-/** Inserts or updates. Only a change of text moves the edit date and the note's place. */
-async function saveNote(sql: Sql, input: NoteInput): Promise<Note> {
-  const edit = accept(noteSchema, input);
-  const stored = await findNote(sql, edit.id);
-  if (stored?.title === edit.title && stored.body === edit.body) {
-    return pin(sql, stored, edit.pinned);
+async function findIn(sql: Sql, table: "notes" | "kept_notes", id: string): Promise<Note | null> {
+  const [note] = await selectRecords<Note>(sql, FIELDS, [`FROM ${table} WHERE id = ?`, id]);
+  return note ?? null;
+}
+
+/** Removes whatever is stored of a note, and resolves to it. */
+async function takeVersions(sql: Sql, id: string): Promise<Note[]> {
+  const versions: Note[] = [];
+  for (const table of ["notes", "kept_notes"] as const) {
+    const note = await findIn(sql, table, id);
+    if (!note) continue;
+    versions.push(note);
+    await deleteRow(sql, table, id);
   }
+  return versions;
+}
+
+async function nextEditOrder(sql: Sql): Promise<number> {
+  const row = await sql.getFirstAsync<{ last: number | null }>(
+    "SELECT max(edit_order) AS last FROM notes",
+    [],
+  );
+  // Following the clock keeps a deleted note's place free for its return.
+  return Math.max((row?.last ?? 0) + 1, Date.now());
+}
+
+/** Only new text gets a new edit date and a new place. */
+async function dated(sql: Sql, input: NoteInput, versions: Note[]): Promise<Note> {
+  const edit = accept(noteSchema, input);
+  const same = versions.find((version) => isSameText(version, edit));
+  if (same) return { ...same, ...edit };
   const updatedAt = timestamp();
-  const createdAt = stored?.createdAt ?? updatedAt;
-  const note = { ...edit, createdAt, updatedAt, editOrder: await nextEditOrder(sql) };
-  await replaceNote(sql, note);
+  const createdAt = versions[0]?.createdAt ?? updatedAt;
+  return { ...edit, createdAt, updatedAt, editOrder: await nextEditOrder(sql) };
+}
+
+async function openNote(sql: Sql, id: string): Promise<OpenedNote | null> {
+  const note = await findIn(sql, "notes", id);
+  const kept = await findIn(sql, "kept_notes", id);
+  return note && { ...note, whole: kept && { title: kept.title, body: kept.body } };
+}
+
+/** Inserts or updates. `whole` is the note's text before the erasing that is under way. */
+async function saveNote(sql: Sql, input: NoteInput, whole?: NoteText | null): Promise<Note> {
+  const versions = await takeVersions(sql, input.id);
+  if (whole) await keep(sql, await dated(sql, { ...input, ...whole }, versions), null);
+  const note = await dated(sql, input, versions);
+  await putInList(sql, note);
   return note;
 }
 
 async function setPinned(sql: Sql, id: string, pinned: boolean): Promise<Note> {
-  return pin(sql, mustExist(await findNote(sql, id), "note"), pinned);
+  await updateRow(sql, "notes", id, { pinned: Number(pinned) });
+  return mustExist(await findIn(sql, "notes", id), "note");
 }
 
-/** Resolves to what was deleted, for `restore`. */
+/** Moves a note to Recently deleted with this text, whether or not that was ever stored. */
+async function deleteAs(sql: Sql, last: NoteInput): Promise<Note> {
+  const note = await dated(sql, last, await takeVersions(sql, last.id));
+  await keep(sql, note, timestamp());
+  return note;
+}
+
+/** Resolves to null if the note had left the list already. */
 async function deleteNote(sql: Sql, id: string): Promise<Note | null> {
-  const note = await findNote(sql, id);
-  await deleteRow(sql, "notes", id);
+  const note = await openNote(sql, id);
+  return note && deleteAs(sql, { ...note, ...textToKeep(note, note.whole) });
+}
+
+/** Brings a note back with its pin, date and place. One that is back already stays as it is. */
+async function restoreNote(sql: Sql, id: string): Promise<Note> {
+  const listed = await findIn(sql, "notes", id);
+  if (listed) return listed;
+  const note = mustExist(await findIn(sql, "kept_notes", id), "note");
+  await deleteRow(sql, "kept_notes", id);
+  await putInList(sql, note);
   return note;
 }
 
 export const noteSteps = {
-  reads: { list: listNotes, get: findNote },
-  writes: { save: saveNote, setPinned, delete: deleteNote, restore: replaceNote },
+  reads: {
+    list: listNotes,
+    listSome: listSomeNotes,
+    get: openNote,
+    listDeleted: listDeletedNotes,
+    getDeleted: (sql: Sql, id: string): Promise<Note | null> => findIn(sql, "kept_notes", id),
+    hasExpired,
+  },
+  writes: {
+    save: saveNote,
+    setPinned,
+    delete: deleteNote,
+    deleteAs,
+    restore: restoreNote,
+    deleteForever,
+    deleteExpired,
+  },
 };
