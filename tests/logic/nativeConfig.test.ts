@@ -1,4 +1,5 @@
 import { execFileSync } from "node:child_process";
+import { readFileSync } from "node:fs";
 
 function introspect(variant) {
   const output = execFileSync("npx", ["expo", "config", "--type", "introspect", "--json"], {
@@ -58,4 +59,15 @@ test("Android does not restart the app for a new font size, display size or lang
       "layoutDirection",
     ]),
   );
+});
+
+test("Android builds the mail composer from its patched source, not from the prebuilt library", () => {
+  const command = ["expo-modules-autolinking", "resolve", "--platform", "android", "--json"];
+  const { configuration, modules } = JSON.parse(execFileSync("npx", command).toString());
+  const [project] = modules.find(
+    ({ packageName }) => packageName === "expo-mail-composer",
+  ).projects;
+  expect(configuration?.buildFromSource).toContain(project.name);
+  const builder = `${project.sourceDir}/src/main/java/expo/modules/mailcomposer/MailIntentBuilder.kt`;
+  expect(readFileSync(builder, "utf8")).toContain('ACTION_SEND_MULTIPLE).setType("*/*")');
 });
