@@ -14,13 +14,13 @@ import { formatMoney } from "@/src/utils/money";
 
 const ANSWERS: DecimalsAnswer[] = ["keep", "reformat"];
 
+/** What an answer would do to the price that the question shows. */
 function effectOf(answer: DecimalsAnswer, question: DecimalsQuestion): string {
   const { after, example, roundedCount: count, isTooLarge } = question;
   const price = formatMoney(answer === "keep" ? example.afterMinor : example.beforeMinor, after);
   if (answer === "reformat") return t("settings.reformatEffect", { price });
-  return isTooLarge
-    ? t("settings.tooLarge", { price })
-    : t("settings.keepEffect", { price, count });
+  if (isTooLarge) return t("settings.tooLarge", { price });
+  return t("settings.keepEffect", { price, count });
 }
 
 interface DecimalsDialogProps {
@@ -58,7 +58,7 @@ export function DecimalsDialog({
                 run(answer, onAnswered);
               }}
             />
-            <AppText size="caption" tone="quiet" className="text-center">
+            <AppText weight="medium" className="pb-1 text-center">
               {effectOf(answer, question)}
             </AppText>
           </View>
