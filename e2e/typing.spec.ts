@@ -128,3 +128,17 @@ for (const size of [SIZES[0], SIZES[2]]) {
     await look("rounded", app.button("Keep prices"));
   });
 }
+
+test("a double tap on Export makes one file, however quickly the first is made", async ({
+  app,
+}) => {
+  await app.start(tools({}));
+  await app.exportCsv();
+  await app.page.waitForTimeout(1000);
+  const files = [];
+  app.page.on("download", (file) => files.push(file));
+  await app.button("Export").dblclick({ delay: 100 });
+  await expect.poll(() => files.length).toBeGreaterThan(0);
+  await app.page.waitForTimeout(1000);
+  expect(files).toHaveLength(1);
+});

@@ -59,9 +59,7 @@ export function foldCluster(cluster: string): string {
 
 /** Text without case, accents or apostrophes, in plain characters. */
 export function fold(text: string): string {
-  return text
-    .replace(BEYOND_ASCII, (run) => splitClusters(run).map(foldCluster).join(""))
-    .toLowerCase();
+  return text.replace(BEYOND_ASCII, (run) => run.replace(CLUSTER, foldCluster)).toLowerCase();
 }
 
 /** Equal for names that differ only in case, spacing or plain characters. Accents tell them apart. */
