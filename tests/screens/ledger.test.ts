@@ -106,7 +106,7 @@ test("History opens an entry, whose Undo is refused by name, can fail, and then 
   await repository.products.adjustStock(saw.id, -1, "Dropped", "damaged");
   await launch();
   await openTab("Report");
-  await tap(/^History/);
+  await tap(/History/);
   expectShown("Today", "Damaged · Dropped · 14:02", "Yesterday", "Received from Acme · 09:15");
   await tap(/^2 products/, "Undo");
   expectShown(/Saw: Quantity cannot go below 0/);
@@ -135,12 +135,12 @@ test("a product leads to its own history and to its supplier, who shows their en
   const [hammer, saw] = await receiveFromAcme();
   for (const { id } of [hammer, saw]) await repository.products.adjustStock(id, -2);
   await launch();
-  await tap(/^Tools/, /^Hammer/, /^History/);
+  await tap(/^Tools/, /^Hammer/, /History/);
   expectShown("History · Hammer", "3 left", "+5");
   expect(isShown("Saw")).toBe(false);
   await tap("Back", /^Acme/);
   expect(button(/^2 products/)).toHaveTextContent(/Received from Acme.*\+10/);
-  await tap(/^History/);
+  await tap(/History/);
   expect([isShown("History · Acme"), isShown("−2")]).toEqual([true, false]);
 });
 
@@ -169,7 +169,7 @@ test("the statement outlives its only product, reads both ways, and is mailed", 
   await repository.products.delete(id);
   await launch();
   await openTab("Report");
-  await tap(/^Statement/);
+  await tap(/Statement/);
   expectShown("January 2027", "Deleted products", "−$75.00");
   expect(button("Next month")).toBeDisabled();
   await tap("Previous month");
