@@ -1,10 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { createRepository, type Repository } from "../src/services/repository/repository";
-import { accept } from "../src/validations/fields";
-import { productFormSchema } from "../src/validations/product";
 
-import type { CatalogueRow } from "./catalogue";
 import { connectTo, openMemoryFile } from "./memoryConnection";
 import { CATEGORIES, createDice, productName, prose, tradeName, type Dice } from "./sampleText";
 import { tradeForTwoYears, type Traders } from "./trading";
@@ -75,39 +72,5 @@ export async function addNotes(repository: Repository, count: number, seed: numb
       body: prose(dice, isLong ? 20_000 : 20 + dice.below(300)),
       pinned: dice.below(10) === 0,
     });
-  }
-}
-
-/** Each row is read as the product form would read it. */
-export async function addCatalogue(repository: Repository, rows: CatalogueRow[]): Promise<void> {
-  const form = productFormSchema(await repository.settings.get());
-  const ids = new Map<string, string>();
-  async function idOf(key: string, insert: () => Promise<{ id: string }>): Promise<string> {
-    if (!ids.has(key)) ids.set(key, (await insert()).id);
-    return ids.get(key) as string;
-  }
-  for (const row of rows) {
-    try {
-      const supplier = { ...NO_DETAILS, name: row.Supplier };
-      const typed = {
-        name: row.Product,
-        categoryId: await idOf(`category ${row.Category}`, () =>
-          repository.categories.insert(row.Category),
-        ),
-        sku: row.SKU,
-        quantity: row.Quantity,
-        unitPriceMinor: row["Unit price"],
-        lowStockLevel: row["Low stock level"],
-        supplierId: row.Supplier
-          ? await idOf(`supplier ${row.Supplier}`, () =>
-              repository.contacts.insert("supplier", supplier),
-            )
-          : null,
-        description: null,
-      };
-      await repository.products.insert(accept(form, typed));
-    } catch (error) {
-      throw new Error(`${Object.values(row).join(", ")}: ${(error as Error).message}`);
-    }
   }
 }

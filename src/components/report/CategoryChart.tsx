@@ -10,6 +10,7 @@ import type { Category } from "@/src/types/category";
 import type { Currency } from "@/src/types/settings";
 import { chartBars } from "@/src/utils/chartBars";
 import { t } from "@/src/utils/i18n";
+import { isolated } from "@/src/utils/lines";
 import { formatMoney, groupDigits } from "@/src/utils/money";
 
 import { useReportWidths } from "./useReportWidths";
@@ -58,7 +59,7 @@ export function CategoryChart({
             className={isStacked ? "gap-0.5" : "flex-row items-center gap-2"}
           >
             <AppText size="small" style={isStacked ? undefined : { width: labelWidth }}>
-              {label}
+              {isolated(label)}
             </AppText>
             <View aria-hidden className={isStacked ? "" : "flex-1"}>
               <Svg width="100%" height={BAR_HEIGHT}>

@@ -51,15 +51,16 @@ function Balance({ statement, basis, money }: FiguresProps): ReactElement {
   );
 }
 
-function Profit({ figure }: { figure: string }): ReactElement {
+function Profit({ profit, money }: { profit: bigint; money: PastMoney }): ReactElement {
+  const tint = profit > 0n ? "border-gain-edge bg-gain-tint" : "border-edge bg-panel";
   return (
     <View
       accessible
-      className="min-h-control flex-row flex-wrap content-center items-center justify-between gap-x-4 rounded-control border border-gain-edge bg-gain-tint px-4 py-2"
+      className={`min-h-control flex-row flex-wrap content-center items-center justify-between gap-x-4 rounded-control border px-4 py-2 ${tint}`}
     >
-      <AppText tone="gain">{t("statement.profit")}</AppText>
-      <AppText figures tone="gain" weight="semibold" className="shrink">
-        {figure}
+      <AppText tone={toneOf(profit)}>{t("statement.profit")}</AppText>
+      <AppText figures tone={toneOf(profit)} weight="semibold" className="shrink">
+        {money.format(profit)}
       </AppText>
     </View>
   );
@@ -76,7 +77,7 @@ export function MonthFigures(props: FiguresProps): ReactElement {
       {isClockBehind && month === latest && <Remark>{t("statement.clockBehind")}</Remark>}
       <Balance {...props} />
       {basis === "cost" && count > 0 && <Remark>{t("statement.withoutCost", { count })}</Remark>}
-      {profit !== null && <Profit figure={money.format(profit)} />}
+      {profit !== null && <Profit profit={profit} money={money} />}
       {profit !== null && salesWithoutCost !== 0n && (
         <Remark>{t("statement.profitLeavesOut", { sales: money.format(salesWithoutCost) })}</Remark>
       )}

@@ -8,6 +8,7 @@ import { useCurrency } from "@/src/hooks/data/settings";
 import { useBarClearance } from "@/src/hooks/ui/useBarClearance";
 import type { Basis, Statement } from "@/src/types/statement";
 import { t } from "@/src/utils/i18n";
+import { isolated } from "@/src/utils/lines";
 import { highestFirst, statementMoney } from "@/src/utils/statement";
 
 import { MonthFigures } from "./MonthFigures";
@@ -25,7 +26,7 @@ function RankedLine({ name, units, figure }: RankedLineProps): ReactElement {
       accessible
       className="flex-row flex-wrap items-center justify-end gap-x-3 border-b border-edge px-1 py-2.5"
     >
-      <AppText className="shrink grow basis-[120px]">{name}</AppText>
+      <AppText className="shrink grow basis-[120px]">{isolated(name)}</AppText>
       {units !== undefined && (
         <AppText size="caption" tone="quiet">
           {t("counts.units", { count: units })}
