@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { HEADER_WORDS } from "@/src/services/import/columns/headerWords";
 import { fitOf } from "@/src/services/import/columns/roles";

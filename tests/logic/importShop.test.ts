@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { addCatalogue } from "@/scripts/catalogue";
 import { stockTable } from "@/src/services/export/stockTable";

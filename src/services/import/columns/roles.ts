@@ -15,6 +15,7 @@ const LONGEST_HEADER = 100;
 const PARTIAL_RANK = 1.5;
 // In this order, so that "Min stock" is no quantity and "Price (cost)" is no price.
 const PARTIAL_ROLES: Role[] = ["costMinor", "unitPriceMinor", "lowStockLevel", "quantity"];
+const NO_WORDS = /^[\d.,]*$/;
 const BRACKETED = /[([].*[)\]]/;
 // Square and Loyverse end a header with the name of a shop, which may hold any word.
 const WITH_SHOP_NAME = /^(current quantity|new quantity|stock alert count) .*|\[.*\]$/i;
@@ -54,7 +55,7 @@ function wordsOf(title: string): string[] {
 /** What a column with this header is for, if the header tells. */
 export function fitOf(title: string): Fit | null {
   // "In stock?" holds yes or no, even where it is written as 1 or 0.
-  if (title.length > LONGEST_HEADER || title.endsWith("?")) return null;
+  if (title.length > LONGEST_HEADER || title.endsWith("?") || NO_WORDS.test(title)) return null;
   const exact = EXACT.get(wordsOf(title).join(""));
   if (exact) return exact;
   const telling = wordsOf(title.replace(WITH_SHOP_NAME, "$1")).join(" ");
