@@ -25,15 +25,17 @@ function decode(bytes: Uint8Array): string {
 /** The one that gives the best header. Titles and decimal commas mislead a count of fields. */
 function findSeparator(text: string): string {
   const top = text.slice(0, CHARACTERS_PER_SLICE);
-  const tries = [PAPA_GUESSES, ...SEPARATORS.filter((each) => top.includes(each))].map((delimiter) => {
-    const { data, meta } = Papa.parse<string[]>(top, {
-      delimiter,
-      preview: TOP_ROWS,
-      skipEmptyLines: "greedy",
-    });
-    const { score } = findHeader(data.map((cells, number) => ({ number, cells })));
-    return { separator: meta.delimiter, score };
-  });
+  const tries = [PAPA_GUESSES, ...SEPARATORS.filter((each) => top.includes(each))].map(
+    (delimiter) => {
+      const { data, meta } = Papa.parse<string[]>(top, {
+        delimiter,
+        preview: TOP_ROWS,
+        skipEmptyLines: "greedy",
+      });
+      const { score } = findHeader(data.map((cells, number) => ({ number, cells })));
+      return { separator: meta.delimiter, score };
+    },
+  );
   return tries.reduce((best, next) => (next.score > best.score ? next : best)).separator;
 }
 
