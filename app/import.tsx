@@ -16,6 +16,7 @@ export default function ImportScreen(): ReactElement {
     if (file) {
       return (
         <ImportPreview
+          key={file.id}
           file={file}
           onFile={choose}
           onSheet={chooseSheet}

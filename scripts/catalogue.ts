@@ -3,18 +3,14 @@ import { readTable } from "@/src/services/import/readTable";
 import type { Repository } from "@/src/services/repository/repository";
 import type { ImportPlan } from "@/src/types/import";
 import { t } from "@/src/utils/i18n";
-import { describeCheck } from "@/src/utils/importChecks";
-import { IMPORT_FIELDS } from "@/src/utils/importFields";
+import { describeCheck, undecidedFields } from "@/src/utils/importChecks";
 import { createPace } from "@/src/utils/pacing";
 
-function openQuestion({ awaits, undecided, markQuestion }: ImportPlan): string {
+function openQuestion(plan: ImportPlan): string {
+  const { awaits, markQuestion } = plan;
+  if (awaits === "columns") return `which column has the ${undecidedFields(plan)}`;
   if (awaits === "mark") return `what ${markQuestion?.said} in row ${markQuestion?.row} means`;
-  const fields = IMPORT_FIELDS.filter((field) => undecided[field]).map((field) =>
-    t(`import.fieldWords.${field}`),
-  );
-  return awaits === "columns"
-    ? `which column has the ${fields.join(", ")}`
-    : "which quantities to keep";
+  return "which quantities to keep";
 }
 
 /** Imports a file as the app does. Resolves to the rows that its preview would list. */

@@ -1,9 +1,9 @@
-import type { ImportField, RowCheck, RowNote } from "@/src/types/import";
+import type { ImportField, ImportPlan, RowCheck, RowNote } from "@/src/types/import";
 import type { StockLine } from "@/src/types/product";
 import type { Currency } from "@/src/types/settings";
 
 import { t } from "./i18n";
-import { isMoneyField, isNumberField } from "./importFields";
+import { IMPORT_FIELDS, isMoneyField, isNumberField } from "./importFields";
 import { formatMoney, groupDigits } from "./money";
 
 // Enough for a whole name. Of a longer text, both ends show where it was cut.
@@ -43,4 +43,9 @@ export function describeCheck(
       : t("import.checks.row", { row }),
     notes: notes.map(describe).join("; "),
   };
+}
+
+export function undecidedFields({ undecided }: ImportPlan): string {
+  const fields = IMPORT_FIELDS.filter((field) => undecided[field]);
+  return fields.map((field) => t(`import.fieldWords.${field}`)).join(", ");
 }

@@ -35,7 +35,7 @@ async function choose(content, options = {}) {
 
 async function preview(content) {
   await launch("/more");
-  await tap(/^Import products/);
+  await tap(/Import products/);
   await choose(content);
 }
 
@@ -131,7 +131,7 @@ test("without room for the safety copy, or if the write fails, nothing is stored
 
 test("Cancel works before the write, and Back does nothing during it", async () => {
   await launch("/more");
-  await tap(/^Import products/);
+  await tap(/Import products/);
   delayStatements(/FROM products|INSERT INTO products/, 1000);
   await choose("Name\nTea");
   expect(isShown("Checking the rows…")).toBe(true);
@@ -161,7 +161,7 @@ test("an Excel export is shared as a workbook, and importing it changes nothing"
     { SKU: "007", Cost: 8 },
   ]);
 
-  await tap(/^Import products/);
+  await tap(/Import products/);
   await choose(device.files.get(path));
   expect(counts()).toBe("New: 0, Changed: 0, Unchanged: 1");
   await tap("Import");

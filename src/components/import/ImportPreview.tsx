@@ -10,6 +10,7 @@ import { useImport, useImportPlan, type Imported, type OpenFile } from "@/src/ho
 import { Locked } from "@/src/hooks/ui/useLocked";
 import type { ImportChoices } from "@/src/types/import";
 import { t } from "@/src/utils/i18n";
+import { undecidedFields } from "@/src/utils/importChecks";
 import { dotted } from "@/src/utils/lines";
 
 import { ColumnChoices, SheetChoice } from "./ColumnChoices";
@@ -50,7 +51,13 @@ export function ImportPreview({
     <>
       {share !== null && <Progress label={t("import.checking")} share={share} />}
       {write.share !== null && <Progress label={t("import.storing")} share={write.share} />}
-      <Problem message={share === null ? plan.awaits && t(`import.awaits.${plan.awaits}`) : null} />
+      <Problem
+        message={
+          share === null
+            ? plan.awaits && t(`import.awaits.${plan.awaits}`, { fields: undecidedFields(plan) })
+            : null
+        }
+      />
       <Failure error={write.error} />
       <Locked value={share !== null || plan.awaits !== null}>
         <AppButton

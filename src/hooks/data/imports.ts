@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { uuid } from "expo";
 import { useEffect, useRef, useState } from "react";
 
 import { backups } from "@/src/services/backup";
@@ -18,6 +19,8 @@ import { recordKey } from "./cache";
 import { useWrite, type Write, type WriteState } from "./useWrite";
 
 export interface OpenFile {
+  /** New for each reading, since an edited file is picked under its old name. */
+  id: string;
   picked: PickedFile;
   table: FileTable;
 }
@@ -56,7 +59,10 @@ export function useImportFile(): FileReading {
     stopper.current = new AbortController();
     const pace = createPace(setShare, stopper.current.signal);
     checkFileSize(picked.size);
-    return { picked, table: await readTable(await picked.bytes(), pace, sheet) };
+    const bytes = await picked.bytes();
+    const table = await readTable(bytes, pace, sheet);
+    // Kept for a change of sheet, by when the system may have withdrawn the file.
+    return { id: uuid.v4(), picked: { ...picked, bytes: async () => bytes }, table };
   }
   const { run, error } = useWrite(async (sheet: number | undefined) => {
     const picked = sheet === undefined ? await pickFile() : file?.picked;
@@ -76,13 +82,13 @@ export function useImportFile(): FileReading {
 
 /** Follows the owner's choices. The last plan stays on screen until the next is ready. */
 export function useImportPlan(
-  { picked, table }: OpenFile,
+  { id, table }: OpenFile,
   choices: ImportChoices,
   isOn: boolean,
 ): Progressing & { query: UseQueryResult<ImportPlan> } {
   const [share, setShare] = useState(0);
   const query = useQuery({
-    queryKey: recordKey("import", [picked.name, table.sheet, choices]),
+    queryKey: recordKey("import", [id, choices]),
     async queryFn({ signal }) {
       setShare(0);
       return planImport(
