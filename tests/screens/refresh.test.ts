@@ -9,6 +9,7 @@ import { useCategoryList, useReport } from "@/src/hooks/data/categories";
 import { useContactList } from "@/src/hooks/data/contacts";
 import { useNoteList } from "@/src/hooks/data/notes";
 import { useProduct, useProductList } from "@/src/hooks/data/products";
+import { useShownQuery } from "@/src/hooks/data/useReads";
 
 import { repository, stockTools, stored, wait } from "../support/app";
 import { device } from "../support/device";
@@ -55,6 +56,8 @@ function Probe() {
     report: useReport().data,
   };
   const isFocused = useIsFocused();
+  // Pages from before and after a write would repeat a row that has moved.
+  expect(new Set(shown.list.rows?.map((row) => row.id)).size).toBe(shown.list.rows?.length ?? 0);
   useEffect(() => {
     if (isFocused) front = { ...shown, id, entity, filter: filterOf(search) };
   });
@@ -110,4 +113,35 @@ test("after any writes, page loads and screen changes, what is on screen equals 
     }),
     { seed: SEED, numRuns: 30, endOnFailure: true },
   );
+});
+
+test("a page that was asked for before a write is not joined to older rows", async () => {
+  const [first] = await stockTools(
+    ...Array.from({ length: 50 }, (_, n) => ({ name: `Bolt ${n}` })),
+  );
+  await renderRouter({ _layout: Layout, "[list]": Probe }, { initialUrl: urlOf(0) });
+  await wait(100);
+  await act(() => void [products.update(first.id, { name: "Zinc" }), front.list.loadMore()]);
+  await expectFresh();
+  expect(front.list.rows).toHaveLength(50);
+  await screen.unmount();
+});
+
+test("a slow read that began before a write does not count as fresh after it", async () => {
+  async function countSlowly() {
+    const report = await categories.report();
+    await new Promise((resume) => setTimeout(resume, 100));
+    return report.categories.length;
+  }
+  const shown = jest.fn();
+  const index = function Slow() {
+    shown(useShownQuery(["slow"], countSlowly).data);
+    return null;
+  };
+  await renderRouter({ _layout: Layout, index });
+  await wait(50);
+  await act(() => categories.insert("Tools"));
+  await wait(500);
+  expect(shown).toHaveBeenLastCalledWith(1);
+  await screen.unmount();
 });

@@ -2,6 +2,7 @@ import { useEffect, useRef, type RefObject } from "react";
 import type { FlatList } from "react-native";
 
 const DRAWING_MS = 32;
+const ROOM_ABOVE = 80;
 
 interface RowScrolling {
   /** A null index is the top of the list. */
@@ -19,7 +20,7 @@ export function useRowScrolling<Row>(view: RefObject<FlatList<Row> | null>): Row
     const list = view.current;
     if (index === null) list?.scrollToOffset({ offset: 0, animated: false });
     else if (index < (list?.props.data?.length ?? 0)) {
-      list?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
+      list?.scrollToIndex({ index, viewOffset: ROOM_ABOVE, animated: false });
     }
   }
 

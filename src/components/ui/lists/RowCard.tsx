@@ -3,6 +3,7 @@ import { Pressable, View, type PressableProps } from "react-native";
 
 import { AppText, type AppTextProps } from "@/src/components/ui/text/AppText";
 import { Glyph, type GlyphName } from "@/src/components/ui/text/Glyph";
+import { dotted } from "@/src/utils/lines";
 
 interface RowTextProps {
   title: string;
@@ -62,7 +63,13 @@ export function RowCard(props: RowCardProps): ReactElement {
   const look = `${ROW} ${control ? "flex-1 rounded-control" : CARD}`;
   const text = <RowText {...{ title, pills, detail, figure, figureTone, value }} />;
   const row = pressable.onPress ? (
-    <Pressable role="button" className={`${look} pr-2 active:bg-panel`} {...pressable}>
+    <Pressable
+      role="button"
+      // An icon is a character, which would otherwise start the name.
+      aria-label={glyph && dotted(title, detail)}
+      className={`${look} pr-2 active:bg-panel`}
+      {...pressable}
+    >
       {glyph && (
         <View className="pr-2">
           <Glyph name={glyph} />

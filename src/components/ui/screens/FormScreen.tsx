@@ -1,5 +1,4 @@
-import { usePreventRemove } from "expo-router";
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
 
 import { AppButton } from "@/src/components/ui/buttons/AppButton";
@@ -7,6 +6,7 @@ import { ConfirmDialog } from "@/src/components/ui/dialogs/ConfirmDialog";
 import { Failure } from "@/src/components/ui/feedback/Problem";
 import { useSubmit, type Submission } from "@/src/hooks/data/useSubmit";
 import { useLeave } from "@/src/hooks/ui/navigation";
+import { useExitGuard, type Exit } from "@/src/hooks/ui/useExitGuard";
 import { Locked } from "@/src/hooks/ui/useLocked";
 import { t } from "@/src/utils/i18n";
 
@@ -29,19 +29,18 @@ export function FormScreen<Values extends FieldValues, Output extends object, In
   const { isDirty, submitCount } = useFormState({ control: submission.form.control });
   const { isBusy } = submission.write;
   const leave = useLeave();
-  const [heldExit, setHeldExit] = useState<{ repeat(): void } | null>(null);
-  const [exit, setExit] = useState<{ repeat(): void } | null>(null);
+  const [heldExit, setHeldExit] = useState<Exit | null>(null);
+  const { isLeaving, go } = useExitGuard(isDirty || isBusy, (way) =>
+    setHeldExit(isBusy ? null : way),
+  );
 
   const { submit, error } = useSubmit({
     ...submission,
     onSaved(result) {
       submission.onSaved?.(result);
-      setExit({ repeat: leave });
+      go({ repeat: leave });
     },
   });
-  usePreventRemove((isDirty || isBusy) && !exit, (way) => setHeldExit(isBusy ? null : way));
-  // In an effect, so that the guard is down by the time the screen goes.
-  useEffect(() => exit?.repeat(), [exit]);
 
   return (
     <Locked value={isBusy}>
@@ -53,13 +52,13 @@ export function FormScreen<Values extends FieldValues, Output extends object, In
           <Failure error={error} />
           <AppButton label={t("common.save")} isBusy={isBusy} onPress={submit} />
         </BottomBar>
-        {heldExit && !exit && (
+        {heldExit && !isLeaving && (
           <ConfirmDialog
             title={t("common.discardTitle")}
             message={t("common.discardMessage")}
             confirmLabel={t("common.discard")}
             cancelLabel={t("common.keepEditing")}
-            onConfirm={() => setExit(heldExit)}
+            onConfirm={() => go(heldExit)}
             onCancel={() => setHeldExit(null)}
           />
         )}
