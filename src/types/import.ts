@@ -61,7 +61,15 @@ export interface ShopContents extends Currency {
 }
 
 export type RowProblem =
-  "nameless" | "repeated" | "total" | "remark" | "header" | "split" | "group" | "bare";
+  | "nameless"
+  | "repeated"
+  | "total"
+  | "remark"
+  | "header"
+  | "split"
+  | "group"
+  | "bare"
+  | "namedTotal";
 export type CellProblem =
   "adjusted" | "unreadable" | "outOfRange" | "shortened" | "longSku" | "repeatedSku" | "roundedSku";
 

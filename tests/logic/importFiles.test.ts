@@ -123,6 +123,14 @@ test("a product that only looks like a total or a remark comes in, and every ski
   ]);
 });
 
+test("a priced row called Total is a total only if its quantity is a sum", async () => {
+  const plan = await planOf(
+    "Name,Qty,Price\nOats,4,2\nTotal,5,3\nSubtotal,9,5\nTea,2,1\nSubtotal,2,1\nTotal,11,6",
+  );
+  expect(plan.tally).toMatchObject({ added: 3, units: 11, skipped: 3 });
+  expect(listed(plan)[0]).toMatch(/^Row 3, Total: is named like a total/);
+});
+
 test("quoted line breaks survive the slices that a long file is read in", async () => {
   const rows = Array.from({ length: 6000 }, (_, index) => [
     `P${index}`,

@@ -4,6 +4,5 @@ import { formatDecimal } from "@/src/utils/money";
 /** A number has every digit, a point and an ASCII minus. */
 export function cellText(cell: ExportCell, decimals: number): string {
   if (cell === null || typeof cell !== "object") return String(cell ?? "");
-  const { minor } = cell;
-  return minor < 0 ? `-${formatDecimal(-minor, decimals)}` : formatDecimal(minor, decimals);
+  return formatDecimal(cell.minor, decimals);
 }

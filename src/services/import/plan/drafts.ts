@@ -17,7 +17,7 @@ import type { Layout } from "../columns/chooseColumns";
 
 import { readAmount, type Reading } from "./amounts";
 import type { KnownProduct, KnownShop } from "./knownShop";
-import { judgeRow } from "./otherRows";
+import { createRowJudge, isOnlyDoubt } from "./otherRows";
 import { createSkuReader } from "./skus";
 import { readDescription, readLinks, readName } from "./texts";
 import { findVariants } from "./variants";
@@ -63,15 +63,18 @@ export async function readDrafts(reader: Reader, pace: Pace): Promise<Draft[]> {
   const links = readLinks(table.rows, columns, shop);
   const skuSamples = table.columns.find(({ index }) => index === columns.sku)?.samples ?? [];
   const readSku = createSkuReader(skuSamples, shop);
+  const judgeRow = createRowJudge(columns, table.width);
 
-  function readRow(row: FileRow, above?: FileRow): Draft {
-    const problem = variants.isGroup(row) ? "group" : judgeRow(row, above, columns, table.width);
-    if (problem && problem !== "bare") return skipped(row, problem);
-    const draft: Draft = {
-      row: row.number,
-      fields: {},
-      notes: problem ? [{ problem, said: "" }] : [],
-    };
+  function putAmounts(draft: Draft, row: FileRow): void {
+    for (const field of NUMBER_FIELDS) {
+      const said = textAt(row, columns[field]);
+      if (said === "") continue;
+      const cell = row.cells[columns[field] as number] as Cell;
+      put(draft, field, readAmount(cell, field, mark, currency), said);
+    }
+  }
+
+  function putTexts(draft: Draft, row: FileRow): void {
     const head = variants.headOf(row);
     const inherited = (field: ImportField): string =>
       textAt(row, columns[field]) || textAt(head, columns[field]);
@@ -80,32 +83,27 @@ export async function readDrafts(reader: Reader, pace: Pace): Promise<Draft[]> {
     draft.fullName = name.said;
     for (const [field, readings] of links) put(draft, field, readings.get(inherited(field)) ?? {});
     put(draft, "description", readDescription(textAt(row, columns.description), draft.fullName));
+  }
+
+  function readRow(row: FileRow): Draft {
+    const draft: Draft = { row: row.number, fields: {}, notes: [] };
+    putAmounts(draft, row);
+    const problem = variants.isGroup(row) ? "group" : judgeRow(row, draft.fields);
+    if (problem && !isOnlyDoubt(problem)) return skipped(row, problem);
+    if (problem) draft.notes.push({ problem, said: "" });
+    putTexts(draft, row);
 
     const code = textAt(row, columns.sku);
     const sku = code ? readSku(code) : {};
     put(draft, "sku", sku, code);
     draft.product = sku.product;
-    if (!draft.product && !draft.fields.name)
-      return skipped(row, sku.problem === "repeatedSku" ? "repeated" : "nameless");
-
-    for (const field of NUMBER_FIELDS) {
-      const said = textAt(row, columns[field]);
-      if (said)
-        put(
-          draft,
-          field,
-          readAmount(row.cells[columns[field] as number] as Cell, field, mark, currency),
-          said,
-        );
-    }
-    return draft;
+    if (draft.product || draft.fields.name) return draft;
+    return skipped(row, sku.problem === "repeatedSku" ? "repeated" : "nameless");
   }
 
   const drafts: Draft[] = [];
-  await inSlices(table.rows, pace, (slice, start) =>
-    slice.forEach((row, at) => {
-      if (!variants.isContinuation(row)) drafts.push(readRow(row, table.rows[start + at - 1]));
-    }),
-  );
+  await inSlices(table.rows, pace, (slice) => {
+    for (const row of slice) if (!variants.isContinuation(row)) drafts.push(readRow(row));
+  });
   return drafts;
 }

@@ -20,7 +20,8 @@ export interface Names {
 
 export interface KnownShop {
   products: KnownProduct[];
-  findBySku(sku: string): KnownProduct | undefined;
+  /** The product that has this SKU or, if there is none, the SKU's key. */
+  identify(sku: string): KnownProduct | string;
   categories: Names;
   suppliers: Names;
 }
@@ -69,6 +70,9 @@ export async function knowShop(shop: ShopContents, pace: Pace): Promise<KnownSho
     }
   });
   // By its exact text first, since a shop from 1.0 may hold two SKUs with one key.
-  const findBySku: KnownShop["findBySku"] = (sku) => bySku.get(sku) ?? byKey.get(skuKey(sku));
-  return { products, findBySku, categories, suppliers };
+  function identify(sku: string): KnownProduct | string {
+    const key = skuKey(sku);
+    return bySku.get(sku) ?? byKey.get(key) ?? key;
+  }
+  return { products, identify, categories, suppliers };
 }

@@ -1,4 +1,10 @@
-import type { FieldColumns, FileRow, RowProblem } from "@/src/types/import";
+import type {
+  FieldColumns,
+  FileRow,
+  ImportField,
+  NumberField,
+  RowProblem,
+} from "@/src/types/import";
 import { NUMBER_FIELDS } from "@/src/utils/importFields";
 
 import { isFilled, textAt } from "../cells";
@@ -15,40 +21,70 @@ const REMARK_SIGNS = /^[#*(`=/-]|[.!?:]$|: |^(\S+ ){7}/;
 const REMARK_WORDS =
   /^(notes?|nb|nota|remarks?|remarque|hinweis|page|end of|all|please|remember)\b|\b(prices|precios|preços|prix|preise|prezzi|counted|checked|updated|exported|generated|printed on|vat)\b/i;
 
-/** `texts` are its name, category, SKU and supplier. A yoghurt may be called Total too. */
-function isTotal(row: FileRow, columns: FieldColumns, texts: string[]): boolean {
+// A file's own sum counts the fractions and negative quantities that are not stored.
+const SUM_TOLERANCE = 0.05;
+
+/** `texts` are its name, category, SKU and supplier. */
+function looksLikeTotal(row: FileRow, columns: FieldColumns, texts: string[]): boolean {
   const hasPrice = textAt(row, columns.unitPriceMinor) !== "";
-  if (texts.length > 1)
+  if (texts.length > 1) {
     return !hasPrice && !textAt(row, columns.sku) && TOTAL.test(textAt(row, columns.name));
+  }
   const [label = ""] = texts;
-  return (
-    TOTAL.test(label) ||
-    (columns.unitPriceMinor !== null && !hasPrice && TOTAL_OF_SOMETHING.test(label))
-  );
+  const lacksPrice = columns.unitPriceMinor !== null && !hasPrice;
+  return TOTAL.test(label) || (lacksPrice && TOTAL_OF_SOMETHING.test(label));
 }
 
-/** Why a row under the header is no product, if it is none. "bare" is a product that may be a remark. */
-export function judgeRow(
-  row: FileRow,
-  above: FileRow | undefined,
-  columns: FieldColumns,
-  width: number,
-): RowProblem | null {
-  if (row.cells.length > width && row.cells.slice(width).some(isFilled)) return "split";
-  const filledIn = (places: FieldColumns["name"][]): string[] =>
-    places.map((column) => textAt(row, column)).filter(Boolean);
-  const texts = filledIn([columns.name, columns.categoryName, columns.sku, columns.supplierName]);
-  if (isTotal(row, columns, texts)) return "total";
-
-  const isTitle = (field: keyof FieldColumns): boolean => {
+function isHeader(row: FileRow, columns: FieldColumns, texts: string[]): boolean {
+  function isTitle(field: ImportField): boolean {
     const text = textAt(row, columns[field]);
     return /^\D+$/.test(text) && fitOf(text)?.role === field;
-  };
-  if (NUMBER_FIELDS.some(isTitle) && texts.some((text) => fitOf(text)?.isExact)) return "header";
+  }
+  return NUMBER_FIELDS.some(isTitle) && texts.some((text) => fitOf(text)?.isExact);
+}
 
-  const name = textAt(row, columns.name);
-  const hasOnlyName = name !== "" && texts.length === 1 && row.cells.filter(isFilled).length === 1;
-  if (!hasOnlyName || NUMBER_FIELDS.every((field) => columns[field] === null)) return null;
-  const standsApart = above !== undefined && row.number > above.number + 1;
-  return standsApart || REMARK_SIGNS.test(name) || REMARK_WORDS.test(name) ? "remark" : "bare";
+/** These rows come in all the same. Any other problem skips its row. */
+export const isOnlyDoubt = (problem: RowProblem): boolean =>
+  problem === "bare" || problem === "namedTotal";
+
+/** Says of each row, from the top down, why it is or may be no product. */
+export function createRowJudge(
+  columns: FieldColumns,
+  width: number,
+): (row: FileRow, amounts: Partial<Record<NumberField, number | null>>) => RowProblem | null {
+  const units = { sinceTotal: 0, all: 0 };
+  let above = Infinity;
+
+  /** A yoghurt may be called Total too. It has a price, and a quantity that is no sum. */
+  function judgeTotal(quantity: number, hasPrice: boolean): RowProblem {
+    const isSum = Object.values(units).some(
+      (sum) => Math.abs(sum - quantity) <= sum * SUM_TOLERANCE,
+    );
+    return hasPrice && quantity > 0 && !isSum ? "namedTotal" : "total";
+  }
+
+  function judge(row: FileRow, quantity: number, hasPrice: boolean): RowProblem | null {
+    if (row.cells.length > width && row.cells.slice(width).some(isFilled)) return "split";
+    const texts = [columns.name, columns.categoryName, columns.sku, columns.supplierName]
+      .map((column) => textAt(row, column))
+      .filter(Boolean);
+    if (looksLikeTotal(row, columns, texts)) return judgeTotal(quantity, hasPrice);
+    if (isHeader(row, columns, texts)) return "header";
+
+    const name = textAt(row, columns.name);
+    const hasOnlyName =
+      name !== "" && texts.length === 1 && row.cells.filter(isFilled).length === 1;
+    if (!hasOnlyName || NUMBER_FIELDS.every((field) => columns[field] === null)) return null;
+    const standsApart = row.number > above + 1;
+    return standsApart || REMARK_SIGNS.test(name) || REMARK_WORDS.test(name) ? "remark" : "bare";
+  }
+
+  return (row, amounts) => {
+    const quantity = amounts.quantity ?? 0;
+    const problem = judge(row, quantity, Boolean(amounts.unitPriceMinor));
+    above = row.number;
+    units.sinceTotal = problem === "total" ? 0 : units.sinceTotal + quantity;
+    if (problem !== "total") units.all += quantity;
+    return problem;
+  };
 }

@@ -30,20 +30,23 @@ function restoreDigits(code: string, hasPoints: boolean): Reading<string> {
 /** Reads a column's filled cells from the top down, since a SKU goes to the first row that has it. */
 export function createSkuReader(
   samples: string[],
-  { findBySku }: KnownShop,
+  { identify }: KnownShop,
 ): (said: string) => SkuReading {
   const hasPoints = samples.every((sample) => WITH_POINT.test(sample));
   const used = new Set<KnownProduct | string>();
+  function claim(sku: string, identity = identify(sku)): SkuReading {
+    const isNew = typeof identity === "string";
+    if (isNew && countCharacters(sku) > PRODUCT_LIMITS.sku) return { problem: "longSku" };
+    if (used.has(identity)) return { problem: "repeatedSku" };
+    used.add(identity);
+    return isNew ? { value: sku } : { product: identity };
+  }
   return (said) => {
-    const { value, problem }: Reading<string> = findBySku(said)
-      ? { value: said }
-      : restoreDigits(cleanLine(cleanLine(said).replace(KEPT_AS_TEXT, "$1")), hasPoints);
-    if (!value) return { problem };
-    const product = findBySku(value);
-    if (!product && countCharacters(value) > PRODUCT_LIMITS.sku) return { problem: "longSku" };
-    const claim = product ?? skuKey(value);
-    if (used.has(claim)) return { problem: "repeatedSku" };
-    used.add(claim);
-    return { value: product?.line.sku ?? value, product };
+    const identity = identify(said);
+    // A SKU that the shop has is right as it stands, however odd it looks.
+    if (typeof identity !== "string") return claim(said, identity);
+    const code = cleanLine(cleanLine(said).replace(KEPT_AS_TEXT, "$1"));
+    const { value, problem } = restoreDigits(code, hasPoints);
+    return value ? claim(value, value === said ? identity : undefined) : { problem };
   };
 }
