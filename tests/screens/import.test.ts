@@ -134,14 +134,14 @@ test("Cancel works before the write, and Back does nothing during it", async () 
   await tap(/Import products/);
   delayStatements(/FROM products|INSERT INTO products/, 1000);
   await choose("Name\nTea");
-  expect(isShown("Checking the rows…")).toBe(true);
+  expect(screen.getByLabelText("Checking the rows…")).toBeOnTheScreen();
   await tap("Cancel");
   await wait(2000);
   await choose("Name\nMug");
   await wait(2000);
   await tap("Import");
   await pressHardwareBack();
-  expect(isShown("Storing the products…")).toBe(true);
+  expect(screen.getByLabelText("Storing the products…")).toBeOnTheScreen();
   expect(button("Name")).toBeDisabled();
   await wait(5000);
   expect([isShown("1 product imported"), products()[0].name]).toEqual([true, "Mug"]);
