@@ -273,5 +273,5 @@ test("the supplier picker offers None and no customers, and has search when long
   expect([isShown("None"), isShown("Buyer")]).toEqual([true, false]);
   await fill({ Search: "12" });
   await tap(/^Mill/, "Save");
-  expect(isShown("Mill 12")).toBe(true);
+  expect(button("Mill 12, Supplier")).toBeOnTheScreen();
 });
