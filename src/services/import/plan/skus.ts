@@ -1,5 +1,4 @@
 import { countCharacters } from "@/src/utils/characters";
-import { skuKey } from "@/src/utils/fold";
 import { PRODUCT_LIMITS } from "@/src/validations/product";
 
 import { cleanLine } from "../text";
