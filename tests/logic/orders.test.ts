@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { orderText } from "@/src/services/orderText";
 
@@ -42,7 +42,10 @@ test("what is on order counts as stock when suggesting, and an order changes no 
 });
 
 test("each supplier has a sheet of its own, which outlives the supplier", async () => {
-  await fillSheet(shop, shop.acme.id, [[shop.tea, 4]]);
+  await fillSheet(shop, shop.acme.id, [
+    [shop.tea, 4],
+    [shop.cider, 0],
+  ]);
   await fillSheet(shop, shop.brine.id);
   expect(await runningLow()).toEqual(["none 1"]);
   await shop.contacts.delete(shop.acme.id);

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { expectAllOrNothing } from "../support/faults";
 import { confirmSheet, fillSheet, stockGrocer } from "../support/sheets";

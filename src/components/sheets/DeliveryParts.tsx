@@ -10,7 +10,7 @@ import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
 import { ConfirmDialog } from "@/src/components/ui/dialogs/ConfirmDialog";
 import { TextField } from "@/src/components/ui/fields/TextField";
 import { useOpenOrders, useOrderReading } from "@/src/hooks/data/orders";
-import type { SheetDraft } from "@/src/hooks/data/sheets";
+import type { DraftProps } from "@/src/hooks/data/sheets";
 import { useOpen } from "@/src/hooks/ui/navigation";
 import type { Order } from "@/src/types/order";
 import { t } from "@/src/utils/i18n";
@@ -21,10 +21,6 @@ import { OrderRow } from "./OrderRow";
 
 // More would push the products out of reach.
 const ORDERS_AT_FIRST = 5;
-
-interface DraftProps {
-  draft: SheetDraft;
-}
 
 /** One tap fills the sheet from an order, as does arriving with an order's id. */
 function OpenOrders({ draft }: DraftProps): ReactElement {

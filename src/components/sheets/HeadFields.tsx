@@ -4,13 +4,9 @@ import { useStore } from "zustand";
 import { ContactPicker } from "@/src/components/contacts/ContactPicker";
 import { CategoryPicker } from "@/src/components/stock/CategoryPicker";
 import { PickerField } from "@/src/components/ui/fields/PickerField";
-import type { SheetDraft } from "@/src/hooks/data/sheets";
+import type { DraftProps } from "@/src/hooks/data/sheets";
 import type { ContactKind } from "@/src/types/contact";
 import { t } from "@/src/utils/i18n";
-
-interface DraftProps {
-  draft: SheetDraft;
-}
 
 function ContactField({ draft, kind }: DraftProps & { kind: ContactKind }): ReactElement {
   const chosen = useStore(draft.state, ({ head }) => head.contact);

@@ -4,12 +4,12 @@ import { useStore } from "zustand";
 
 import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
 import { Problem } from "@/src/components/ui/feedback/Problem";
-import type { SheetDraft } from "@/src/hooks/data/sheets";
+import type { DraftProps } from "@/src/hooks/data/sheets";
 import { t } from "@/src/utils/i18n";
 
 const MOST_SHOWN = 2;
 
-export function ScanMisses({ draft }: { draft: SheetDraft }): ReactElement | null {
+export function ScanMisses({ draft }: DraftProps): ReactElement | null {
   const misses = useStore(draft.state, (state) => state.misses);
   if (misses.length === 0) return null;
   const count = Math.max(0, misses.length - MOST_SHOWN);

@@ -6,15 +6,11 @@ import { AppButton } from "@/src/components/ui/buttons/AppButton";
 import { Problem } from "@/src/components/ui/feedback/Problem";
 import { BottomBar } from "@/src/components/ui/screens/BottomBar";
 import { AppText } from "@/src/components/ui/text/AppText";
-import { useProductCount, useSheetKeeping, type SheetDraft } from "@/src/hooks/data/sheets";
+import { useProductCount, useSheetKeeping, type DraftProps } from "@/src/hooks/data/sheets";
 import { useOpen } from "@/src/hooks/ui/navigation";
 import { t } from "@/src/utils/i18n";
 import { dotted } from "@/src/utils/lines";
 import { reviewProblem } from "@/src/validations/sheet";
-
-interface DraftProps {
-  draft: SheetDraft;
-}
 
 function CountProgress({ draft }: DraftProps): string {
   const counted = useStore(draft.state, (state) => state.inScope);

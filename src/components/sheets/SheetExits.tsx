@@ -4,15 +4,11 @@ import { useStore } from "zustand";
 
 import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
 import { ConfirmDialog } from "@/src/components/ui/dialogs/ConfirmDialog";
-import { useSheetDiscard, type SheetDraft } from "@/src/hooks/data/sheets";
+import { useSheetDiscard, type DraftProps } from "@/src/hooks/data/sheets";
 import { useLeave } from "@/src/hooks/ui/navigation";
 import { useExitGuard, type Exit } from "@/src/hooks/ui/useExitGuard";
 import { t } from "@/src/utils/i18n";
 import { inBackground } from "@/src/utils/logger";
-
-interface DraftProps {
-  draft: SheetDraft;
-}
 
 export function DiscardButton({ draft }: DraftProps): ReactElement | null {
   const isNew = useStore(draft.state, ({ status, filled }) => status === "new" && filled === 0);

@@ -1,7 +1,7 @@
 import type { ComponentType } from "react";
 
 import type { GlyphName } from "@/src/components/ui/text/Glyph";
-import type { SheetDraft } from "@/src/hooks/data/sheets";
+import type { DraftProps } from "@/src/hooks/data/sheets";
 import type { ContactKind } from "@/src/types/contact";
 import type { SheetKind, SheetReview } from "@/src/types/sheet";
 import { t } from "@/src/utils/i18n";
@@ -10,7 +10,7 @@ import { DeliveryHeader, NewProductButton } from "./DeliveryParts";
 import { CategoryField, CustomerField, SupplierField } from "./HeadFields";
 
 export type ReviewCard = "products" | "units" | "value" | "counted" | "differ" | "difference";
-type Part = ComponentType<{ draft: SheetDraft }>;
+type Part = ComponentType<DraftProps>;
 
 interface KindParts {
   glyph: GlyphName;

@@ -25,6 +25,10 @@ import { useWrite, type Write } from "./useWrite";
 
 export type { SheetDraft } from "@/src/services/sheetDraft";
 
+export interface DraftProps {
+  draft: SheetDraft;
+}
+
 const { sheets, orders } = repository;
 
 export function useUnfinishedKinds(): UseQueryResult<SheetKind[] | null> {

@@ -75,23 +75,24 @@ async function openSheet(sql: Sql, id: string): Promise<Sheet | null> {
   return { id, kind, head, lines, isStored: false };
 }
 
-function listUnfinished(sql: Sql): Promise<OrderStart[]> {
-  const products = "(SELECT count(*) FROM sheet_lines WHERE sheet_id = s.id)";
-  const fields = { sheetId: "s.id", supplier: HEAD.contact, products };
-  return selectRecords<OrderStart>(sql, fields, [`${UNFINISHED} ORDER BY s.rowid`]);
+async function unfinishedIds(sql: Sql): Promise<string[]> {
+  const found = await sql.getAllAsync<{ id: string }>(`SELECT id ${UNFINISHED} ORDER BY rowid`, []);
+  return found.map(({ id }) => id);
 }
 
 /** Null while the shop has no product to put on a sheet. */
 async function unfinishedKinds(sql: Sql): Promise<SheetKind[] | null> {
   if ((await countProducts(sql, null)) === 0) return null;
-  return (await listUnfinished(sql)).map(({ sheetId }) => kindOf(sheetId));
+  return (await unfinishedIds(sql)).map(kindOf);
 }
 
 async function readOrderBoard(sql: Sql): Promise<OrderBoard> {
-  const unfinished = (await listUnfinished(sql)).filter(
-    ({ sheetId }) => kindOf(sheetId) === "order",
-  );
-  const begun = new Set(unfinished.map(({ sheetId }) => sheetId));
+  const begun = new Set((await unfinishedIds(sql)).filter((id) => kindOf(id) === "order"));
+  const unfinished: OrderStart[] = [];
+  for (const sheetId of begun) {
+    const { head, totals } = await reviewSheet(sql, sheetId);
+    unfinished.push({ sheetId, supplier: head.contact, products: totals.products });
+  }
   const runningLow = (await suppliersRunningLow(sql)).filter(({ sheetId }) => !begun.has(sheetId));
   return { unfinished, runningLow, open: await listOpenOrders(sql) };
 }
