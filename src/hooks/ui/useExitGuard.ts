@@ -1,5 +1,5 @@
-import { usePreventRemove } from "expo-router";
-import { useEffect, useState } from "react";
+import { useNavigation, usePreventRemove } from "expo-router";
+import { useEffect, useEffectEvent, useState } from "react";
 
 export interface Exit {
   repeat(): void;
@@ -18,7 +18,17 @@ export function useExitGuard(
 ): ExitGuard {
   const [exit, setExit] = useState<Exit | null>(null);
   const go = (way: Exit): void => setExit((first) => first ?? way);
-  usePreventRemove(isUp && !exit, (way) => onHeld?.(way, go));
+  const hold = useEffectEvent((way: Exit) => onHeld?.(way, go));
+  const navigation = useNavigation();
+  usePreventRemove(isUp && !exit);
+  // The guard's own callback drops a way out if the guard falls before it has been reported.
+  useEffect(
+    () =>
+      navigation.addListener("removePrevented", ({ data }) =>
+        hold({ repeat: () => navigation.dispatch(data.action) }),
+      ),
+    [navigation],
+  );
   // In an effect, so that the guard is down by the time the screen goes.
   useEffect(() => exit?.repeat(), [exit]);
   return { isLeaving: exit !== null, go };
