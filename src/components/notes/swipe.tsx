@@ -14,30 +14,39 @@ const FAR_ENOUGH = 96;
 const SLOP = 16;
 
 interface TouchedRow {
-  setSwiping(isSwiping: boolean): void;
+  /** Null once the swipe is over. */
+  setShift(shift: number | null): void;
   onSwipe(): void;
 }
 
 class Swipe {
-  readonly shift = new Animated.Value(0);
+  private readonly shift = new Animated.Value(0);
   private touched: TouchedRow | null = null;
   private moving: TouchedRow | null = null;
+
+  constructor() {
+    this.shift.addListener(({ value }) => this.moving?.setShift(value));
+  }
 
   touch(row: TouchedRow): void {
     this.touched = row;
   }
 
   start(): void {
-    this.shift.setValue(0);
+    this.shift.stopAnimation();
     this.moving = this.touched;
-    this.moving?.setSwiping(true);
+    this.move(0);
+  }
+
+  move(distance: number): void {
+    this.shift.setValue(Math.min(0, distance));
   }
 
   end(isFarEnough: boolean): void {
     const row = this.moving;
     if (isFarEnough) row?.onSwipe();
     const back = Animated.timing(this.shift, { toValue: 0, duration: 200, useNativeDriver: false });
-    back.start(() => row?.setSwiping(false));
+    back.start(() => row?.setShift(null));
   }
 
   release(): void {
@@ -56,7 +65,7 @@ export function SwipeArea({ children }: PropsWithChildren): ReactElement {
     failOffsetY: [-SLOP, SLOP],
     testID: "swipe",
     onActivate: () => swipe.start(),
-    onUpdate: ({ translationX }) => swipe.shift.setValue(Math.min(0, translationX)),
+    onUpdate: ({ translationX }) => swipe.move(translationX),
     onDeactivate: ({ translationX, canceled }) =>
       swipe.end(!canceled && translationX < -FAR_ENOUGH),
     onFinalize: () => swipe.release(),
@@ -81,8 +90,9 @@ interface SwipeRowProps {
 /** A row that is deleted by a swipe to the left. A short swipe springs back. */
 export function SwipeRow({ onSwipe, children }: SwipeRowProps): ReactElement {
   const swipe = use(ListSwipe) as Swipe;
-  const [isSwiping, setSwiping] = useState(false);
-  const touch = (): void => swipe.touch({ setSwiping, onSwipe });
+  const [shift, setShift] = useState<number | null>(null);
+  const isSwiping = shift !== null;
+  const touch = (): void => swipe.touch({ setShift, onSwipe });
   return (
     // A phone reports the touch, and a browser the pointer. A browser only pans as the row allows.
     <View onTouchStart={touch} onPointerDown={touch} className="mb-2 web:touch-pan-y">
@@ -91,9 +101,7 @@ export function SwipeRow({ onSwipe, children }: SwipeRowProps): ReactElement {
           <Glyph name="trash-can-outline" color="canvas" />
         </View>
       )}
-      <Animated.View style={{ transform: [{ translateX: isSwiping ? swipe.shift : 0 }] }}>
-        {children(isSwiping)}
-      </Animated.View>
+      <View style={{ transform: [{ translateX: shift ?? 0 }] }}>{children(isSwiping)}</View>
     </View>
   );
 }
