@@ -46,12 +46,17 @@ async function withPoolFile<Result>(
 /** The app must have run in this profile, and be closed now. */
 export function readDatabase(context: BrowserContext): Promise<Buffer> {
   return withPoolFile(context, async (page) => {
-    const url = await page.evaluate<string>(`file.getFile().then((blob) => new Promise((done) => {
-      const reader = new FileReader();
-      reader.onload = () => done(reader.result);
-      reader.readAsDataURL(blob.slice(4096));
-    }))`);
-    return Buffer.from(url.slice(url.indexOf(",") + 1), "base64");
+    const size = await page.evaluate<number>("file.getFile().then((blob) => blob.size)");
+    const chunks: Buffer[] = [];
+    for (let start = 4096; start < size; start += CHUNK_BYTES) {
+      const url = await page.evaluate<string>(`file.getFile().then((blob) => new Promise((done) => {
+        const reader = new FileReader();
+        reader.onload = () => done(reader.result);
+        reader.readAsDataURL(blob.slice(${start}, ${start + CHUNK_BYTES}));
+      }))`);
+      chunks.push(Buffer.from(url.slice(url.indexOf(",") + 1), "base64"));
+    }
+    return Buffer.concat(chunks);
   });
 }
 

@@ -27,6 +27,7 @@ import { cachedFiles, disk, filesIn, installShop, offerFile, shopBytes } from ".
 import { openFullShop } from "../support/shop";
 import { addBulk, pageHolding, withBrokenRoot, withPageFilled } from "../support/spoil";
 
+const BACKUP_ROW = /Backup.*saved/;
 const DAY = 86_400_000;
 const DAMAGED = "The data file is damaged";
 const handedOver = () =>
@@ -53,7 +54,7 @@ test("Save backup shares one file, which counts only once the owner says that it
   await stockTools({});
   await launch("/more");
   jest.setSystemTime(new Date(2031, 0, 4, 9, 5));
-  await tap(/^Backup.*No backup saved yet/);
+  await tap(/Backup.*No backup saved yet/);
   expect(isShown(/contacts and notes. It is not encrypted/)).toBe(true);
   await tapQuickly("Save backup", 2);
   expect(handedOver().map(([name]) => name)).toEqual(["stock-backup-20310104-0905.db"]);
@@ -65,7 +66,7 @@ test("Save backup shares one file, which counts only once the owner says that it
   expect([isShown(/^Could not make the backup/), device.handedOver.length]).toEqual([true, 1]);
   device.isDiskFull = false;
   await tap("Save backup", "Yes", "Back");
-  expect(button(/^Backup.*Last saved: Today, 09:05/)).toBeOnTheScreen();
+  expect(button(/Backup.*Last saved: Today, 09:05/)).toBeOnTheScreen();
 });
 
 test("a restore is previewed, and then every screen follows and no old Undo is left", async () => {
@@ -73,7 +74,7 @@ test("a restore is previewed, and then every screen follows and no old Undo is l
   await launch();
   await openTab("More");
   offerFile("mine.db", await otherShop());
-  await tap(/^Backup/, "Restore from file");
+  await tap(BACKUP_ROW, "Restore from file");
   expect(screen.getByLabelText("Backup: €6.250, 1 product, 1 contact, 1 note")).toBeOnTheScreen();
   expect(screen.getByLabelText("Now: $25.00, 2 products, 0 contacts, 0 notes")).toBeOnTheScreen();
 
@@ -91,7 +92,7 @@ test("a restore is previewed, and then every screen follows and no old Undo is l
   expect(button(/^Spare/)).toBeOnTheScreen();
 
   await openTab("More");
-  await tap(/^Backup/, /Before a restore/, "Restore");
+  await tap(BACKUP_ROW, /Before a restore/, "Restore");
   expect(stored("SELECT name FROM categories")).toEqual([{ name: "Tools" }]);
   expect(cachedFiles()).toEqual([]);
 });
@@ -133,7 +134,7 @@ test("only Android offers a folder, and says when it stops working", async () =>
   await stockTools({});
   await launch("/more");
   await wait(1000);
-  await tap(/^Backup/);
+  await tap(BACKUP_ROW);
   expect(isShown("Daily copy to a folder")).toBe(Platform.OS === "android");
   if (Platform.OS !== "android") return;
 
@@ -148,12 +149,7 @@ test("only Android offers a folder, and says when it stops working", async () =>
   await act(() => repository.categories.insert("Paint"));
   await wait(3000);
   expect([filesIn(folder).length, isShown(/could not be put in this folder/)]).toEqual([1, true]);
-  await tap(
-    "Back",
-    /^Backup.*Folder copy has stopped/,
-    /^Daily copy to a folder.*Shop/,
-    "Turn off",
-  );
+  await tap("Back", /Backup.*Folder copy has stopped/, /^Daily copy to a folder.*Shop/, "Turn off");
   expect(isShown(/could not be put in this folder/)).toBe(false);
 });
 
@@ -170,7 +166,7 @@ test("a file that cannot be opened can be saved as it is, and replaced by the ne
   await tap("Restore");
   expect(button(/^Tools/)).toBeOnTheScreen();
   await openTab("More");
-  await tap(/^Backup/, /Damaged file, set aside/);
+  await tap(BACKUP_ROW, /Damaged file, set aside/);
   expect(handedOver().map(([, bytes]) => bytes.equals(damaged))).toEqual([true, true]);
 });
 

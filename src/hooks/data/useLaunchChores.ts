@@ -8,6 +8,8 @@ import { repository } from "@/src/services/repository";
 import { withdrawUndo } from "@/src/stores/toast";
 import { inBackground } from "@/src/utils/logger";
 
+import { useNoteExpiry } from "./deletedNotes";
+
 /** Housekeeping once a launch. If it fails, the next launch tries again. */
 export function useLaunchChores(): void {
   useEffect(() => {
@@ -15,6 +17,7 @@ export function useLaunchChores(): void {
     inBackground("storage", requestLastingStorage());
     inBackground("file", prepareScratch());
   }, []);
+  useNoteExpiry();
   useEffect(() => startCare(), []);
   // An Undo belongs to the shop in which it was offered.
   useEffect(() => repository.onCommit((change) => change === "file" && withdrawUndo()), []);

@@ -9,7 +9,7 @@ import { tellsOfDamage } from "../database/faults";
 import { hasLooseRows, isSound } from "../database/health";
 import { migrations } from "../database/migrations";
 import { APPLICATION_ID } from "../database/migrations/002-runAShop/backups";
-import { prepareFile, readFileFacts } from "../database/prepare";
+import { prepareFile } from "../database/prepare";
 import { compareSchema } from "../database/schema";
 import { openScratch, type Scratch } from "../device/scratch";
 import { readStart, type StoredFile } from "../device/storedFiles";
@@ -52,9 +52,8 @@ async function judge(scratch: Scratch): Promise<Candidate> {
   const { connection } = scratch;
   const flaw = await flawInDatabase(connection);
   if (flaw) throw refusal(flaw);
-  const { version } = await readFileFacts(connection);
   if (!(await isSound(connection)) || (await hasLooseRows(connection))) throw refusal("damaged");
-  await prepareFile(connection, version);
+  await prepareFile(connection);
   const madeAt = (await takeStamp(connection)) ?? (await readLastEditTime(connection));
   return { ...scratch, madeAt, summary: await readSummary(connection) };
 }

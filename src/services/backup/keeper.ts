@@ -11,8 +11,8 @@ import { migrations } from "../database/migrations";
 import type { FileFacts } from "../database/prepare";
 import { removeFile, storedNames, storeFile } from "../device/storedFiles";
 
-import { dropOldCopies, listCopies } from "./shelf";
-import { keepInTurn, snapshotInTurn, using } from "./snapshot";
+import { dropCopy, dropOldCopies, listCopies } from "./shelf";
+import { keep, requireSound, snapshotInTurn, using } from "./snapshot";
 
 /** While this file is there, the shop opens only after a full check. */
 export const DAMAGE_MARK = "damaged";
@@ -44,11 +44,29 @@ async function examine(connection: Connection): Promise<"sound" | "mended"> {
   return wasSound ? "sound" : "mended";
 }
 
-/** A migration would build on damage, so the file is checked even where no copy of it fits. */
-async function copyBeforeMigration(connection: Connection): Promise<void> {
-  const copy = (): Promise<unknown> => keepInTurn(connection, "migration").catch(logFileFailure);
-  if (!(await copy()) && (await examine(connection)) === "mended") await copy();
-  await dropOldCopies();
+/** The copy is checked and kept while the migration runs, which commits only once it has been. */
+function migrateBesideCopy(connection: Connection): Promise<void> {
+  return using(snapshotInTurn(connection), async (snapshot) => {
+    const keeping = requireSound(snapshot).then(() =>
+      keep(snapshot, "migration").catch(logFileFailure),
+    );
+    const migrating = prepareFile(connection, keeping);
+    await Promise.allSettled([keeping, migrating]);
+    const copy = await keeping;
+    // An upgrade that fails at every start must not fill the disk with copies.
+    await migrating.then(dropOldCopies, () => copy && dropCopy(copy));
+    return migrating;
+  });
+}
+
+async function upgrade(connection: Connection): Promise<void> {
+  try {
+    await migrateBesideCopy(connection);
+  } catch (error) {
+    logFileFailure(error);
+    // With no room, the migration goes ahead without its copy, but never without a check.
+    if ((await examine(connection)) === "mended") await migrateBesideCopy(connection);
+  }
 }
 
 async function admit(connection: Connection, { version, pages }: FileFacts): Promise<void> {
@@ -65,7 +83,7 @@ async function admit(connection: Connection, { version, pages }: FileFacts): Pro
   }
   if (version < migrations.length) {
     openingJob.setState("upgrading");
-    await copyBeforeMigration(connection);
+    await upgrade(connection);
   }
 }
 

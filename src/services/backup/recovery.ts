@@ -1,6 +1,7 @@
 // The ways on from a damaged file. None of them needs the shop's connection.
 import type { KeptCopy, Salvage } from "@/src/types/backup";
 import type { ExportOutcome } from "@/src/types/export";
+import { bytesOf } from "@/src/utils/bytes";
 import { Refusal } from "@/src/utils/errors";
 import { t } from "@/src/utils/i18n";
 import { logFailure } from "@/src/utils/logger";
@@ -48,7 +49,7 @@ export function recoverFrom(candidate: Candidate): Promise<void> {
 }
 
 export function startEmpty(): Promise<void> {
-  return replaceDamagedFile((connection) => prepareFile(connection, 0));
+  return replaceDamagedFile(prepareFile);
 }
 
 /** A recovery that was cut short has set it aside already. */
@@ -61,7 +62,7 @@ async function damagedFile(): Promise<StoredFile> {
 /** Hands over, byte for byte, the file that was set aside or else the one that will not open. */
 export async function saveDamagedFile(aside: KeptCopy | null): Promise<ExportOutcome> {
   const file = await (aside ? fileOfCopy(aside) : damagedFile());
-  return handOver(file, "damaged", aside?.madeAt ?? timestamp());
+  return handOver(await bytesOf(file), "damaged", aside?.madeAt ?? timestamp());
 }
 
 export async function readWhatIsLeft(): Promise<Salvage> {

@@ -3,17 +3,26 @@ import { Refusal } from "@/src/utils/errors";
 import { t } from "@/src/utils/i18n";
 import { logFailure } from "@/src/utils/logger";
 
+import type { Connection } from "../database/connection";
 import type { Task, Turn } from "../database/database";
 import { tellsOfDamage } from "../database/faults";
 import { repository } from "../repository";
 
 import { dropCopy, dropOldCopies } from "./shelf";
-import { keepInTurn } from "./snapshot";
+import { keep, requireSound, snapshotInTurn, using } from "./snapshot";
 
 interface Guarded<Result> {
   result: Result;
   /** The shop just before the change. */
   copy: KeptCopy;
+}
+
+/** Rejects as "damaged" if the copy fails its check. */
+function keepInTurn(connection: Connection, reason: CopyReason): Promise<KeptCopy> {
+  return using(snapshotInTurn(connection), async (snapshot) => {
+    await requireSound(snapshot);
+    return keep(snapshot, reason);
+  });
 }
 
 function refuseWithoutCopy(error: unknown): never {

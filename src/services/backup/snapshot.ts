@@ -63,11 +63,3 @@ export async function keep(snapshot: Snapshot, reason: CopyReason): Promise<Kept
   const summary = await readSummary(connection);
   return shelve(await snapshot.file(), { reason, madeAt, changedAt, summary });
 }
-
-/** For a task that holds the queue. Rejects as "damaged" if the copy fails its check. */
-export function keepInTurn(connection: Connection, reason: CopyReason): Promise<KeptCopy> {
-  return using(snapshotInTurn(connection), async (snapshot) => {
-    await requireSound(snapshot);
-    return keep(snapshot, reason);
-  });
-}

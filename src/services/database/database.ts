@@ -18,8 +18,8 @@ export interface Turn {
   /** Differs between two turns if the file may have been written to between them. */
   writesBegun: number;
   write<Result>(task: Task<Result>): Promise<Result>;
-  /** `fill` must be all or nothing. */
-  replace(fill: (connection: Connection) => Promise<void>): Promise<void>;
+  /** For a change of the whole file. `fill` must be all or nothing. */
+  rewrite(fill: (connection: Connection) => Promise<void>): Promise<void>;
 }
 
 /** Looks after a file that outlasts the app. Both calls reject as "damaged" if it is unfit for use. */
@@ -70,7 +70,7 @@ export function createDatabase(
     try {
       const facts = await readFileFacts(connection);
       await keeper?.admit(connection, facts);
-      await prepareFile(connection, facts.version);
+      await prepareFile(connection);
       return connection;
     } catch (error) {
       await connection.closeAsync().catch(() => undefined);
@@ -98,7 +98,7 @@ export function createDatabase(
     writesBegun,
     write: (task) =>
       commit("write", () => inTransaction(connection, () => task(sqlOn(connection, newId)))),
-    replace: (fill) => commit("file", () => fill(connection)),
+    rewrite: (fill) => commit("file", () => fill(connection)),
   });
 
   async function examine(connection: Connection): Promise<boolean> {

@@ -7,6 +7,7 @@ export async function migrate(
   connection: Connection,
   version: number,
   migrations: Migration[],
+  goAhead?: Promise<unknown>,
 ): Promise<void> {
   // With them on, rebuilding a table deletes the rows that refer to it. No transaction can set this.
   await connection.execAsync("PRAGMA foreign_keys = OFF");
@@ -17,6 +18,7 @@ export async function migrate(
         throw new Error("A migration left a row that refers to nothing");
       }
       await connection.execAsync(`PRAGMA user_version = ${migrations.length}`);
+      await goAhead;
     });
   } finally {
     await connection.execAsync("PRAGMA foreign_keys = ON");

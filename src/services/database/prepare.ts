@@ -1,7 +1,6 @@
 import { StorageError } from "@/src/utils/errors";
-import { logFailure } from "@/src/utils/logger";
 
-import type { Connection } from "./connection";
+import { readPragma, type Connection } from "./connection";
 import { migrate } from "./migrate";
 import { migrations } from "./migrations";
 
@@ -31,8 +30,11 @@ export async function readFileFacts(connection: Connection): Promise<FileFacts> 
   return facts;
 }
 
-/** Makes a file ready to be written to, and brings it up to date. */
-export async function prepareFile(connection: Connection, version: number): Promise<void> {
+/** Makes a file ready for writes, and migrates it. The migration commits only after `goAhead`. */
+export async function prepareFile(
+  connection: Connection,
+  goAhead?: Promise<unknown>,
+): Promise<void> {
   // A rollback journal works on every platform and leaves all data in the one file.
   // secure_delete overwrites what is deleted, which would otherwise travel on in every backup.
   await connection.execAsync(`
@@ -40,9 +42,6 @@ export async function prepareFile(connection: Connection, version: number): Prom
     PRAGMA synchronous = FULL;
     PRAGMA secure_delete = ON;
   `);
-  if (version < migrations.length) await migrate(connection, version, migrations);
-  if (version === 1) {
-    // That version ran without secure_delete, so its unused space still holds deleted text.
-    await connection.execAsync("VACUUM").catch((error: unknown) => logFailure("storage", error));
-  }
+  const version = await readPragma<number>(connection, "user_version");
+  if (version < migrations.length) await migrate(connection, version, migrations, goAhead);
 }

@@ -10,6 +10,7 @@ import type { StoredFile } from "./storedFiles";
 export interface Scratch {
   connection: Connection;
   file(): Promise<StoredFile>;
+  bytes(): Promise<Uint8Array<ArrayBuffer>>;
   /** Replaces all that `shop` holds, in one transaction. */
   copyInto(shop: Connection): Promise<void>;
   discard(): Promise<void>;
@@ -35,6 +36,7 @@ export async function openScratch(source: StoredFile): Promise<Scratch> {
     return {
       connection,
       file: async () => file,
+      bytes: () => file.bytes(),
       copyInto: (shop) =>
         backupDatabaseAsync({ sourceDatabase: connection, destDatabase: shop as SQLiteDatabase }),
       discard: () => connection.closeAsync().finally(() => folder.delete()),

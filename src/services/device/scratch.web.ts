@@ -2,8 +2,6 @@
 // Scratch copies live in a worker of their own.
 import { backupDatabaseAsync, deserializeDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 
-import { bytesOf } from "@/src/utils/bytes";
-
 import type { Connection, SqlValue } from "../database/connection";
 
 import type { Scratch } from "./scratch";
@@ -14,7 +12,10 @@ let worker: Worker | undefined;
 let opened = 0;
 
 function startWorker(): Worker {
-  return (worker ??= new Worker(new URL("./scratchWorker.web", window.location.href)));
+  worker ??= new Worker(new URL("./scratchWorker.web", window.location.href));
+  // It could not be loaded, so the next use tries again.
+  worker.onerror = () => (worker = undefined);
+  return worker;
 }
 
 /** Loads the worker now, since it could not be loaded offline. */
@@ -23,14 +24,17 @@ export async function prepareScratch(): Promise<void> {
 }
 
 function ask<Result>(call: keyof ScratchCalls, ...input: unknown[]): Promise<Result> {
+  const asked = startWorker();
   return new Promise((resolve, reject) => {
     const { port1, port2 } = new MessageChannel();
     port1.onmessage = ({ data }: MessageEvent<ScratchAnswer>) => {
       port1.close();
+      asked.removeEventListener("error", reject);
       if ("error" in data) reject(data.error);
       else resolve(data.result as Result);
     };
-    startWorker().postMessage({ call, input }, [port2]);
+    asked.addEventListener("error", reject);
+    asked.postMessage({ call, input }, [port2]);
   });
 }
 
@@ -38,6 +42,7 @@ export async function openScratch(source: Blob): Promise<Scratch> {
   const id = opened++;
   await ask("open", id, source);
   const file = (): Promise<StoredFile> => ask("file", id);
+  const bytes = (): Promise<Uint8Array<ArrayBuffer>> => ask("bytes", id);
   const connection: Connection = {
     execAsync: (sql) => ask("exec", id, sql),
     runAsync: (sql, params) => ask("select", id, sql, params, Infinity),
@@ -47,12 +52,12 @@ export async function openScratch(source: Blob): Promise<Scratch> {
     closeAsync: () => ask("close", id),
   };
   async function copyInto(shop: Connection): Promise<void> {
-    const sourceDatabase = await deserializeDatabaseAsync(await bytesOf(await file()));
+    const sourceDatabase = await deserializeDatabaseAsync(await bytes());
     try {
       await backupDatabaseAsync({ sourceDatabase, destDatabase: shop as SQLiteDatabase });
     } finally {
       await sourceDatabase.closeAsync();
     }
   }
-  return { connection, file, copyInto, discard: connection.closeAsync };
+  return { connection, file, bytes, copyInto, discard: connection.closeAsync };
 }

@@ -6,6 +6,8 @@ const engine = initSqlJs({ locateFile: () => engineUrl });
 const databases = new Map<number, Database>();
 
 const database = (id: number): Database => databases.get(id) as Database;
+const bytes = (id: number): Uint8Array<ArrayBuffer> =>
+  database(id).export() as Uint8Array<ArrayBuffer>;
 
 const calls = {
   async open(id: number, source: Blob): Promise<void> {
@@ -24,7 +26,8 @@ const calls = {
       statement.free();
     }
   },
-  file: (id: number): Blob => new Blob([database(id).export() as Uint8Array<ArrayBuffer>]),
+  file: (id: number): Blob => new Blob([bytes(id)]),
+  bytes,
   close(id: number): void {
     database(id).close();
     databases.delete(id);
@@ -38,7 +41,8 @@ type Request = MessageEvent<{ call: keyof ScratchCalls; input: never[] }>;
 self.onmessage = async ({ data: { call, input }, ports: [port] }: Request) => {
   const run: (...input: never[]) => unknown = calls[call];
   try {
-    port?.postMessage({ result: await run(...input) });
+    const result = await run(...input);
+    port?.postMessage({ result }, result instanceof Uint8Array ? [result.buffer] : []);
   } catch (error) {
     port?.postMessage({ error });
   }

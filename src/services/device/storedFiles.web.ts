@@ -23,7 +23,8 @@ export function fileOf(picked: DocumentPickerAsset): File {
 export async function shopFile(): Promise<File> {
   for await (const handle of (await folder(POOL)).values()) {
     const file = await (handle as FileSystemFileHandle).getFile();
-    if ((await file.slice(0, POOL_HEADER_BYTES).text()).startsWith(`/${SHOP_FILE}\0`)) {
+    const header = await file.slice(0, POOL_HEADER_BYTES).text();
+    if (header.startsWith(`/${SHOP_FILE}\0`)) {
       const { lastModified } = file;
       return new File([file.slice(POOL_HEADER_BYTES)], SHOP_FILE, { lastModified });
     }

@@ -1,5 +1,6 @@
 import type { Connection } from "../database/connection";
 import { createDatabase, type Database, type Keeper } from "../database/database";
+import { clearLeftovers } from "../database/leftovers";
 
 import { backupSteps } from "./backups";
 import { categorySteps } from "./categories";
@@ -40,5 +41,11 @@ export function createRepository(
 ): Repository {
   const database = createDatabase(connect, newId, keeper);
   const calls = Object.entries(ENTITIES).map(([name, steps]) => [name, callsOf(database, steps)]);
-  return { ...database, ...Object.fromEntries(calls) };
+  const shop: Repository = { ...database, ...Object.fromEntries(calls) };
+  // Not part of the step, since VACUUM cannot run in a transaction. If it fails, the next one tries.
+  async function deleteForever(id: string): Promise<void> {
+    await shop.notes.deleteForever(id);
+    await Promise.allSettled([database.inOneTurn(clearLeftovers)]);
+  }
+  return { ...shop, notes: { ...shop.notes, deleteForever } };
 }
