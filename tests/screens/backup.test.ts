@@ -93,6 +93,7 @@ test("a restore is previewed, and then every screen follows and no old Undo is l
 
   await openTab("More");
   await tap(BACKUP_ROW, /Before a restore/, "Restore");
+  await wait(100);
   expect(stored("SELECT name FROM categories")).toEqual([{ name: "Tools" }]);
   expect(cachedFiles()).toEqual([]);
 });

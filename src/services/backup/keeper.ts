@@ -8,7 +8,7 @@ import type { Connection } from "../database/connection";
 import type { Keeper } from "../database/database";
 import { isSound, looksSound, rebuildIndexes } from "../database/health";
 import { migrations } from "../database/migrations";
-import type { FileFacts } from "../database/prepare";
+import { prepareFile, type FileFacts } from "../database/prepare";
 import { removeFile, storedNames, storeFile } from "../device/storedFiles";
 
 import { dropCopy, dropOldCopies, listCopies } from "./shelf";
