@@ -1,4 +1,5 @@
 import { read, utils } from "@e965/xlsx";
+import { act } from "expo-router/testing-library";
 
 import {
   button,
@@ -9,6 +10,7 @@ import {
   launch,
   openTab,
   pressHardwareBack,
+  repository,
   screen,
   stockTools,
   stored,
@@ -90,6 +92,14 @@ test("the owner settles a column and the decimal mark, moves a column and leaves
   expect(stored("SELECT cost_minor AS cost, c.name FROM products, categories c")).toEqual([
     { cost: null, name: "Uncategorised" },
   ]);
+});
+
+test("the preview follows a write that lands while it is open", async () => {
+  const [hammer] = await stockTools({});
+  await preview("Name,Qty\nHammer,4");
+  await act(() => repository.products.adjustStock(hammer.id, -1));
+  await wait();
+  expect(isShown(/^Hammer has 3 in the shop and 4 in the file/)).toBe(true);
 });
 
 test("another sheet of a workbook can be chosen", async () => {

@@ -15,7 +15,7 @@ import type { FileTable, ImportChoices, ImportPlan, ImportTally } from "@/src/ty
 import { t } from "@/src/utils/i18n";
 import { Cancelled, createPace } from "@/src/utils/pacing";
 
-import { recordKey } from "./cache";
+import { cache, recordKey } from "./cache";
 import { useWrite, type Write, type WriteState } from "./useWrite";
 
 export interface OpenFile {
@@ -44,6 +44,12 @@ interface FileReading extends Progressing, Pick<WriteState, "error"> {
   cancel(): void;
 }
 
+const contentsQuery = {
+  queryKey: recordKey("import"),
+  queryFn: () => repository.imports.contents(),
+  structuralSharing: false,
+};
+
 function unlessCancelled(error: unknown): null {
   if (error instanceof Cancelled) return null;
   throw error;
@@ -54,6 +60,8 @@ export function useImportFile(): FileReading {
   const [share, setShare] = useState<number | null>(null);
   const stopper = useRef<AbortController>(null);
   useEffect(() => () => stopper.current?.abort(), []);
+  // The shop is read while the owner picks a file. A plan reads it again only after a commit.
+  useQuery({ ...contentsQuery, enabled: (query) => query.state.data === undefined });
 
   async function read(picked: PickedFile, sheet?: number): Promise<OpenFile> {
     stopper.current = new AbortController();
@@ -93,7 +101,7 @@ export function useImportPlan(
       setShare(0);
       return planImport(
         table,
-        await repository.imports.contents(),
+        await cache.fetchQuery(contentsQuery),
         choices,
         createPace(setShare, signal),
       );

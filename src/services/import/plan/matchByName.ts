@@ -70,7 +70,7 @@ function pairOff({ drafts, products }: Namesakes, editOf: EditOf): void {
       firstFree(alike) ?? alike.products.find((held) => giveUnchanged(holders.get(held) as Draft)),
     );
   }
-  for (const draft of drafts) if (giveUnchanged(draft)) searched.clear();
+  for (const draft of drafts) if (!draft.fields.sku && giveUnchanged(draft)) searched.clear();
 
   // A row that names a category has fewer products to choose from, so it goes first.
   const placed = drafts.filter(({ fields }) => fields.categoryName);
