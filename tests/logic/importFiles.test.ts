@@ -136,8 +136,10 @@ test("quoted line breaks survive the slices that a long file is read in", async 
     `P${index}`,
     `a "b",\n${"c".repeat(index % 70)}`,
   ]);
-  const text = rows.map(([name, about]) => `${name},"${about.replaceAll('"', '""')}"`).join("\r\n");
-  const table = await tableOf(`Name,Description\r\n${text}`);
+  const text = rows
+    .map(([name, about]) => `${name},"${about.replaceAll('"', '""')}"`.padEnd(200))
+    .join("\r\n");
+  const table = await tableOf(`Name,Description\r\n${text}\r\n`);
   expect(table.rows).toEqual(rows.map((cells, index) => ({ number: index + 2, cells })));
 });
 

@@ -141,8 +141,8 @@ test("without room for the safety copy, or if the write fails, nothing is stored
 
 test("Cancel works before the write, and Back does nothing during it", async () => {
   await launch("/more");
+  delayStatements(/p\.seq > \?|INSERT INTO products/, 1000);
   await tap(/Import products/);
-  delayStatements(/FROM products|INSERT INTO products/, 1000);
   await choose("Name\nTea");
   expect(screen.getByLabelText("Checking the rows…")).toBeOnTheScreen();
   await tap("Cancel");
