@@ -95,7 +95,7 @@ function refuseUndo(error: unknown): never {
 }
 
 /** Writes the opposite movements, at the prices and costs of those that they reverse. */
-export async function undoEntry(sql: Sql, id: string): Promise<void> {
+async function undoEntry(sql: Sql, id: string): Promise<void> {
   const entry = await sql.getFirstAsync<EntryHead & { seq: number; isUndone: number }>(
     `SELECT seq, scale, contact_id AS contactId, coalesce(origin_id, id) AS originId,
        undo_depth + 1 AS undoDepth, ${IS_UNDONE} AS isUndone
