@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 
 import { TabBar, TABS } from "@/src/components/shell/TabBar";
 
+export const unstable_settings = { anchor: "(1-stock)" };
+
 const OPTIONS = { headerShown: false };
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 

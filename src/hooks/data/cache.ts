@@ -45,5 +45,7 @@ async function makeStale(query: Query): Promise<void> {
 // The one refresh rule: the screen in front reads again now, and a covered one when it is shown.
 repository.onCommit(() => {
   withdrawFailure();
-  for (const query of cache.getQueryCache().getAll()) inBackground("task", makeStale(query));
+  // Newest first: those are the reads that the owner is waiting for.
+  for (const query of cache.getQueryCache().getAll().reverse())
+    inBackground("task", makeStale(query));
 });

@@ -9,6 +9,7 @@ import { accept } from "@/src/validations/fields";
 
 import type { Sql } from "../database/connection";
 
+import { joinHalves } from "./amounts";
 import { openMonth } from "./months";
 import { matching, readPage } from "./paging";
 import { selectRecords } from "./records";
@@ -37,7 +38,7 @@ const NAME_ORDER = ["sort_key", "name_key"];
 const NO_STOCK: Totals = { productCount: 0, units: 0, lowCount: 0, valueMinor: 0n };
 
 function toCategory({ high, low, ...category }: CategoryRow): Category {
-  return { ...category, valueMinor: BigInt(high) * 1_000_000_000n + BigInt(low) };
+  return { ...category, valueMinor: joinHalves([high, low]) };
 }
 
 function addTotals(sum: Totals, more: Totals): Totals {

@@ -11,7 +11,7 @@ export function joinClauses(clauses: Clause[], separator: string): Clause {
   return [source, ...clauses.flatMap(([, ...params]) => params)];
 }
 
-/** `rest` is the statement from FROM on. Each value that leaves SQLite costs, so a record is one. */
+/** `rest` is the statement from FROM on. Each value that leaves SQLite costs, so all leave as one. */
 export async function selectRecords<Row>(
   sql: Sql,
   fields: Fields<Row>,
@@ -21,9 +21,9 @@ export async function selectRecords<Row>(
     joinClauses([[`'${name}'`], typeof value === "string" ? [value] : value], ", "),
   );
   const [object, ...params] = joinClauses(pairs, ", ");
-  const found = await sql.getAllAsync<{ record: string }>(
-    `SELECT json_object(${object}) AS record ${rest}`,
+  const found = await sql.getFirstAsync<{ records: string | null }>(
+    `SELECT group_concat(record) AS records FROM (SELECT json_object(${object}) AS record ${rest})`,
     [...params, ...restParams],
   );
-  return found.map(({ record }) => JSON.parse(record) as Row);
+  return JSON.parse(`[${found?.records ?? ""}]`) as Row[];
 }
