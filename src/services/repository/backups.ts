@@ -3,20 +3,19 @@ import type { ShopSummary } from "@/src/types/backup";
 
 import type { Statements } from "../database/connection";
 
-type SummaryRow = Omit<ShopSummary, "valueMinor"> & { high: string; low: string };
+import { joinHalves, sumOfHalves } from "./amounts";
 
 const RECORDS = ["categories", "products", "contacts", "notes"];
 
 export async function readSummary(sql: Statements): Promise<ShopSummary> {
-  const { high, low, ...summary } = (await sql.getFirstAsync<SummaryRow>(
+  const summary = (await sql.getFirstAsync<ShopSummary>(
     `SELECT currency_symbol AS currencySymbol, decimals,
        ${RECORDS.map((table) => `(SELECT count(*) FROM ${table}) AS ${table}`)},
-       (SELECT CAST(coalesce(sum(value_high), 0) AS TEXT) FROM categories) AS high,
-       (SELECT CAST(coalesce(sum(value_low), 0) AS TEXT) FROM categories) AS low
+       (SELECT ${sumOfHalves("value_high", "value_low")} FROM categories) AS valueMinor
      FROM settings`,
     [],
-  )) as SummaryRow;
-  return { ...summary, valueMinor: String(BigInt(high) * 1_000_000_000n + BigInt(low)) };
+  )) as ShopSummary;
+  return { ...summary, valueMinor: String(joinHalves(JSON.parse(summary.valueMinor))) };
 }
 
 async function readTime(sql: Statements, source: string): Promise<string | null> {
