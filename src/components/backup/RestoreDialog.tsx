@@ -8,8 +8,8 @@ import { AppText } from "@/src/components/ui/text/AppText";
 import { useRestore, type RestoreSource } from "@/src/hooks/data/restore";
 import { t } from "@/src/utils/i18n";
 
-import { ShopComparison } from "./ShopComparison";
 import { JobState } from "./JobState";
+import { ShopComparison } from "./ShopComparison";
 
 interface RestoreDialogProps {
   source: RestoreSource;
