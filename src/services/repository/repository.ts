@@ -43,9 +43,13 @@ export function createRepository(
   const calls = Object.entries(ENTITIES).map(([name, steps]) => [name, callsOf(database, steps)]);
   const shop: Repository = { ...database, ...Object.fromEntries(calls) };
   // Not part of the step, since VACUUM cannot run in a transaction. If it fails, the next one tries.
-  async function deleteForever(id: string): Promise<void> {
-    await shop.notes.deleteForever(id);
+  async function clear(): Promise<void> {
     await Promise.allSettled([database.inOneTurn(clearLeftovers)]);
   }
-  return { ...shop, notes: { ...shop.notes, deleteForever } };
+  const notes: Repository["notes"] = {
+    ...shop.notes,
+    deleteForever: (id) => shop.notes.deleteForever(id).then(clear),
+    deleteExpired: () => shop.notes.deleteExpired().then(clear),
+  };
+  return { ...shop, notes };
 }
