@@ -1,6 +1,6 @@
 import initSqlJs, { type Database } from "sql.js";
 
-import type { Connection, SqlValue } from "../src/services/database/connection";
+import type { ShopConnection, SqlValue } from "../src/services/database/connection";
 
 const engine = initSqlJs();
 
@@ -46,7 +46,7 @@ export function selectAll<Row>(
 export function connectTo(
   file: Database,
   before?: (source: string, params: SqlValue[]) => Promise<void> | void,
-): Connection {
+): ShopConnection {
   async function getAllAsync<Row>(
     source: string,
     params: SqlValue[],
@@ -60,6 +60,11 @@ export function connectTo(
     getFirstAsync: async <Row>(source: string, params: SqlValue[]) =>
       (await getAllAsync<Row>(source, params, 1))[0] ?? null,
     runAsync: getAllAsync,
+    // Compiled anew for each run, since sql.js frees its statements whenever it exports the file.
+    prepareAsync: async (source) => ({
+      executeAsync: async (params) => ({ getAllAsync: () => getAllAsync(source, params) }),
+      async finalizeAsync() {},
+    }),
     async execAsync(source) {
       await before?.(source, []);
       file.exec(source);

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 
 import { connectTo, openMemoryFile, selectAll } from "@/scripts/memoryConnection";
+import { keptStatements } from "@/src/services/database/keptStatements";
 import { migrate } from "@/src/services/database/migrate";
 import { migrations } from "@/src/services/database/migrations";
 import { insertCategory } from "@/src/services/repository/categories";
@@ -148,4 +149,27 @@ describe("the log", () => {
     expect(line).toContain(`Rejected ← Error: ${message.slice(0, 8)}`);
     expect(line).not.toContain("secret");
   });
+});
+
+test("a statement is compiled once, until it fails or 100 others have been used", async () => {
+  const connection = connectTo(await openMemoryFile());
+  const [compiled, freed] = [[], []];
+  const sql = keptStatements({
+    async prepareAsync(source) {
+      compiled.push(source);
+      return {
+        ...(await connection.prepareAsync(source)),
+        finalizeAsync: async () => freed.push(source),
+      };
+    },
+  });
+  const PARSE = "SELECT json(?) AS value";
+  expect(await sql.getFirstAsync(PARSE, ["1"])).toEqual({ value: "1" });
+  await expect(sql.getFirstAsync(PARSE, ["{"])).rejects.toThrow("malformed JSON");
+  expect([compiled, freed]).toEqual([[PARSE], [PARSE]]);
+  for (let other = 0; other < 100; other++) {
+    await sql.runAsync(PARSE, ["2"]);
+    await sql.runAsync(`SELECT ${other}`, []);
+  }
+  expect([compiled.length, freed]).toEqual([102, [PARSE, "SELECT 0"]]);
 });

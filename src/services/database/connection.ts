@@ -17,13 +17,14 @@ export interface Connection extends Statements {
   closeAsync(): Promise<void>;
 }
 
-export function sqlOn(connection: Connection, newId: () => string): Sql {
-  return {
-    runAsync: (source, params) => connection.runAsync(source, params),
-    getAllAsync: (source, params) => connection.getAllAsync(source, params),
-    getFirstAsync: (source, params) => connection.getFirstAsync(source, params),
-    newId,
-  };
+export interface PreparedStatement {
+  executeAsync<Row>(params: SqlValue[]): Promise<{ getAllAsync(): Promise<Row[]> }>;
+  finalizeAsync(): Promise<void>;
+}
+
+/** The one that stays open, and so can keep its statements. */
+export interface ShopConnection extends Connection {
+  prepareAsync(source: string): Promise<PreparedStatement>;
 }
 
 export async function readPragma<Value>(sql: Statements, pragma: string): Promise<Value> {

@@ -3,8 +3,9 @@ import { Mutex } from "async-mutex";
 import { Refusal, StorageError } from "@/src/utils/errors";
 import { logFailure } from "@/src/utils/logger";
 
-import { inTransaction, sqlOn, type Connection, type Sql } from "./connection";
+import { inTransaction, type Connection, type ShopConnection, type Sql } from "./connection";
 import { tellsOfDamage, toStorageError } from "./faults";
+import { keptStatements } from "./keptStatements";
 import { prepareFile, readFileFacts, type FileFacts } from "./prepare";
 
 export type Task<Result> = (sql: Sql) => Promise<Result>;
@@ -53,13 +54,14 @@ export interface Database {
  * to be damaged every task is refused, since even a read could give a wrong figure.
  */
 export function createDatabase(
-  connect: () => Promise<Connection>,
+  connect: () => Promise<ShopConnection>,
   newId: () => string,
   keeper?: Keeper,
 ): Database {
   const queue = new Mutex();
   const listeners = new Set<CommitListener>();
   let current: Connection | null = null;
+  let sql: Sql;
   let isDamaged = false;
   let writesBegun = 0;
 
@@ -71,6 +73,7 @@ export function createDatabase(
       const facts = await readFileFacts(connection);
       await keeper?.admit(connection, facts);
       await prepareFile(connection);
+      sql = { ...keptStatements(connection), newId };
       return connection;
     } catch (error) {
       await connection.closeAsync().catch(() => undefined);
@@ -96,8 +99,7 @@ export function createDatabase(
   const turnOn = (connection: Connection): Turn => ({
     connection,
     writesBegun,
-    write: (task) =>
-      commit("write", () => inTransaction(connection, () => task(sqlOn(connection, newId)))),
+    write: (task) => commit("write", () => inTransaction(connection, () => task(sql))),
     rewrite: (fill) => commit("file", () => fill(connection)),
   });
 
@@ -147,7 +149,7 @@ export function createDatabase(
   }
 
   return {
-    read: (task) => inOneTurn(({ connection }) => task(sqlOn(connection, newId))),
+    read: (task) => inOneTurn(() => task(sql)),
     write: (task) => inOneTurn(({ write }) => write(task)),
     inOneTurn,
     examine: () => queue.runExclusive(() => onOpenFile(examine).then(clearDamage)),

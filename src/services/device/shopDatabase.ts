@@ -1,10 +1,10 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
-import type { Connection } from "../database/connection";
+import type { Connection, ShopConnection } from "../database/connection";
 
 export const SHOP_FILE = "stock.db";
 
-export function connectToShop(): Promise<Connection> {
+export function connectToShop(): Promise<ShopConnection> {
   return openDatabaseAsync(SHOP_FILE);
 }
 

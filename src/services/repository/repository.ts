@@ -1,4 +1,4 @@
-import type { Connection } from "../database/connection";
+import type { ShopConnection } from "../database/connection";
 import { createDatabase, type Database, type Keeper } from "../database/database";
 import { clearLeftovers } from "../database/leftovers";
 
@@ -35,7 +35,7 @@ export type Repository = Database & {
 };
 
 export function createRepository(
-  connect: () => Promise<Connection>,
+  connect: () => Promise<ShopConnection>,
   newId: () => string,
   keeper?: Keeper,
 ): Repository {
