@@ -6,7 +6,9 @@ import { using } from "./snapshot";
 
 /** Replaces the whole shop, all or nothing. The shop as it was joins the kept copies. */
 export async function restore(candidate: Candidate): Promise<void> {
-  await changeAfterCopy("restore", ({ rewrite }) => rewrite(candidate.copyInto));
+  await changeAfterCopy("restore", ({ rewrite }, kept) =>
+    kept.then(() => rewrite(candidate.copyInto)),
+  );
 }
 
 export function restoreCopy(copy: KeptCopy): Promise<void> {

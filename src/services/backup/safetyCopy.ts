@@ -3,13 +3,12 @@ import { Refusal } from "@/src/utils/errors";
 import { t } from "@/src/utils/i18n";
 import { logFailure } from "@/src/utils/logger";
 
-import type { Connection } from "../database/connection";
 import type { Task, Turn } from "../database/database";
 import { tellsOfDamage } from "../database/faults";
 import { repository } from "../repository";
 
 import { dropCopy, dropOldCopies } from "./shelf";
-import { keep, requireSound, snapshotInTurn, using } from "./snapshot";
+import { keep, requireSound, snapshotInTurn, using, type Snapshot } from "./snapshot";
 
 interface Guarded<Result> {
   result: Result;
@@ -18,8 +17,8 @@ interface Guarded<Result> {
 }
 
 /** Rejects as "damaged" if the copy fails its check. */
-function keepInTurn(connection: Connection, reason: CopyReason): Promise<KeptCopy> {
-  return using(snapshotInTurn(connection), async (snapshot) => {
+function keepIfSound(taking: Promise<Snapshot>, reason: CopyReason): Promise<KeptCopy> {
+  return using(taking, async (snapshot) => {
     await requireSound(snapshot);
     return keep(snapshot, reason);
   });
@@ -31,17 +30,23 @@ function refuseWithoutCopy(error: unknown): never {
   throw new Refusal("noRoom", t("backup.refusal.noSafetyCopy"));
 }
 
-/** Nothing runs between the copy and the change. One that fails pushes out no older copy. */
+/**
+ * Nothing runs between the copy and the change. The change may get ready while the copy is being
+ * checked, and must wait for `kept` before it commits. One that fails pushes out no older copy.
+ */
 export function changeAfterCopy<Result>(
   reason: CopyReason,
-  change: (turn: Turn) => Promise<Result>,
+  change: (turn: Turn, kept: Promise<unknown>) => Promise<Result>,
 ): Promise<Guarded<Result>> {
   return repository.inOneTurn(async (turn) => {
-    const copy = await keepInTurn(turn.connection, reason).catch(refuseWithoutCopy);
+    const taking = snapshotInTurn(turn.connection);
+    await taking.catch(refuseWithoutCopy);
+    const kept = keepIfSound(taking, reason).catch(refuseWithoutCopy);
+    const copyIfKept = kept.catch(() => null);
     try {
-      return { result: await change(turn), copy };
+      return { result: await change(turn, kept), copy: await kept };
     } catch (error) {
-      await dropCopy(copy);
+      await copyIfKept.then((copy) => copy && dropCopy(copy));
       throw error;
     } finally {
       await dropOldCopies().catch((error: unknown) => logFailure("file", error));
@@ -53,5 +58,7 @@ export function writeAfterCopy<Result>(
   reason: "import" | "repricing",
   task: Task<Result>,
 ): Promise<Guarded<Result>> {
-  return changeAfterCopy(reason, ({ write }) => write(task));
+  return changeAfterCopy(reason, ({ write }, kept) =>
+    write((sql) => task(sql).finally(() => kept)),
+  );
 }
