@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent } from "expo-router/testing-library";
+import { Keyboard } from "react-native";
 
 import {
   button,
@@ -227,4 +228,14 @@ test("two scans that a phone has joined in the search box are read apart", async
   }
   expect([isShown("Hammer"), isShown("Saw")]).toEqual([false, true]);
   expect(field("Search").props.submitBehavior).toBe("submit");
+});
+
+test("the on-screen keyboard's Search key is no scan, and puts the keyboard away", async () => {
+  await stockTools({});
+  await launch();
+  jest.spyOn(Keyboard, "isVisible").mockReturnValueOnce(true);
+  jest.spyOn(Keyboard, "metrics").mockReturnValueOnce({ height: 300 });
+  const dismiss = jest.spyOn(Keyboard, "dismiss").mockClear();
+  await fireEvent(field("Search"), "submitEditing", { nativeEvent: { text: "ham" } });
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });

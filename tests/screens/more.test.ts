@@ -72,9 +72,12 @@ test("the share sheet takes over from a composer that rejects", async () => {
   expect([isShown("Export failed"), isShown(/share sheet/)]).toEqual([false, true]);
 });
 
-test("a failed write says Export failed and leaves no file", async () => {
+test.each([
+  ["fails", true],
+  ["stops short without an error", "silently"],
+])("a write that %s says Export failed and leaves no file", async (_how, isDiskFull) => {
   await openMore();
-  device.isDiskFull = true;
+  device.isDiskFull = isDiskFull;
   await tap("Export");
   expect([isShown("Export failed"), cachedFiles().length, device.handedOver, lastExport()]).toEqual(
     [true, 0, [], null],

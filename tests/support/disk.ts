@@ -98,7 +98,7 @@ class File extends Entry {
     await disk.beforeChange?.("write", this.uri);
     const bytes = Buffer.from(content);
     device.files.set(this.uri, device.isDiskFull ? bytes.subarray(0, 9) : bytes);
-    if (device.isDiskFull) throw new Error("No space left on device");
+    if (device.isDiskFull === true) throw new Error("No space left on device");
   }
 
   async copy(destination, { overwrite = false } = {}) {

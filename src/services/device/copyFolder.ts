@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import { FILE_TYPES } from "./fileTypes";
 import type { StoredFile } from "./storedFiles";
+import { writeWhole } from "./writeWhole";
 
 /** Only Android lets an app keep its access to a folder after a restart. */
 export const canKeepFolder = Platform.OS === "android";
@@ -23,7 +24,7 @@ export async function pickFolder(): Promise<{ uri: string; name: string } | null
 export async function putInFolder(uri: string, name: string, source: StoredFile): Promise<string> {
   const file = new Directory(uri).createFile(name, FILE_TYPES.database.mimeType);
   try {
-    await file.write(await source.bytes());
+    await writeWhole(file, await source.bytes());
     return file.uri;
   } catch (error) {
     file.delete();

@@ -8,6 +8,7 @@ import type { ExportFile, ExportOutcome } from "@/src/types/export";
 import { logFailure } from "@/src/utils/logger";
 
 import { FILE_TYPES } from "./fileTypes";
+import { writeWhole } from "./writeWhole";
 
 const EXPORTS_FOLDER = "exports";
 
@@ -18,7 +19,7 @@ async function writeToCache({ name, bytes }: ExportFile): Promise<string> {
   try {
     const file = new File(folder, name);
     file.create();
-    await file.write(bytes);
+    await writeWhole(file, bytes);
     return file.uri;
   } catch (error) {
     folder.delete();

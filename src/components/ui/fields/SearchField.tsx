@@ -8,7 +8,7 @@ import {
   type ReactElement,
   type Ref,
 } from "react";
-import { TextInput, View } from "react-native";
+import { Keyboard, TextInput, View } from "react-native";
 
 import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
 import { Problem } from "@/src/components/ui/feedback/Problem";
@@ -32,6 +32,11 @@ interface SearchFieldProps {
   ref?: Ref<{ focus(): void }>;
 }
 
+// Above a scanner, iOS shows a strip that counts as a keyboard too.
+const TALLEST_STRIP = 150;
+const isTypedOnScreen = (): boolean =>
+  Keyboard.isVisible() && (Keyboard.metrics()?.height ?? 0) > TALLEST_STRIP;
+
 export function SearchField({
   hint,
   search,
@@ -43,6 +48,7 @@ export function SearchField({
   const [text, setText] = useState("");
   const [isFocused, setFocused] = useState(false);
   const [lastScan, setLastScan] = useState<{ length: number } | null>(null);
+  const [clearings, setClearings] = useState(0);
   const isInFront = useIsFocused();
   const problem = searchProblem(text);
   const isEmpty = text === "" || (search === "" && text.trim() !== "" && !problem);
@@ -55,19 +61,21 @@ export function SearchField({
 
   function clear(): void {
     input.current?.clear();
+    setClearings(clearings + 1);
     change("");
   }
 
   const scanning = useScans(change, (code, length) => {
-    if (!onScan) return setLastScan({ length });
+    if (!onScan) return isTypedOnScreen() ? Keyboard.dismiss() : setLastScan({ length });
     clear();
     onScan(code);
   });
 
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }));
+  // A phone ignores a `clear()` that was sent before its latest key had been drawn.
   useEffect(() => {
-    if (isEmpty && text !== "") input.current?.clear();
-  }, [isEmpty, text]);
+    if (isEmpty) input.current?.clear();
+  }, [isEmpty, clearings]);
   // A scanned code stays selected, also after a visit to its product, so the next one replaces it.
   useEffect(() => {
     if (!lastScan || !isInFront || !input.current) return;
