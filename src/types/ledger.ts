@@ -34,6 +34,7 @@ export interface EntrySummary extends UndoState {
   lineCount: number;
   /** Added less removed. In a product's history, those of that product. */
   units: number;
+  unitsAdded: number;
   /** Only in a product's history. */
   quantityAfter: number | null;
   /** That of its first line. */

@@ -78,6 +78,8 @@ export interface ReviewTotals {
 export interface SheetReview extends Pick<Sheet, "id" | "kind" | "head"> {
   /** Bad lines first, and lines that change nothing last. */
   lines: ReviewLine[];
+  /** How a count logs what is missing. */
+  shortfallKind: ShortfallKind;
   totals: ReviewTotals;
 }
 

@@ -22,6 +22,14 @@ export function describeEntry({ kinds, undoDepth, units, contactName }: EntrySum
   return t(cameIn ? "entries.from" : "entries.to", { action, name: isolated(contactName) });
 }
 
+/** "+7", or "+7 −7" for an entry that went both ways. */
+export function describeUnits({ units, unitsAdded }: EntrySummary): string {
+  return [unitsAdded, units - unitsAdded]
+    .filter(Boolean)
+    .map((change) => formatChange(change))
+    .join(" ");
+}
+
 /** "Sold 1 Chang · 16 left". A kind that can go either way has its sign. */
 export function describeMovement(
   name: string,

@@ -67,6 +67,28 @@ describe("a count", () => {
     expect(await stockOf(shop.cider)).toBe(7);
   });
 
+  test("does not repeat a correction that was made after its line was typed", async () => {
+    await fillSheet(shop, "count", [[shop.cider, 8]]);
+    await shop.products.update(shop.cider.id, { quantity: 8 });
+    await shop.sheets.confirm("count");
+    expect(await stockOf(shop.cider)).toBe(8);
+  });
+
+  test.each([
+    ["before", 1, 10],
+    ["before", 2, 10],
+    ["after", 1, 10],
+    ["after", 2, 9],
+  ])("of 10, with a sale %s it that is reversed %i times, leaves %i", async (when, undos, left) => {
+    await fillSheet(shop, "count", [[shop.cider, 10]]);
+    await shop.products.adjustStock(shop.cider.id, -1);
+    if (when === "before") await fillSheet(shop, "count", [[shop.cider, 10]]);
+    for (let done = 0; done < undos; done++)
+      await shop.entries.undo((await shop.products.get(shop.cider.id)).movements[0].entryId);
+    await shop.sheets.confirm("count");
+    expect(await stockOf(shop.cider)).toBe(left);
+  });
+
   test("starts anew from the stock when a line is typed again", async () => {
     await fillSheet(shop, "count", [[shop.cider, 2]]);
     await shop.products.adjustStock(shop.cider.id, -5);
@@ -87,7 +109,8 @@ describe("a count", () => {
       const { lines, totals } = await shop.sheets.review("count");
       expect(lines.map(({ name }) => name)).toEqual(["Cola", "Tea", "Cider"]);
       expect(totals).toMatchObject({ products: 3, differing: 2, valueMinor: -3050n });
-      await shop.sheets.confirm("count", kind);
+      await shop.sheets.setShortfallKind("count", kind);
+      await shop.sheets.confirm("count");
       expect(movements()).toEqual([
         [kind, -17],
         ["counted", 1],
@@ -219,6 +242,7 @@ test.each([
         { id: shop.tea.id, typed: "1", stockThen: 0 },
       ]),
   ],
+  ["choosing how to log shortfalls", () => shop.sheets.setShortfallKind("receive", "sold")],
   ["discarding it", () => shop.sheets.discard("receive")],
   ["confirming a delivery", () => shop.sheets.confirm("receive")],
   ["placing an order", () => shop.sheets.confirm("order")],

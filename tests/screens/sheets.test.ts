@@ -22,7 +22,7 @@ import {
   tapQuickly,
   wait,
 } from "../support/app";
-import { fillSheet, stockGrocer } from "../support/sheets";
+import { confirmSheet, fillSheet, stockGrocer } from "../support/sheets";
 
 let shop;
 beforeEach(async () => {
@@ -112,6 +112,28 @@ test("a count keeps a sale made meanwhile, and can log its shortfall as sold", a
   expect(stored("SELECT kind, quantity_after FROM movements WHERE delta = -2")).toEqual([
     { kind: "sold", quantity_after: 7 },
   ]);
+});
+
+test("a count remembers how its shortfalls are to be logged", async () => {
+  await fillSheet(repository, "count", [[shop.cider, 8]]);
+  await launch();
+  await tap("Count", "Review", "Sold", "Back");
+  await fill({ "Quantity of Cider": "7" });
+  await tap("Review", "Confirm");
+  expect(stored("SELECT kind, delta FROM movements")).toEqual([{ kind: "sold", delta: -3 }]);
+});
+
+test("History shows both what a count added and what it removed", async () => {
+  await confirmSheet(repository, "count", [
+    [shop.cider, 17],
+    [shop.cola, 10],
+    [shop.tea, 40],
+  ]);
+  await repository.products.delete(shop.tea.id);
+  await launch("/history");
+  expect(isShown("+7 −7")).toBe(true);
+  await tap(/^2 products/);
+  expect(isShown("+7 −7")).toBe(true);
 });
 
 test("leaving the foreground saves at once", async () => {

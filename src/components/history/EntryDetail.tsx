@@ -15,9 +15,9 @@ import { useOpen } from "@/src/hooks/ui/navigation";
 import { showToast } from "@/src/stores/toast";
 import type { Entry } from "@/src/types/ledger";
 import { formatDate, formatTime } from "@/src/utils/dates";
-import { describeKinds } from "@/src/utils/entryText";
+import { describeKinds, describeUnits } from "@/src/utils/entryText";
 import { t } from "@/src/utils/i18n";
-import { formatChange, groupDigits } from "@/src/utils/money";
+import { groupDigits } from "@/src/utils/money";
 import { formatPastMoney } from "@/src/utils/pastMoney";
 
 import { UndonePill } from "./changeLook";
@@ -40,7 +40,7 @@ function EntryFacts({ entry }: { entry: Entry }): ReactElement {
         ],
         [t("movements.reason"), entry.reason],
         [t("report.products"), lineCount > 1 ? groupDigits(lineCount) : null],
-        [t("report.units"), lineCount > 1 ? formatChange(entry.units) : null],
+        [t("report.units"), lineCount > 1 ? describeUnits(entry) : null],
         [
           t("report.value"),
           valueMinor === null ? null : formatPastMoney(valueMinor, placesMoved, currency),

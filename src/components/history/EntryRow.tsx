@@ -3,10 +3,9 @@ import type { ReactElement } from "react";
 
 import { RowCard } from "@/src/components/ui/lists/RowCard";
 import type { EntrySummary } from "@/src/types/ledger";
-import { describeEntry } from "@/src/utils/entryText";
+import { describeEntry, describeUnits } from "@/src/utils/entryText";
 import { t } from "@/src/utils/i18n";
 import { dotted } from "@/src/utils/lines";
-import { formatChange } from "@/src/utils/money";
 
 import { toneOf, UndonePill } from "./changeLook";
 
@@ -23,7 +22,7 @@ export function EntryRow({ entry, when, open }: EntryRowProps): ReactElement {
       title={count === 1 ? entry.productName : t("counts.products", { count })}
       pills={isUndone && <UndonePill />}
       detail={dotted(describeEntry(entry), entry.reason, when)}
-      figure={formatChange(units)}
+      figure={describeUnits(entry)}
       figureTone={toneOf(units, isUndone)}
       value={quantity === null ? undefined : t("movements.left", { quantity })}
       onPress={() => open(`/entry/${entry.id}`)}

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { AppButton } from "@/src/components/ui/buttons/AppButton";
 import { Failure } from "@/src/components/ui/feedback/Problem";
@@ -9,7 +9,7 @@ import { BottomBar } from "@/src/components/ui/screens/BottomBar";
 import { Screen } from "@/src/components/ui/screens/Screen";
 import { Heading } from "@/src/components/ui/text/Heading";
 import { useCurrency } from "@/src/hooks/data/settings";
-import { useSheetConfirmation } from "@/src/hooks/data/sheets";
+import { useSheetConfirmation, useShortfallChoice } from "@/src/hooks/data/sheets";
 import { useExitGuard } from "@/src/hooks/ui/useExitGuard";
 import { Locked, useLocked } from "@/src/hooks/ui/useLocked";
 import { markSaved } from "@/src/stores/justSaved";
@@ -19,7 +19,6 @@ import {
   type SheetKind,
   type SheetOutcome,
   type SheetReview,
-  type ShortfallKind,
 } from "@/src/types/sheet";
 import { t } from "@/src/utils/i18n";
 import { formatChange, formatMoneyChange, groupDigits } from "@/src/utils/money";
@@ -67,8 +66,8 @@ function showOutcome(kind: SheetKind, { id }: SheetOutcome): void {
 }
 
 export function ReviewScreen({ review }: { review: SheetReview }): ReactElement {
-  const { kind, lines } = review;
-  const [shortfallKind, setShortfallKind] = useState<ShortfallKind>("counted");
+  const { kind, lines, shortfallKind } = review;
+  const setShortfallKind = useShortfallChoice(review.id);
   const confirmation = useSheetConfirmation(review);
   const hasShortfall = kind === "count" && lines.some(({ delta }) => delta < 0);
   const { isLeaving, go } = useExitGuard(confirmation.isBusy);
@@ -101,7 +100,7 @@ export function ReviewScreen({ review }: { review: SheetReview }): ReactElement 
           <AppButton
             label={t("sheets.confirm")}
             isBusy={confirmation.isBusy}
-            onPress={() => confirmation.run(shortfallKind, finish)}
+            onPress={() => confirmation.run(undefined, finish)}
           />
         </BottomBar>
       </Screen>

@@ -21,7 +21,7 @@ import { offerEntryUndo } from "./entries";
 import { useAutosave } from "./useAutosave";
 import { usePagedRows, type PagedRows } from "./usePagedRows";
 import { useOpeningQuery, useShownQuery } from "./useReads";
-import { useWrite, type Write } from "./useWrite";
+import { useTapWrite, useWrite, type Write } from "./useWrite";
 
 export type { SheetDraft } from "@/src/services/sheetDraft";
 
@@ -74,6 +74,10 @@ export function useSheetReview(id: string): UseQueryResult<SheetReview | null> {
   return useShownQuery(recordKey("sheetReviews", id), () => sheets.review(id));
 }
 
+export function useShortfallChoice(id: string): (kind: ShortfallKind) => void {
+  return useTapWrite((kind: ShortfallKind) => sheets.setShortfallKind(id, kind));
+}
+
 function announce(kind: SheetKind, { id, totals }: SheetOutcome): void {
   const message = t(`sheets.${kind}.done`, {
     units: t("counts.units", { count: totals.units }),
@@ -85,12 +89,9 @@ function announce(kind: SheetKind, { id, totals }: SheetOutcome): void {
   else offerEntryUndo(message, id);
 }
 
-export function useSheetConfirmation({
-  id,
-  kind,
-}: SheetReview): Write<ShortfallKind, SheetOutcome> {
+export function useSheetConfirmation({ id, kind }: SheetReview): Write<void, SheetOutcome> {
   return useWrite(
-    (shortfallKind: ShortfallKind) => sheets.confirm(id, shortfallKind),
+    () => sheets.confirm(id),
     (outcome) => announce(kind, outcome),
   );
 }

@@ -33,14 +33,15 @@ async function storeEntry(sql: Sql, head: EntryHead, lines: PlannedMovement[]): 
   const [id, createdAt] = [sql.newId(), timestamp()];
   const kinds = MOVEMENT_KINDS.filter((kind) => lines.some((line) => line.kind === kind));
   const units = lines.reduce((sum, { delta }) => sum + delta, 0);
+  const unitsAdded = lines.reduce((sum, { delta }) => sum + Math.max(delta, 0), 0);
   await openMonth(sql);
   await sql.runAsync(
     `INSERT INTO entries (id, kinds, line_count, units, scale, contact_id, origin_id, undo_depth,
-       created_at, reason, search_text)
-     VALUES (?, ?, ?, ?, coalesce(?, (SELECT scale FROM open_month)), ?, ?, ?, ?, ?, ?)`,
+       created_at, reason, search_text, units_added)
+     VALUES (?, ?, ?, ?, coalesce(?, (SELECT scale FROM open_month)), ?, ?, ?, ?, ?, ?, ?)`,
     [
       ...[id, JSON.stringify(kinds), lines.length, units, scale, contactId, originId, undoDepth],
-      ...[createdAt, reason, reason && searchText(reason)],
+      ...[createdAt, reason, reason && searchText(reason), unitsAdded],
     ],
   );
   await insertMovements(sql, id, lines);

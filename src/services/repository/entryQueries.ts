@@ -31,6 +31,7 @@ const SUMMARY = {
   kinds: "json(e.kinds)",
   lineCount: "e.line_count",
   units: "e.units",
+  unitsAdded: "e.units_added",
   quantityAfter: "NULL",
   productName: `(SELECT name FROM products
     WHERE id = (SELECT product_id FROM movements WHERE entry_seq = e.seq))`,
@@ -51,7 +52,13 @@ function historyOf(productId?: string): ListQuery<EntrySummary> {
   if (!productId) return { fields: SUMMARY, from: "entries e", where: [], order: ["e.seq"] };
   const { delta: units, quantityAfter } = MOVEMENT;
   return {
-    fields: { ...SUMMARY, kinds: "json_array(m.kind)", units, quantityAfter },
+    fields: {
+      ...SUMMARY,
+      kinds: "json_array(m.kind)",
+      units,
+      unitsAdded: `max(${units}, 0)`,
+      quantityAfter,
+    },
     from: WITH_ENTRY,
     where: [["m.product_id = ?", productId]],
     order: ["m.entry_seq", "m.seq"],

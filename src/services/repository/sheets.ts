@@ -107,9 +107,12 @@ async function saveSheet(sql: Sql, id: string, head: SheetHead, lines: SheetLine
     [id, head.contact?.id ?? null, head.category?.id ?? null, head.orderId, head.reference],
   );
   await sql.runAsync(
-    `INSERT INTO sheet_lines (sheet_id, product_id, stock_then, typed)
-     SELECT ?, p.id, value->>1, value->>2 FROM json_each(?) CROSS JOIN products p WHERE p.id = value->>0
-     ON CONFLICT DO UPDATE SET stock_then = excluded.stock_then, typed = excluded.typed`,
+    `INSERT INTO sheet_lines (sheet_id, product_id, stock_then, typed, entry_seq_then)
+     SELECT ?, p.id, value->>1, value->>2,
+       (SELECT max(entry_seq) FROM movements WHERE product_id = p.id)
+     FROM json_each(?) CROSS JOIN products p WHERE p.id = value->>0
+     ON CONFLICT DO UPDATE SET stock_then = excluded.stock_then, typed = excluded.typed,
+       entry_seq_then = excluded.entry_seq_then`,
     [id, JSON.stringify(lines.map((line) => [line.id, line.stockThen, line.typed.trim()]))],
   );
   await sql.runAsync("DELETE FROM sheet_lines WHERE sheet_id = ? AND typed = ''", [id]);
@@ -122,7 +125,15 @@ async function reviewSheet(sql: Sql, id: string): Promise<SheetReview> {
     kind,
     await selectRecords<PricedLine>(sql, fields, [LINES_OF_SHEET, id]),
   );
-  return { id, kind, head, ...review };
+  const chosen = await sql.getFirstAsync<Pick<SheetReview, "shortfallKind">>(
+    "SELECT shortfall_kind AS shortfallKind FROM sheets WHERE id = ?",
+    [id],
+  );
+  return { id, kind, head, shortfallKind: chosen?.shortfallKind ?? "counted", ...review };
+}
+
+async function setShortfallKind(sql: Sql, id: string, kind: ShortfallKind): Promise<void> {
+  await sql.runAsync("UPDATE sheets SET shortfall_kind = ? WHERE id = ?", [kind, id]);
 }
 
 /** The foreign key deletes its lines. */
@@ -131,12 +142,8 @@ function discardSheet(sql: Sql, id: string): Promise<void> {
 }
 
 /** The sheet ends with what it writes, so it cannot be written twice. */
-async function confirmSheet(
-  sql: Sql,
-  id: string,
-  shortfallKind: ShortfallKind = "counted",
-): Promise<SheetOutcome> {
-  const { kind, head, lines, totals } = await reviewSheet(sql, id);
+async function confirmSheet(sql: Sql, id: string): Promise<SheetOutcome> {
+  const { kind, head, lines, totals, shortfallKind } = await reviewSheet(sql, id);
   if (lines.length === 0) throw new Refusal("missing", t("sheets.nothingFilled"));
   const bad = lines.find(({ problem }) => problem);
   if (bad) throw new Refusal("invalid", t("sheets.badLine", { ...bad }));
@@ -167,5 +174,5 @@ export const sheetSteps = {
     productByCode,
     countProducts,
   },
-  writes: { save: saveSheet, discard: discardSheet, confirm: confirmSheet },
+  writes: { save: saveSheet, setShortfallKind, discard: discardSheet, confirm: confirmSheet },
 };

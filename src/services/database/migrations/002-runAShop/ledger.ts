@@ -25,6 +25,7 @@ CREATE TABLE entries (
   kinds TEXT NOT NULL,
   line_count INTEGER NOT NULL,
   units INTEGER NOT NULL,
+  units_added INTEGER NOT NULL DEFAULT 0,
   scale INTEGER,
   contact_id TEXT REFERENCES contacts (id) ON DELETE SET NULL,
   -- An undo names the entry that began its chain: depth 1 reverses that, and 2 reverses 1.
@@ -54,8 +55,9 @@ SELECT seq, id, seq, product_id, iif(${NAMES_A_KIND}, lower(reason), 'other'), d
   quantity_after, NULL, NULL, created_at, reason
 FROM old_movements;
 DROP TABLE old_movements;
-INSERT INTO entries (seq, id, kinds, line_count, units, created_at, reason)
-SELECT seq, id, json_array(kind), 1, delta, created_at, iif(${NAMES_A_KIND}, NULL, reason)
+INSERT INTO entries (seq, id, kinds, line_count, units, units_added, created_at, reason)
+SELECT seq, id, json_array(kind), 1, delta, max(delta, 0), created_at,
+  iif(${NAMES_A_KIND}, NULL, reason)
 FROM movements;`;
 
 const ENTRY_INDEXES = `

@@ -70,7 +70,8 @@ CREATE TRIGGER book_sale AFTER INSERT ON movements WHEN NEW.kind = 'sold' BEGIN
   ) ${orAdd("units", "value_high", "value_low")}
 END;
 CREATE TRIGGER shorten_entry AFTER DELETE ON movements BEGIN
-  UPDATE entries SET line_count = line_count - 1, units = units - OLD.delta
+  UPDATE entries SET line_count = line_count - 1, units = units - OLD.delta,
+    units_added = units_added - max(OLD.delta, 0)
   WHERE seq = OLD.entry_seq;
   DELETE FROM entries WHERE seq = OLD.entry_seq AND line_count = 0;
   UPDATE entries

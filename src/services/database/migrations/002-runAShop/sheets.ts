@@ -44,7 +44,8 @@ CREATE TABLE sheets (
   contact_id TEXT REFERENCES contacts (id) ON DELETE SET NULL,
   category_id TEXT REFERENCES categories (id) ON DELETE SET NULL,
   order_id TEXT REFERENCES orders (id),
-  reference TEXT NOT NULL
+  reference TEXT NOT NULL,
+  shortfall_kind TEXT NOT NULL DEFAULT 'counted' CHECK (shortfall_kind IN ('counted', 'sold'))
 ) STRICT;
 
 CREATE TABLE sheet_lines (
@@ -52,9 +53,21 @@ CREATE TABLE sheet_lines (
   product_id TEXT REFERENCES products (id) ON DELETE CASCADE,
   stock_then INTEGER NOT NULL,
   typed TEXT NOT NULL,
+  -- The product's latest entry at the moment of typing, if it had one.
+  entry_seq_then INTEGER,
   PRIMARY KEY (sheet_id, product_id)
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX sheet_lines_by_product ON sheet_lines (product_id);
+
+-- A Counted movement, or the undo of an entry from before the typing, moves no goods. It corrects
+-- the stock that a line was counted against, so the count must not correct that again.
+CREATE TRIGGER correct_stock_then AFTER INSERT ON movements BEGIN
+  UPDATE sheet_lines SET stock_then = stock_then + NEW.delta
+  WHERE sheet_id = 'count' AND product_id = NEW.product_id
+    AND (NEW.kind = 'counted' OR entry_seq_then >= (
+      SELECT seq FROM entries WHERE id = (SELECT origin_id FROM entries WHERE seq = NEW.entry_seq)
+    ));
+END;
 `;
 
 export function addSheets(connection: Connection): Promise<void> {
