@@ -14,6 +14,7 @@ export interface ContactInput {
 export interface Contact extends ContactInput {
   id: string;
   productCount: number;
+  openOrderCount: number;
 }
 
 export type ContactSummary = Pick<Contact, "id" | "name" | "company" | "phone">;

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { CONTACT_KINDS } from "@/src/types/contact";
+import { CONTACT_KINDS, type Contact } from "@/src/types/contact";
 import { plainCharacters, plainNumberText } from "@/src/utils/characters";
 import { t } from "@/src/utils/i18n";
 
@@ -48,3 +48,9 @@ export const contactSchema = z.object({
   address: optionalText(200),
   notes: optionalText(1000),
 });
+
+/** Why a contact cannot change its kind, if there is a reason. */
+export function kindChangeProblem({ productCount, openOrderCount }: Contact): string | null {
+  if (productCount > 0) return t("contacts.staysSupplier");
+  return openOrderCount > 0 ? t("orders.staysSupplier") : null;
+}

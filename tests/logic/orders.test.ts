@@ -3,7 +3,7 @@ import * as fc from "fast-check";
 import { orderText } from "@/src/services/orderText";
 
 import { confirmSheet, fillSheet, stockGrocer } from "../support/sheets";
-import { openShop, SEED } from "../support/shop";
+import { contactInput, openShop, SEED } from "../support/shop";
 
 let shop;
 async function openGrocer() {
@@ -167,4 +167,30 @@ test("what is on order agrees with a plain replay of orders, deliveries, undos a
     },
   );
   await fc.assert(replay, { seed: SEED, numRuns: 25 });
+});
+
+test.each([
+  [undefined, [], []],
+  ["24", ["24"], ["receive"]],
+])(
+  "a cancelled order leaves on Receive only what was typed: %s",
+  async (typed, left, unfinished) => {
+    const orderId = await confirmSheet(shop, shop.acme.id);
+    const draft = await fillSheet(shop, "receive");
+    draft.fillFrom(await shop.orders.get(orderId));
+    if (typed) draft.type(shop.cola, typed);
+    await draft.flush();
+    await shop.orders.setCancelled(orderId, true);
+    expect(await typedOn("receive")).toEqual(left);
+    expect(await shop.sheets.unfinishedKinds()).toEqual(unfinished);
+    expect((await shop.sheets.open("receive")).head.orderId).toBeNull();
+  },
+);
+
+test("a supplier cannot become a customer while it has an open order", async () => {
+  const { id } = await shop.contacts.insert("supplier", contactInput({ name: "Dale" }));
+  const orderId = await confirmSheet(shop, id, [[shop.tea, 1]]);
+  await expect(shop.contacts.update(id, { kind: "customer" })).rejects.toThrow("open order");
+  await shop.orders.setCancelled(orderId, true);
+  expect((await shop.contacts.update(id, { kind: "customer" })).kind).toBe("customer");
 });

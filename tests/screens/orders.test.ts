@@ -12,6 +12,7 @@ import {
 } from "../support/app";
 import { device } from "../support/device";
 import { confirmSheet, fillSheet, stockGrocer } from "../support/sheets";
+import { contactInput } from "../support/shop";
 
 const LINES = "33 × Cola (SKU D-2)\n37 × Mustard (SKU 036000291452)";
 
@@ -35,7 +36,7 @@ test("an order is mailed in five taps, once", async () => {
   await tap("Back");
   expect(isShown(/^70 units · Today/)).toBe(true);
   await tap("Undo");
-  expect([due(), isShown("On order")]).toEqual([0, false]);
+  expect([due(), isShown("On order"), isShown("Order cancelled")]).toEqual([0, false, true]);
 });
 
 test.each([
@@ -70,7 +71,11 @@ test("the rest of a short delivery stays on order, and Undo puts all of it back"
   await tap("Review", "Confirm", "Receive");
   expect(isShown(/^9 of 70 units still to come/)).toBe(true);
   expect(isShown("D-2 · 41 in stock · 9 on order")).toBe(true);
-  await tap("Undo");
+  await tap("Back");
+  await openTab("Report");
+  await tap(/History/, /^2 products/, "Undo");
+  await openTab("Stock");
+  await tap("Receive");
   expect(isShown("D-2 · 17 in stock · 33 on order")).toBe(true);
 });
 
@@ -126,4 +131,56 @@ test("the Low stock list says what is on order, as the product does, and leads t
   expect(isShown("33 on order")).toBe(true);
   await tap("Back", "Order");
   expect(isShown("Running low")).toBe(true);
+});
+
+test("an order's Undo does not follow the owner into a sheet", async () => {
+  await launch();
+  await tap("Order", /^Acme/, "Review", "Confirm");
+  expect(isShown("Undo")).toBe(true);
+  await tap("Receive");
+  expect(isShown("Undo")).toBe(false);
+});
+
+test("the quantity of a product that a delivery adds becomes its line", async () => {
+  await launch();
+  await tap("Receive", "Add product");
+  await fill({ Name: "Water", Quantity: "6", "Unit price": "1" });
+  await tap("Category", "Drinks", "Save");
+  expect([typedFor("Water"), isShown("6 in stock")]).toEqual(["6", false]);
+  await tap("Review", "Confirm", "Receive");
+  expect([typedFor("Water"), isShown("6 in stock")]).toEqual(["", true]);
+});
+
+test("Adjust and Delete say what becomes of a product's units on order", async () => {
+  await confirmSheet(repository, shop.acme.id);
+  await launch();
+  await tap(/^Drinks/, /^Cola/, "Adjust");
+  expect(isShown(/^33 units are on order, and will stay so/)).toBe(true);
+  await tap("Remove");
+  expect(isShown(/will stay so/)).toBe(false);
+  await tap("Cancel", "Delete");
+  expect(isShown(/33 units are on order, and will be taken off/)).toBe(true);
+});
+
+test("a supplier's Delete and Edit mention its open order", async () => {
+  const { id } = await repository.contacts.insert("supplier", contactInput({ name: "Dale" }));
+  await confirmSheet(repository, id, [[shop.tea, 1]]);
+  await launch(`/contacts/${id}`);
+  await tap("Delete");
+  expect(isShown(/Its open order will stay/)).toBe(true);
+  await tap("Cancel", "Edit");
+  expect([isShown("Customer"), isShown(/while it has an open order/)]).toEqual([false, true]);
+});
+
+test("a low product is ordered, delivered and shown on the Statement", async () => {
+  await launch();
+  await openTab("Report");
+  await tap(/^Low stock/);
+  expect(isShown("Tonic")).toBe(true);
+  await tap("Order", /^No supplier/, "Review", "Confirm", "Receive");
+  expect(typedFor("Tonic")).toBe("8");
+  await tap("Review", "Confirm");
+  expect([due(), isShown("Cola"), isShown("Tonic")]).toEqual([0, true, false]);
+  await tap("Back", /Statement/);
+  expect(["Received", "+$9.60", "$157.50"].map(isShown)).toEqual([true, true, true]);
 });

@@ -58,13 +58,19 @@ function ContactFacts({ contact }: { contact: Contact }): ReactElement {
   );
 }
 
+function consequenceOf({ kind, productCount, openOrderCount: count }: Contact): string {
+  if (kind === "customer") return t("contacts.deleteMessage");
+  const ofOrders = count ? `\n\n${t("orders.ofDeletedSupplier", { count })}` : "";
+  return t("contacts.linked", { count: productCount }) + ofOrders;
+}
+
 export function ContactDetail({ contact }: { contact: Contact }): ReactElement {
-  const { id, name, productCount: count } = contact;
+  const { id, name } = contact;
   const isSupplier = contact.kind === "supplier";
   const actions = (
     <RecordActions
       name={name}
-      consequence={isSupplier ? t("contacts.linked", { count }) : t("contacts.deleteMessage")}
+      consequence={consequenceOf(contact)}
       deletedMessage={t("contacts.deleted")}
       form={`/contact-form/${id}`}
       deletion={useContactDeletion(id)}

@@ -9,7 +9,7 @@ import { AppText } from "@/src/components/ui/text/AppText";
 import { useContactSave } from "@/src/hooks/data/contacts";
 import { CONTACT_KINDS, type Contact, type ContactKind } from "@/src/types/contact";
 import { t } from "@/src/utils/i18n";
-import { contactSchema } from "@/src/validations/contact";
+import { contactSchema, kindChangeProblem } from "@/src/validations/contact";
 
 export function ContactForm({
   kind,
@@ -32,6 +32,7 @@ export function ContactForm({
   });
   const { control } = form;
   const { field: kindField } = useController({ control, name: "kind" });
+  const kindProblem = contact ? kindChangeProblem(contact) : null;
   return (
     <FormScreen
       title={t(`contacts.${kind}.${contact ? "editTitle" : "newTitle"}`)}
@@ -39,7 +40,7 @@ export function ContactForm({
       write={useContactSave(kind, contact?.id)}
       inputOf={(all, edited) => (contact ? edited : all)}
     >
-      {contact?.productCount === 0 && (
+      {contact && kindProblem === null && (
         <Segments
           values={CONTACT_KINDS}
           labelOf={(value) => t(`contacts.${value}.singular`)}
@@ -77,9 +78,9 @@ export function ContactForm({
         kind="paragraph"
         label={t("contacts.notes")}
       />
-      {Boolean(contact?.productCount) && (
+      {kindProblem !== null && (
         <AppText size="caption" tone="quiet">
-          {t("contacts.staysSupplier")}
+          {kindProblem}
         </AppText>
       )}
     </FormScreen>

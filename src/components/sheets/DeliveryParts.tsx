@@ -12,6 +12,7 @@ import { TextField } from "@/src/components/ui/fields/TextField";
 import { useOpenOrders, useOrderReading } from "@/src/hooks/data/orders";
 import type { DraftProps } from "@/src/hooks/data/sheets";
 import { useOpen } from "@/src/hooks/ui/navigation";
+import { setArrival, useArrival } from "@/src/stores/arrival";
 import type { Order } from "@/src/types/order";
 import { t } from "@/src/utils/i18n";
 import { referenceSchema } from "@/src/validations/sheet";
@@ -106,6 +107,14 @@ export function DeliveryHeader({ draft }: DraftProps): ReactElement {
 /** The form starts with the delivery's supplier, and with the last code that nothing had. */
 export function NewProductButton({ draft }: DraftProps): ReactElement {
   const open = useOpen();
+  const { arrival } = useArrival();
+
+  useEffect(() => {
+    if (!arrival) return;
+    draft.type(arrival.product, String(arrival.units));
+    setArrival(null);
+  }, [arrival, draft]);
+
   function openForm(): void {
     const { head } = draft.state.getState();
     const params = {

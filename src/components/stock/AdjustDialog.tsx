@@ -114,6 +114,11 @@ function AdjustForm({
             chosen={kind}
             onChoose={(choice) => setValue("kind", choice)}
           />
+          {kind === "received" && product.onOrder > 0 && (
+            <AppText size="caption" tone="quiet">
+              {t("orders.staysOnOrder", { count: product.onOrder })}
+            </AppText>
+          )}
           <TextField optional control={control} name="reason" label={t("movements.reason")} />
         </>
       )}

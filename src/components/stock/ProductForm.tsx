@@ -29,7 +29,8 @@ type PickerProps = Pick<ComponentProps<typeof CategoryPicker>, "chosenId" | "onC
 interface ProductFormProps {
   /** What the fields start with. With an `id`, it is the product to edit. */
   preset: Partial<Product>;
-  onSaved?(product: Product): void;
+  /** Takes the typed quantity, and the product is stored with none. */
+  onDelivered?(product: Product, units: number): void;
 }
 
 // Stands in the form for a category that has been named in the picker, and is not stored yet.
@@ -100,7 +101,7 @@ function startingValues(preset: Partial<Product>, decimals: number): ProductForm
   };
 }
 
-export function ProductForm({ preset, onSaved }: ProductFormProps): ReactElement {
+export function ProductForm({ preset, onDelivered }: ProductFormProps): ReactElement {
   const { id } = preset;
   const format = useCurrency();
   const form = useForm({
@@ -111,15 +112,20 @@ export function ProductForm({ preset, onSaved }: ProductFormProps): ReactElement
   const [categoryName, setCategoryName] = useState(preset.categoryName);
   const [supplierName, setSupplierName] = useState(preset.supplierName);
 
+  function deliver(product: Product): void {
+    const units = readCount(form.getValues("quantity") ?? "");
+    if ("value" in units && units.value > 0) onDelivered?.(product, units.value);
+  }
+
   return (
     <FormScreen
       title={t(id ? "products.editTitle" : "products.newTitle")}
       form={form}
       write={useProductSave(preset)}
-      onSaved={onSaved}
+      onSaved={deliver}
       inputOf={(all, edited) => ({
         id,
-        fields: id ? edited : all,
+        fields: id ? edited : { ...all, quantity: onDelivered ? 0 : all.quantity },
         newCategory: all.categoryId === NEW_CATEGORY ? categoryName : undefined,
       })}
     >

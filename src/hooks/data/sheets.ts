@@ -78,6 +78,11 @@ export function useShortfallChoice(id: string): (kind: ShortfallKind) => void {
   return useTapWrite((kind: ShortfallKind) => sheets.setShortfallKind(id, kind));
 }
 
+async function undoOrder(id: string): Promise<void> {
+  await orders.setCancelled(id, true);
+  showToast(t("orders.cancelled"));
+}
+
 function announce(kind: SheetKind, { id, totals }: SheetOutcome): void {
   const message = t(`sheets.${kind}.done`, {
     units: t("counts.units", { count: totals.units }),
@@ -85,7 +90,7 @@ function announce(kind: SheetKind, { id, totals }: SheetOutcome): void {
     differing: totals.differing,
   });
   if (!id) showToast(message);
-  else if (kind === "order") offerUndo({ message, undo: () => orders.setCancelled(id, true) });
+  else if (kind === "order") offerUndo({ message, undo: () => undoOrder(id) });
   else offerEntryUndo(message, id);
 }
 

@@ -8,10 +8,9 @@ import type {
 import type { Page, PageRange } from "@/src/types/paging";
 import { Refusal } from "@/src/utils/errors";
 import { sortKey } from "@/src/utils/fold";
-import { t } from "@/src/utils/i18n";
 import { dialledForm, isPhoneLike, phoneForms, subscriberNumber } from "@/src/utils/phone";
 import { searchText, searchWords } from "@/src/utils/search";
-import { contactSchema } from "@/src/validations/contact";
+import { contactSchema, kindChangeProblem } from "@/src/validations/contact";
 import { accept } from "@/src/validations/fields";
 
 import type { Sql } from "../database/connection";
@@ -56,7 +55,9 @@ function listContacts(
 function findContact(sql: Sql, id: string): Promise<Contact | null> {
   return sql.getFirstAsync<Contact>(
     `SELECT id, kind, name, company, phone, email, address, notes,
-       (SELECT count(*) FROM products WHERE supplier_id = contacts.id) AS productCount
+       (SELECT count(*) FROM products WHERE supplier_id = contacts.id) AS productCount,
+       (SELECT count(*) FROM orders o WHERE supplier_id = contacts.id
+         AND EXISTS (SELECT 1 FROM order_lines WHERE order_id = o.id AND due > 0)) AS openOrderCount
      FROM contacts WHERE id = ?`,
     [id],
   );
@@ -86,9 +87,8 @@ export async function insertContact(
 async function updateContact(sql: Sql, id: string, edit: Partial<ContactInput>): Promise<Contact> {
   const stored = mustExist(await findContact(sql, id), "contact");
   const columns = columnsOf({ ...stored, ...edit });
-  if (columns.kind !== stored.kind && stored.productCount > 0) {
-    throw new Refusal("invalid", t("contacts.staysSupplier"));
-  }
+  const problem = columns.kind !== stored.kind && kindChangeProblem(stored);
+  if (problem) throw new Refusal("invalid", problem);
   await updateRow(sql, "contacts", id, { ...columns, updated_at: timestamp() });
   return mustExist(await findContact(sql, id), "contact");
 }

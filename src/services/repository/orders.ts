@@ -82,7 +82,24 @@ export async function bookDelivery(
   );
 }
 
+/** Takes what the order filled in off an unfinished delivery. What the owner typed stays. */
+async function withdrawFromSheet(sql: Sql, id: string): Promise<void> {
+  await sql.runAsync(
+    `DELETE FROM sheet_lines WHERE (sheet_id, product_id, typed) IN (
+       SELECT s.id, l.product_id, CAST(l.due AS TEXT)
+       FROM sheets s JOIN order_lines l USING (order_id) WHERE order_id = ?)`,
+    [id],
+  );
+  await sql.runAsync(
+    `DELETE FROM sheets WHERE order_id = ? AND reference = ''
+       AND NOT EXISTS (SELECT 1 FROM sheet_lines WHERE sheet_id = sheets.id)`,
+    [id],
+  );
+  await sql.runAsync("UPDATE sheets SET order_id = NULL WHERE order_id = ?", [id]);
+}
+
 async function setCancelled(sql: Sql, id: string, isCancelled: boolean): Promise<void> {
+  if (isCancelled) await withdrawFromSheet(sql, id);
   const source = "UPDATE order_lines SET is_cancelled = ? WHERE order_id = ?";
   await sql.runAsync(source, [Number(isCancelled), id]);
 }

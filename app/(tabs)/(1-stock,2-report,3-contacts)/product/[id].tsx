@@ -14,12 +14,14 @@ import { t } from "@/src/utils/i18n";
 export default function ShowProduct(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useProduct(id);
+  const count = query.data?.onOrder;
+  const ofOrders = count ? `\n\n${t("orders.ofDeletedProduct", { count })}` : "";
   const actions = (
     <RecordActions
       name={query.data?.name}
       form={`/product-form/${id}`}
       deletion={useProductDeletion(id)}
-      consequence={t("products.deleteMessage")}
+      consequence={t("products.deleteMessage") + ofOrders}
       deletedMessage={t("products.deleted")}
     />
   );
