@@ -55,7 +55,7 @@ async function findCategory(sql: Sql, id: string): Promise<Category | null> {
   return row ? toCategory(row) : null;
 }
 
-export async function requireCategory(sql: Sql, id: string): Promise<Category> {
+async function requireCategory(sql: Sql, id: string): Promise<Category> {
   return mustExist(await findCategory(sql, id), "category");
 }
 

@@ -3,7 +3,7 @@ import { searchWords } from "@/src/utils/search";
 
 import type { Sql } from "../database/connection";
 
-import { joinClauses, selectRecords, type Clause, type Fields } from "./records";
+import { joinClauses, jsonObject, selectRecords, type Clause, type Fields } from "./records";
 
 export interface ListQuery<Row> {
   fields: Fields<Row> & { id: string };
@@ -36,13 +36,17 @@ export async function readPage<Row>(
   const [where, ...params] = joinClauses(conditions, " AND ");
   // Keys travel as text, since a phone rounds integers above 2^53. Column affinity converts back.
   const cursor = `json_array(${order.map((column) => `CAST(${column} AS TEXT)`)})`;
-  const found = await selectRecords<{ cursor: string[] }>(sql, { ...fields, cursor }, [
-    `FROM ${from} WHERE ${where || "1"}
+  const found = await selectRecords<{ row: Row; cursor: string[] }>(
+    sql,
+    { row: jsonObject<Row>(fields), cursor },
+    [
+      `FROM ${from} WHERE ${where || "1"}
      ORDER BY ${order.map((column) => (descending ? `${column} DESC` : column))} LIMIT ${size}`,
-    ...params,
-  ]);
+      ...params,
+    ],
+  );
   return {
-    rows: found.map(({ cursor: _, ...row }) => row as Row),
+    rows: found.map(({ row }) => row),
     next: found[size - 1]?.cursor ?? null,
   };
 }
