@@ -63,6 +63,7 @@ export type StockLine = Omit<ProductSummary, "id" | "onOrder"> &
 /** A product's price or cost, before and after a change of decimals. */
 export interface PriceChange {
   name: string;
+  kind: "price" | "cost";
   beforeMinor: number;
   afterMinor: number;
 }

@@ -61,10 +61,22 @@ test("Keep prices leads when it is exact, keeps a copy, and prices read as befor
 
 test("neither answer leads where prices would be rounded, and Only reformat stores nothing new", async () => {
   await askForYen({ name: "Saw", unitPriceMinor: 900 }, {}, { name: "Vice", unitPriceMinor: 1 });
-  expect(isShown(/Hammer is \$12\.50 now/)).toBe(true);
-  expect([isShown(/becomes ¥13\sRounds 2 prices/), mainAnswers()]).toEqual([true, []]);
+  expect(isShown(/Vice is \$0\.01 now/)).toBe(true);
+  expect([isShown(/becomes ¥0\sRounds 2 prices/), mainAnswers()]).toEqual([true, []]);
   await tap("Only reformat");
   expect(figures()).toEqual([0, 900, 1250, 1]);
+});
+
+test.each([
+  [{ unitPriceMinor: 40, costMinor: 20 }, /\. Gum is \$0\.40 now/],
+  [{ unitPriceMinor: 99, costMinor: 30 }, /The cost of Gum is \$0\.30 now/],
+])("the example of rounding is the worst case, for %o", async (gum, example) => {
+  await askForYen(
+    { name: "Tea", unitPriceMinor: 249, quantity: 500 },
+    { name: "Pin", unitPriceMinor: 45, quantity: 1 },
+    { name: "Gum", quantity: 200, ...gum },
+  );
+  expect([isShown(example), isShown(/becomes ¥0\sRounds 4/)]).toEqual([true, true]);
 });
 
 test("Keep prices is refused where a price would pass its limit", async () => {

@@ -42,7 +42,7 @@ export function DecimalsDialog({
     <AppDialog title={t("settings.decimalsTitle")} isBusy={isBusy} onDismiss={onCancel}>
       <DialogBody>
         <AppText tone="quiet">
-          {t("settings.decimalsWarning", {
+          {t(`settings.example.${example.kind}`, {
             name: isolated(example.name),
             price: formatMoney(example.beforeMinor, before),
           })}

@@ -8,8 +8,8 @@ import type { Sql } from "../database/connection";
 import { openMonth } from "./months";
 import { timestamp } from "./rows";
 
-const AMOUNTS = `(SELECT name, unit_price_minor AS amount FROM products
-  UNION ALL SELECT name, cost_minor FROM products)`;
+const AMOUNTS = `(SELECT name, quantity, unit_price_minor AS amount, 'price' AS kind FROM products
+  UNION ALL SELECT name, quantity, cost_minor, 'cost' FROM products)`;
 
 /** The column with its decimal point moved, rounded half up. */
 function rescaled(column: string, places: number): string {
@@ -19,7 +19,7 @@ function rescaled(column: string, places: number): string {
 
 function firstChange(sql: Sql, places: number, condition: string): Promise<PriceChange | null> {
   return sql.getFirstAsync(
-    `SELECT name, amount AS beforeMinor, ${rescaled("amount", places)} AS afterMinor
+    `SELECT name, kind, amount AS beforeMinor, ${rescaled("amount", places)} AS afterMinor
      FROM ${AMOUNTS} WHERE ${condition} LIMIT 1`,
     [],
   );
@@ -27,6 +27,16 @@ function firstChange(sql: Sql, places: number, condition: string): Promise<Price
 
 async function firstTooLarge(sql: Sql, places: number): Promise<PriceChange | null> {
   return places > 0 ? firstChange(sql, places, `afterMinor > ${MAX_PRICE_MINOR}`) : null;
+}
+
+/** The amount that rounding moves by the largest share and, among equals, with the most stock. */
+function worstRounded(sql: Sql, places: number): Promise<PriceChange | null> {
+  const error = `abs(afterMinor * ${10 ** -places} - amount)`;
+  return firstChange(
+    sql,
+    places,
+    `${error} > 0 ORDER BY 1.0 * ${error} / amount DESC, ${error} * quantity DESC`,
+  );
 }
 
 /** What `rescalePrices` would round or refuse. */
@@ -39,7 +49,9 @@ export async function previewRescale(sql: Sql, from: number, to: number): Promis
     `SELECT count(*) AS roundedCount FROM ${AMOUNTS} WHERE ${isRounded}`,
     [],
   )) as RescalePreview;
-  const telling = await firstChange(sql, places, roundedCount > 0 ? isRounded : "amount > 0");
+  const telling = await (roundedCount > 0
+    ? worstRounded(sql, places)
+    : firstChange(sql, places, "amount > 0"));
   const example = telling ?? (await firstChange(sql, places, "amount = 0"));
   return { example, roundedCount, isTooLarge: false };
 }
