@@ -197,6 +197,32 @@ test("a program's workbook: prefixes, no addresses, text in runs, long digits an
   ]);
 });
 
+const longWorkbook = (row, count) =>
+  rawWorkbook(
+    `<row>${words("Name")}</row>${`<row>${words("Tea")}</row>`.repeat(100)}${row.repeat(count - 100)}`,
+    {
+      "xl/_rels/workbook.xml.rels":
+        '<Relationships><Relationship Id="s" Target="data.xml"/><Relationship Type="/sharedStrings" Target="words.xml"/></Relationships>',
+      "xl/words.xml": "<sst><si><t> </t></si><si><t>Mug</t></si></sst>",
+    },
+  );
+
+test.each(['<c t="s"><v>1</v></c>', "<c><v>0</v></c>", words("Mug")])(
+  "a workbook with one row too many of %s is refused before they are parsed",
+  async (cell) => {
+    // Parsing any of these rows would find the workbook damaged.
+    const file = longWorkbook(`<row>${cell}</stray></row>`, 200_001);
+    await expect(tableOf(file)).rejects.toThrow(/over 200,000 rows/);
+  },
+);
+
+test.each([
+  ["<c><v>1</v></c>", 200_000, 200_000],
+  ['<c t="s"><v>0</v></c>', 200_100, 100],
+])("only filled rows count towards the limit: %s in %d", async (cell, count, filled) => {
+  expect((await tableOf(longWorkbook(`<row>${cell}</row>`, count))).rows.length).toBe(filled);
+});
+
 function claimingToUnpackTo(size) {
   const zip = Buffer.from(rawWorkbook(""));
   zip.writeUInt32LE(size, zip.indexOf("PK\x01\x02") + 24);

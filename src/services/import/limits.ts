@@ -2,7 +2,7 @@ import { Refusal } from "@/src/utils/errors";
 import { t } from "@/src/utils/i18n";
 
 const MEGABYTE = 2 ** 20;
-const LIMITS = { megabytes: 50, unpackedMegabytes: 250, rows: 200_000 };
+export const LIMITS = { megabytes: 50, unpackedMegabytes: 250, rows: 200_000 };
 
 /** How far down the header is looked for. */
 export const TOP_ROWS = 50;

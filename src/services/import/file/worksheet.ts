@@ -1,11 +1,14 @@
 import type { Cell, FileRow } from "@/src/types/import";
 import { columnOf } from "@/src/utils/columnLetters";
-import type { Pace } from "@/src/utils/pacing";
+import { stageOf, type Pace } from "@/src/utils/pacing";
 
 import { keepRow } from "../cells";
+import { findHeader } from "../columns/header";
+import { checkRowCount, TOP_ROWS } from "../limits";
 import { isNumeral } from "../numerals";
 
 import { numberCell } from "./numberFormats";
+import { leastRowCount } from "./rowCount";
 import { walkXml, type Attributes } from "./xml";
 
 /** What all of a workbook's sheets refer to by number. */
@@ -68,6 +71,14 @@ export async function readWorksheet(
   let row: FileRow = { number: 0, cells: [] };
   let cell: Attributes = {};
   let column = -1;
+  const leastRows = await leastRowCount(xml, shared.strings, stageOf(pace, 0, 0));
+  function endRow(): void {
+    const before = rows.length;
+    keepRow(rows, { ...row, cells: row.cells.slice() });
+    // The limit is on the rows under the header, whose place is known from here on.
+    if (before < TOP_ROWS && rows.length === TOP_ROWS)
+      checkRowCount(leastRows - findHeader(rows).rowCount);
+  }
   await walkXml(xml, pace, {
     // A row or a cell without an address follows the one before it.
     open(tag, attributes) {
@@ -85,7 +96,7 @@ export async function readWorksheet(
       // Stays only if the workbook holds no result for it, and is then listed as unreadable.
       else if (tag === "f") row.cells[column] = `=${text}`;
       else if (tag === "is") row.cells[column] = runs.splice(0).join("");
-      else if (tag === "row") keepRow(rows, { ...row, cells: row.cells.slice() });
+      else if (tag === "row") endRow();
       else gatherRun(runs, tag, text);
     },
   });

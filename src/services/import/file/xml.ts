@@ -21,6 +21,18 @@ const localName = (name: string): string => name.slice(name.indexOf(":") + 1);
 const decode = (text: string): string =>
   text.includes("&") ? decodeEntities(text, { level: "xml" }) : text;
 
+export async function inTextSlices(
+  bytes: Uint8Array,
+  pace: Pace,
+  work: (text: string) => void,
+): Promise<void> {
+  const decoder = new TextDecoder("utf-8", { fatal: true });
+  for (let start = 0; start < bytes.length; start += BYTES_PER_SLICE) {
+    await pace(start / bytes.length);
+    work(decoder.decode(bytes.subarray(start, start + BYTES_PER_SLICE), { stream: true }));
+  }
+}
+
 export async function walkXml(bytes: Uint8Array, pace: Pace, visitor: XmlVisitor): Promise<void> {
   if (bytes.length === 0) return;
   const parser = new Parser();
@@ -33,11 +45,7 @@ export async function walkXml(bytes: Uint8Array, pace: Pace, visitor: XmlVisitor
   parser.on("cdata", (more) => (text += more));
   parser.on("closeTag", (name) => visitor.close(localName(name), text));
 
-  const decoder = new TextDecoder("utf-8", { fatal: true });
-  for (let start = 0; start < bytes.length; start += BYTES_PER_SLICE) {
-    await pace(start / bytes.length);
-    parser.write(decoder.decode(bytes.subarray(start, start + BYTES_PER_SLICE), { stream: true }));
-  }
+  await inTextSlices(bytes, pace, (slice) => parser.write(slice));
   parser.end();
 }
 
