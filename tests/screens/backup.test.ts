@@ -109,6 +109,22 @@ test("a new install restores from the empty Stock tab, after a cancel and a wron
   expect(button(/^Tools/)).toBeOnTheScreen();
 });
 
+test("a restored file counts as a backup of its own date, unless a later one is known", async () => {
+  await launch("/more");
+  async function restoreFileOf(hour) {
+    jest.setSystemTime(new Date(2031, 0, 4, hour));
+    offerFile("mine.db", await otherShop());
+    jest.setSystemTime(new Date(2031, 0, 4, 18));
+    await tap(BACKUP_ROW, "Restore from file", "Restore");
+    await wait(100);
+    await tap("Back");
+  }
+  for (const hour of [9, 7]) {
+    await restoreFileOf(hour);
+    expect(button(BACKUP_ROW)).toHaveTextContent(/Last saved: .*09:00/);
+  }
+});
+
 test("after 14 days with changes and no backup, Stock offers one until it is dismissed", async () => {
   await stockTools({});
   await launch();

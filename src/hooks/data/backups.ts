@@ -45,7 +45,7 @@ export function useFolderChange(): Write<"choose" | "forget"> {
   return useWrite((change) => (change === "choose" ? chooseFolder() : forgetFolder()));
 }
 
-export function quietReminder(): Promise<void> {
+function quietReminder(): Promise<void> {
   return updateRecord({ quietedAt: new Date().toISOString() });
 }
 

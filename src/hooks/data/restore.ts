@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from "react";
 import { openSource, type Candidate, type RestoreSource } from "@/src/services/backup/candidate";
 import { recoverFrom } from "@/src/services/backup/recovery";
 import { restore } from "@/src/services/backup/restore";
+import { countRestoredFile } from "@/src/services/backup/status";
 import { pickFile } from "@/src/services/device/pickFile";
 import { repository } from "@/src/services/repository";
 import { showToast } from "@/src/stores/toast";
@@ -11,7 +12,6 @@ import { faultOf } from "@/src/utils/errors";
 import { t } from "@/src/utils/i18n";
 import { inBackground } from "@/src/utils/logger";
 
-import { quietReminder } from "./backups";
 import { useWrite, type Write } from "./useWrite";
 
 export type { RestoreSource };
@@ -63,10 +63,9 @@ export function useRestore(source: RestoreSource): Opened & { write: Write<Previ
       restoring.current = today ? restore(backup) : recoverFrom(backup);
       return restoring.current;
     },
-    () => {
+    (_, { backup }) => {
       showToast(t("backup.restored"));
-      // Whoever restores from a file has a backup.
-      if ("file" in source) inBackground("file", quietReminder());
+      if ("file" in source) inBackground("file", countRestoredFile(backup.madeAt));
     },
   );
   return { ...opened, write };

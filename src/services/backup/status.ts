@@ -2,8 +2,9 @@ import dayjs from "dayjs";
 
 import { shopFile } from "../device/storedFiles";
 import { repository } from "../repository";
+import { timestamp } from "../repository/rows";
 
-import { readRecord } from "./records";
+import { readRecord, updateRecord } from "./records";
 
 const DAYS_BEFORE_REMINDER = 14;
 
@@ -21,4 +22,16 @@ export async function isReminderDue(): Promise<boolean> {
   const foundedAt = await repository.backups.foundedAt();
   if (foundedAt === null || isRecent(foundedAt)) return false;
   return savedAt === null || dayjs(savedAt).isBefore(await lastChangeTime());
+}
+
+/** A file that has been restored is a backup outside the app, as of when it was made. */
+export async function countRestoredFile(madeAt: string | null): Promise<void> {
+  const now = timestamp();
+  // The other phone's clock may have been ahead.
+  const fileAt = madeAt && (madeAt < now ? madeAt : now);
+  const { savedAt } = await readRecord();
+  await updateRecord({
+    quietedAt: now,
+    savedAt: (fileAt ?? "") > (savedAt ?? "") ? fileAt : savedAt,
+  });
 }
