@@ -108,6 +108,10 @@ export interface ImportTally {
   changed: number;
   unchanged: number;
   skipped: number;
+  /** For each field, in how many of the shop's products it changes. */
+  changedFields: Partial<Record<ImportField, number>>;
+  newCategories: number;
+  newSuppliers: number;
   /** Of the whole shop afterwards. */
   units: number;
   valueMinor: bigint;

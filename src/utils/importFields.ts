@@ -1,4 +1,4 @@
-import type { ImportField, NumberField } from "@/src/types/import";
+import type { ImportChanges, ImportField, NumberField } from "@/src/types/import";
 
 /** In the order of the preview. */
 export const IMPORT_FIELDS: ImportField[] = [
@@ -25,3 +25,18 @@ export const isNumberField = (field: string): field is NumberField =>
 
 export const isMoneyField = (field: ImportField): boolean =>
   field === "unitPriceMinor" || field === "costMinor";
+
+/** The names of the categories and suppliers that an import has to create. */
+export function namesToCreate({
+  added,
+  changed,
+  categoryIds,
+  supplierIds,
+}: ImportChanges): Record<"categories" | "suppliers", Set<string>> {
+  const [categories, suppliers] = [new Set<string>(), new Set<string>()];
+  for (const { categoryName, supplierName } of [...changed.map(({ fields }) => fields), ...added]) {
+    if (categoryName && !categoryIds.has(categoryName)) categories.add(categoryName);
+    if (supplierName && !supplierIds.has(supplierName)) suppliers.add(supplierName);
+  }
+  return { categories, suppliers };
+}

@@ -1,6 +1,7 @@
 import type { ImportChanges, Named, ShopContents, Supplier } from "@/src/types/import";
 import type { ProductInput, StockLine } from "@/src/types/product";
 import { t } from "@/src/utils/i18n";
+import { namesToCreate } from "@/src/utils/importFields";
 
 import type { Sql } from "../database/connection";
 
@@ -56,23 +57,11 @@ export async function applyImport(
   onProgress?: (share: number) => void,
 ): Promise<void> {
   const { added, changed } = changes;
-  const lines = [...changed.map(({ fields }) => fields), ...added];
-  async function idsOf(
-    field: "categoryName" | "supplierName",
-    known: Map<string, string>,
-    insert: (name: string) => Promise<{ id: string }>,
-  ): Promise<Map<string, string>> {
-    const ids = new Map(known);
-    for (const { [field]: name } of lines)
-      if (name && !ids.has(name)) ids.set(name, (await insert(name)).id);
-    return ids;
-  }
-  const categoryIds = await idsOf("categoryName", changes.categoryIds, (name) =>
-    insertCategory(sql, name),
-  );
-  const supplierIds = await idsOf("supplierName", changes.supplierIds, (name) =>
-    insertContact(sql, "supplier", { ...NO_DETAILS, name }),
-  );
+  const { categories, suppliers } = namesToCreate(changes);
+  const [categoryIds, supplierIds] = [new Map(changes.categoryIds), new Map(changes.supplierIds)];
+  for (const name of categories) categoryIds.set(name, (await insertCategory(sql, name)).id);
+  for (const name of suppliers)
+    supplierIds.set(name, (await insertContact(sql, "supplier", { ...NO_DETAILS, name })).id);
 
   function inputOf({
     categoryName,
@@ -85,7 +74,7 @@ export async function applyImport(
       input.supplierId = supplierName && supplierIds.get(supplierName);
     return input;
   }
-  const onStored = (count: number): void => onProgress?.(count / lines.length);
+  const onStored = (count: number): void => onProgress?.(count / (changed.length + added.length));
   const edits = changed.map(({ id, fields }) => ({ id, fields: inputOf(fields) }));
   await updateProducts(sql, edits, { reason: t("import.reason"), onStored });
   await insertProducts(sql, added.map(inputOf), (count) => onStored(changed.length + count));

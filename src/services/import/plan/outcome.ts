@@ -1,7 +1,7 @@
-import type { ImportPlan } from "@/src/types/import";
+import type { ImportField, ImportPlan } from "@/src/types/import";
 import type { StockLine } from "@/src/types/product";
 import { t } from "@/src/utils/i18n";
-import { IMPORT_FIELDS } from "@/src/utils/importFields";
+import { IMPORT_FIELDS, namesToCreate } from "@/src/utils/importFields";
 import { inSlices, type Pace } from "@/src/utils/pacing";
 import { lineValue } from "@/src/utils/stock";
 
@@ -60,7 +60,17 @@ export async function workOutOutcome(
       supplierIds: shop.suppliers.ids,
     },
     checks: [],
-    tally: { added: 0, changed: 0, unchanged: 0, skipped: 0, units: 0, valueMinor: 0n },
+    tally: {
+      added: 0,
+      changed: 0,
+      unchanged: 0,
+      skipped: 0,
+      changedFields: {},
+      newCategories: 0,
+      newSuppliers: 0,
+      units: 0,
+      valueMinor: 0n,
+    },
     quantityQuestion: null,
   };
   const { changes, checks, tally } = outcome;
@@ -86,7 +96,10 @@ export async function workOutOutcome(
       (outcome.quantityQuestion ??= { count: 0, example }).count++;
     }
     const fields = changedFields(editOf(draft), line, draft.fullName);
-    if (Object.keys(fields).length === 0) tally.unchanged++;
+    const differing = Object.keys(fields) as ImportField[];
+    for (const field of differing)
+      tally.changedFields[field] = (tally.changedFields[field] ?? 0) + 1;
+    if (differing.length === 0) tally.unchanged++;
     else tally.changed = changes.changed.push({ id, fields });
     return count({ ...count(line, -1), ...fields });
   }
@@ -99,5 +112,8 @@ export async function workOutOutcome(
       if (draft.notes.length > 0) checks.push({ row: draft.row, notes: draft.notes, stored });
     }
   });
+  const { categories, suppliers } = namesToCreate(changes);
+  tally.newCategories = categories.size;
+  tally.newSuppliers = suppliers.size;
   return outcome;
 }
