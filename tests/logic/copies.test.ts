@@ -25,8 +25,8 @@ const passDays = (days) => jest.setSystemTime(Date.now() + days * DAY);
 const addCategory = () => repository.categories.insert(`Category ${Date.now()}`);
 const categoriesInCopies = async () =>
   (await listCopies()).map(({ summary }) => summary.categories);
-const importCategory = (name) =>
-  backups.writeAfterCopy("import", (sql) => insertCategory(sql, name));
+const tryImport = (name) => backups.importOnTrial((sql) => insertCategory(sql, name));
+const importCategory = async (name) => (await tryImport(name)).end();
 
 async function tradeForADay(daysLater = 1) {
   passDays(daysLater);
@@ -60,15 +60,48 @@ test("the last five safety copies are kept beside the daily ones, and a refused 
 });
 
 test("nothing runs between a safety copy and its write", async () => {
-  const [, { copy }] = await Promise.all([
+  const [, trial] = await Promise.all([
     repository.categories.insert("Before"),
-    importCategory("Imported"),
+    tryImport("Imported"),
     repository.categories.insert("After"),
   ]);
   const names = () => select("SELECT name FROM categories ORDER BY seq").map(({ name }) => name);
   expect(names()).toEqual(["Before", "Imported", "After"]);
-  await backups.restoreCopy(copy);
+  await trial.undo();
   expect(names()).toEqual(["Before"]);
+});
+
+test("a write whose statements have run is rolled back when its safety copy then fails", async () => {
+  await addCategory();
+  const before = storedRows();
+  let onWritten;
+  const written = new Promise((resolve) => (onWritten = resolve));
+  disk.beforeChange = async (_change, uri) => {
+    if (!uri.includes("/copies/")) return;
+    await written;
+    // Long enough for a write that did not wait to commit.
+    await new Promise((resume) => setTimeout(resume, 50));
+    disk.beforeChange = null;
+    throw new Error("No space left");
+  };
+  const writing = backups.writeAfterCopy("repricing", (sql) =>
+    insertCategory(sql, "A").then(onWritten),
+  );
+  await expect(writing).rejects.toThrow(/no room for a safety copy/);
+  expect([storedRows(), await listCopies()]).toEqual([before, []]);
+});
+
+test("an import's copy outlives a failed Undo, and what was written since is kept in another", async () => {
+  await addCategory();
+  const before = storedRows();
+  const trial = await tryImport("Imported");
+  await repository.categories.insert("Since");
+  device.isDiskFull = true;
+  await expect(trial.undo()).rejects.toThrow(/no room/);
+  device.isDiskFull = false;
+  expect(await categoriesInCopies()).toEqual([1]);
+  await trial.undo();
+  expect([storedRows(), await categoriesInCopies()]).toEqual([before, [3]]);
 });
 
 test("a write does not wait for the daily copy, which is then made again", async () => {

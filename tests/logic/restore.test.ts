@@ -8,13 +8,14 @@ import {
   newPhone,
   openFile,
   repository,
+  restoreCopy,
   restoreFile,
   savedBackup,
   select,
   storedRows,
-  backups,
 } from "../support/deviceShop";
 import { cachedFiles, disk, shopBytes } from "../support/disk";
+import { confirmSheet, fillSheet } from "../support/sheets";
 import {
   contactInput,
   everyRow,
@@ -46,13 +47,21 @@ const anyShop = fc.record({
       deltas: fc.array(fc.integer({ min: -3, max: 3 }), { maxLength: 4 }),
     }),
   ),
+  sheets: fc.array(
+    fc.record({
+      kind: fc.constantFrom("sell", "receive", "count", "order"),
+      amounts: fc.array(fc.integer({ min: 1, max: 5 }), { minLength: 1, maxLength: 3 }),
+      isConfirmed: fc.boolean(),
+    }),
+    { minLength: 4 },
+  ),
 });
 
 /** Input that breaks a rule is refused, which leaves a valid shop too. */
 const accepted = async (writes) =>
   (await Promise.allSettled(writes)).flatMap((write) => write.value ?? []);
 
-async function stock({ currency, categories, contacts, notes, products }) {
+async function stock({ currency, categories, contacts, notes, products, sheets }) {
   await repository.settings.update(currency);
   const groups = await accepted(categories.map((name) => repository.categories.insert(name)));
   const suppliers = await accepted(
@@ -73,6 +82,14 @@ async function stock({ currency, categories, contacts, notes, products }) {
       if (index % 3 === 0) await repository.entries.undo(entry.entryId);
     }),
   );
+  for (const { kind, amounts, isConfirmed } of sheets) {
+    const lines = select(`SELECT id FROM products ORDER BY seq LIMIT ${amounts.length}`).map(
+      (product, index) => [product, amounts[index]],
+    );
+    const [order] = kind === "receive" ? await repository.orders.open() : [];
+    const write = isConfirmed ? confirmSheet : fillSheet;
+    await accepted([write(repository, kind, lines, order && { orderId: order.id })]);
+  }
 }
 
 let good;
@@ -81,13 +98,13 @@ beforeAll(async () => {
 });
 
 test("any shop comes back record for record on another phone, twice as once, and can be undone", async () => {
-  let movements = 0;
+  const filled = new Set();
   await fc.assert(
     fc.asyncProperty(anyShop, anyShop, async (mine, other) => {
       await newPhone();
       await stock(mine);
       const [rows, bytes] = [storedRows(), await savedBackup()];
-      movements += rows.movements.length;
+      for (const table in rows) if (rows[table].length > 0) filled.add(table);
 
       await newPhone();
       await stock(other);
@@ -96,12 +113,14 @@ test("any shop comes back record for record on another phone, twice as once, and
       expect(storedRows()).toEqual(rows);
       await restoreFile(bytes);
       expect(storedRows()).toEqual(rows);
-      await backups.restoreCopy((await listCopies()).at(-1));
+      await restoreCopy((await listCopies()).at(-1));
       expect(storedRows()).toEqual(replaced);
     }),
     { seed: SEED, numRuns: 15 },
   );
-  expect(movements).toBeGreaterThan(10);
+  expect([...filled]).toEqual(
+    expect.arrayContaining(["movements", "sheet_lines", "order_lines", "deliveries", "kept_notes"]),
+  );
 });
 
 test("a backup holds a write that was still queued, and says when it was made", async () => {
@@ -227,7 +246,7 @@ test("killed at any step of a restore, the app starts with the old shop and only
     await restoreFile(good);
     expect(storedRows()).toEqual(after);
     for (const copy of await listCopies()) {
-      await backups.restoreCopy(copy);
+      await restoreCopy(copy);
       expect(storedRows()).toEqual(before);
     }
   }

@@ -1,6 +1,10 @@
 import { read, utils } from "@e965/xlsx";
 import { act } from "expo-router/testing-library";
 
+import { backups } from "@/src/services/backup";
+import { listCopies } from "@/src/services/backup/shelf";
+import { offerUndo } from "@/src/stores/toast";
+
 import {
   button,
   delayStatements,
@@ -20,7 +24,7 @@ import {
 } from "../support/app";
 import { device } from "../support/device";
 import { offerFile } from "../support/disk";
-import { sample, workbookOf } from "../support/imports";
+import { importInto, sample, workbookOf } from "../support/imports";
 
 const products = () => stored("SELECT name, quantity, unit_price_minor AS price FROM products");
 const counts = () =>
@@ -79,6 +83,45 @@ test("quantities wait for the owner's choice, and Undo puts everything back", as
   expect([isShown("Import undone"), isShown("2 products imported")]).toEqual([true, false]);
   await openTab("Stock");
   expect(button(/^Tools/)).toHaveTextContent(/1 product · 4 units/);
+});
+
+test("an import takes one of the five places for safety copies only if it is not undone", async () => {
+  await stockTools({});
+  for (let copy = 0; copy < 5; copy++) await backups.writeAfterCopy("repricing", async () => {});
+  const reasons = async () =>
+    (await listCopies()).map(({ reason }) => reason).filter((reason) => reason !== "daily");
+  await preview("Name\nTea");
+  await tap("Import");
+  await wait(3000);
+  await tap("Undo");
+  await wait(50);
+  expect([products().length, await reasons()]).toEqual([1, Array(5).fill("repricing")]);
+
+  await tap(/Import products/);
+  await choose("Name\nTea");
+  await tap("Import", "Done");
+  expect(await reasons()).toEqual(["import", ...Array(4).fill("repricing")]);
+});
+
+test("the preview says which fields change, and what it creates besides products", async () => {
+  await importInto(repository, "Name,Price,Supplier\nTea,1,Acme\nMug,2,Acme\nJam,3,Acme");
+  await preview(
+    "Name,Price,Supplier,Category\nTea,1,Apex,\nMug,2,Apex,\nJam,4,apex,\nOil,1,Acme,Food\nPen,1,,Office",
+  );
+  const fact = (label) => screen.getByText(label).parent;
+  expect(fact("Changed supplier")).toHaveTextContent("Changed supplier3 products");
+  expect(fact("Changed price")).toHaveTextContent("Changed price1 product");
+  expect(fact("New categories")).toHaveTextContent("New categories2");
+  expect(fact("New suppliers")).toHaveTextContent("New suppliers1");
+  expect(isShown("Changed name")).toBe(false);
+});
+
+test("an earlier action's Undo does not follow into the import", async () => {
+  await launch("/more");
+  await act(() => offerUndo({ message: "Sold 1 Hammer", undo: jest.fn() }));
+  expect(isShown("Sold 1 Hammer")).toBe(true);
+  await tap(/Import products/);
+  expect(isShown("Sold 1 Hammer")).toBe(false);
 });
 
 test("the owner settles a column and the decimal mark, moves a column and leaves one out", async () => {

@@ -53,5 +53,6 @@ export async function openFile(content, size = undefined) {
 }
 
 export const restoreFile = (content) => using(openFile(content), restore);
+export const restoreCopy = (copy) => using(openSource({ copies: [copy] }), restore);
 
 beforeEach(() => newPhone());

@@ -14,9 +14,9 @@ import { t } from "@/src/utils/i18n";
 import { ImportFigures } from "./ImportFigures";
 import { ImportStep } from "./ImportStep";
 
-export function ImportResult({ tally, copy }: Imported): ReactElement {
+export function ImportResult({ tally, trial }: Imported): ReactElement {
   const leave = useLeave();
-  const undo = useImportUndo();
+  const undo = useImportUndo(trial);
   const [isUndone, setUndone] = useState(false);
   usePreventRemove(undo.isBusy && !isUndone, () => {});
   // In an effect, so that the guard is down by the time the screen goes.
@@ -28,13 +28,13 @@ export function ImportResult({ tally, copy }: Imported): ReactElement {
     <Locked value={undo.isBusy || isUndone}>
       <Failure error={undo.error} />
       <ButtonRow>
-        {copy && (
+        {trial && (
           <AppButton
             grow
             look="plain"
             label={t("common.undo")}
             isBusy={undo.isBusy}
-            onPress={() => undo.run(copy, () => setUndone(true))}
+            onPress={() => undo.run(undefined, () => setUndone(true))}
           />
         )}
         <AppButton grow label={t("common.done")} onPress={leave} />
@@ -45,7 +45,7 @@ export function ImportResult({ tally, copy }: Imported): ReactElement {
     <ImportStep bar={bar}>
       <Heading>{t("import.result.title", { count: tally.added + tally.changed })}</Heading>
       <ImportFigures tally={tally} isDone />
-      {copy && (
+      {trial && (
         <AppText size="caption" tone="quiet">
           {t("import.result.hint")}
         </AppText>

@@ -3,6 +3,7 @@ import { uuid } from "expo";
 import { useEffect, useRef, useState } from "react";
 
 import { backups } from "@/src/services/backup";
+import type { Trial } from "@/src/services/backup/trial";
 import { pickFile, type PickedFile } from "@/src/services/device/pickFile";
 import { checkFileSize } from "@/src/services/import/limits";
 import { planImport } from "@/src/services/import/planImport";
@@ -10,9 +11,9 @@ import { readTable } from "@/src/services/import/readTable";
 import { repository } from "@/src/services/repository";
 import { applyImport } from "@/src/services/repository/imports";
 import { showToast, withdrawUndo } from "@/src/stores/toast";
-import type { KeptCopy } from "@/src/types/backup";
 import type { FileTable, ImportChoices, ImportPlan, ImportTally } from "@/src/types/import";
 import { t } from "@/src/utils/i18n";
+import { inBackground } from "@/src/utils/logger";
 import { Cancelled, createPace } from "@/src/utils/pacing";
 
 import { cache, recordKey } from "./cache";
@@ -27,8 +28,8 @@ export interface OpenFile {
 
 export interface Imported {
   tally: ImportTally;
-  /** The shop as it was. Null if the file changed nothing. */
-  copy: KeptCopy | null;
+  /** Null if the file changed nothing. */
+  trial: Trial | null;
 }
 
 /** The share of the work that is done, or null when none is under way. */
@@ -116,21 +117,21 @@ export function useImportPlan(
 export function useImport(): Write<ImportPlan, Imported> & Progressing {
   const [share, setShare] = useState(0);
   const write = useWrite(async ({ tally, changes }: ImportPlan): Promise<Imported> => {
-    if (tally.added + tally.changed === 0) return { tally, copy: null };
+    if (tally.added + tally.changed === 0) return { tally, trial: null };
     setShare(0);
     // Restoring the copy would silently take back anything else that was written after it.
     withdrawUndo();
-    const { copy } = await backups.writeAfterCopy("import", (sql) =>
-      applyImport(sql, changes, setShare),
-    );
-    return { tally, copy };
+    const trial = await backups.importOnTrial((sql) => applyImport(sql, changes, setShare));
+    return { tally, trial };
   });
   return { ...write, share: write.isBusy ? share : null };
 }
 
-export function useImportUndo(): Write<KeptCopy> {
+/** The trial lasts for as long as the caller is mounted. */
+export function useImportUndo(trial: Trial | null): Write {
+  useEffect(() => (trial ? () => inBackground("file", trial.end()) : undefined), [trial]);
   return useWrite(
-    (copy: KeptCopy) => backups.restoreCopy(copy),
+    async () => trial?.undo(),
     () => showToast(t("import.result.undone")),
   );
 }

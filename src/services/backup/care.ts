@@ -33,7 +33,7 @@ export async function lookAfterShop({ mustCheck }: { mustCheck: boolean }): Prom
     if (!wantsCopy && !mustCheck) return;
     await withSoundSnapshot(async (snapshot) => {
       isChecked = true;
-      if (wantsCopy) await keep(snapshot, "daily").then(dropOldCopies);
+      if (wantsCopy) await keep(snapshot, "daily").then(() => dropOldCopies("daily"));
     });
   } finally {
     // With no room for a snapshot, taps have to wait for the check.

@@ -54,7 +54,10 @@ function migrateBesideCopy(connection: Connection): Promise<void> {
     await Promise.allSettled([keeping, migrating]);
     const copy = await keeping;
     // An upgrade that fails at every start must not fill the disk with copies.
-    await migrating.then(dropOldCopies, () => copy && dropCopy(copy));
+    await migrating.then(
+      () => dropOldCopies("migration"),
+      () => copy && dropCopy(copy),
+    );
     return migrating;
   });
 }

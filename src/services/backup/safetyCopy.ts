@@ -10,6 +10,8 @@ import { repository } from "../repository";
 import { dropCopy, dropOldCopies } from "./shelf";
 import { keep, requireSound, snapshotInTurn, using, type Snapshot } from "./snapshot";
 
+type Change<Result> = (turn: Turn, kept: Promise<unknown>) => Promise<Result>;
+
 interface Guarded<Result> {
   result: Result;
   /** The shop just before the change. */
@@ -32,11 +34,11 @@ function refuseWithoutCopy(error: unknown): never {
 
 /**
  * Nothing runs between the copy and the change. The change may get ready while the copy is being
- * checked, and must wait for `kept` before it commits. One that fails pushes out no older copy.
+ * checked, and must wait for `kept` before it commits. One that fails leaves no copy.
  */
 export function changeAfterCopy<Result>(
   reason: CopyReason,
-  change: (turn: Turn, kept: Promise<unknown>) => Promise<Result>,
+  change: Change<Result>,
 ): Promise<Guarded<Result>> {
   return repository.inOneTurn(async (turn) => {
     const taking = snapshotInTurn(turn.connection);
@@ -48,17 +50,15 @@ export function changeAfterCopy<Result>(
     } catch (error) {
       await copyIfKept.then((copy) => copy && dropCopy(copy));
       throw error;
-    } finally {
-      await dropOldCopies().catch((error: unknown) => logFailure("file", error));
     }
   });
 }
 
-export function writeAfterCopy<Result>(
-  reason: "import" | "repricing",
-  task: Task<Result>,
-): Promise<Guarded<Result>> {
-  return changeAfterCopy(reason, ({ write }, kept) =>
-    write((sql) => task(sql).finally(() => kept)),
-  );
+export function writeOnceKept<Result>(task: Task<Result>): Change<Result> {
+  return ({ write }, kept) => write((sql) => task(sql).finally(() => kept));
+}
+
+export async function writeAfterCopy(reason: CopyReason, task: Task<unknown>): Promise<void> {
+  await changeAfterCopy(reason, writeOnceKept(task));
+  await dropOldCopies(reason);
 }

@@ -67,10 +67,10 @@ export async function dropCopy({ id }: KeptCopy): Promise<void> {
   }
 }
 
-export async function dropOldCopies(): Promise<void> {
-  const copies = await listCopies();
-  for (const [most, reasons] of ALLOWANCES) {
-    const old = copies.filter(({ reason }) => reasons.includes(reason)).slice(most);
-    for (const copy of old) await dropCopy(copy);
-  }
+/** Among those that share their places with copies made for this reason. Never rejects. */
+export async function dropOldCopies(reason: CopyReason): Promise<void> {
+  const copies = await listCopies().catch((error: unknown) => void logFailure("file", error));
+  const [most, reasons] = ALLOWANCES.find(([, sharing]) => sharing.includes(reason)) ?? [];
+  const old = copies?.filter((copy) => reasons?.includes(copy.reason)).slice(most);
+  for (const copy of old ?? []) await dropCopy(copy);
 }
