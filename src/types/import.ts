@@ -90,7 +90,7 @@ export interface MarkQuestion {
   readings: Record<DecimalMark, string>;
 }
 
-export interface QuantityQuestion {
+interface QuantityQuestion {
   count: number;
   example: { name: string; file: number; shop: number };
 }
