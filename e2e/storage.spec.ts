@@ -2,14 +2,14 @@ import { readFileSync } from "node:fs";
 
 import { installDatabase, readDatabase } from "../scripts/profile";
 import { buildShop } from "../scripts/shop";
-import { withBrokenRoot } from "../tests/support/spoil";
+import { PAGE, withBrokenRoot } from "../tests/support/spoil";
 
 import { expect, test, tools } from "./app";
 
 const SPOILED = [
   ["a broken header", "The data file is damaged", (bytes) => bytes.fill(7, 0, 50)],
   ["a broken page", "The data file is damaged", (bytes) => withBrokenRoot(bytes, "products")],
-  ["its end cut off", "The data file is damaged", (bytes) => bytes.slice(0, 5 * 4096)],
+  ["its end cut off", "The data file is damaged", (bytes) => bytes.slice(0, 5 * PAGE)],
   ["a later schema", "Your data is from a newer version", (bytes) => bytes.fill(99, 63, 64)],
 ];
 

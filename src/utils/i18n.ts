@@ -1,17 +1,9 @@
 import { createInstance } from "i18next";
 
-import backup from "@/src/locales/backup.json";
-import shared from "@/src/locales/en.json";
-import imports from "@/src/locales/imports.json";
-import ledger from "@/src/locales/ledger.json";
-import notes from "@/src/locales/notes.json";
-import sheets from "@/src/locales/sheets.json";
-import typing from "@/src/locales/typing.json";
+import en from "@/src/locales/en.json";
 
 import { inBackground } from "./logger";
 import { groupDigits } from "./money";
-
-const en = { ...shared, ...backup, ...imports, ...ledger, ...notes, ...sheets, ...typing };
 
 declare module "i18next" {
   interface CustomTypeOptions {

@@ -1,7 +1,7 @@
 // Ways to damage or alter the bytes of a database.
 import { openMemoryFile, selectAll } from "../../scripts/memoryConnection";
 
-export const PAGE = 4096;
+export const PAGE = 16_384;
 
 /** Pages count from 1, as in SQLite. */
 export const withPageFilled = (bytes, page, filler = 7) =>

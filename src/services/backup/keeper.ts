@@ -16,8 +16,8 @@ import { keep, requireSound, snapshotInTurn, using } from "./snapshot";
 
 /** While this file is there, the shop opens only after a full check. */
 export const DAMAGE_MARK = "damaged";
-// 2 MB. A larger file would hold up the start, and is checked just after it.
-const PAGES_CHECKED_AT_START = 500;
+// A larger file would hold up the start, and is checked just after it.
+const BYTES_CHECKED_AT_START = 2_000_000;
 
 /** The last long job that opening the shop began, for the screen that waits. */
 export const openingJob = createStore<OpeningJob | null>(() => null);
@@ -72,7 +72,7 @@ async function upgrade(connection: Connection): Promise<void> {
   }
 }
 
-async function admit(connection: Connection, { version, pages }: FileFacts): Promise<void> {
+async function admit(connection: Connection, { version, bytes }: FileFacts): Promise<void> {
   if (version === 0) {
     // An empty file where a shop has been is no first launch.
     if ((await listCopies()).length > 0) throw new StorageError("damaged");
@@ -81,7 +81,7 @@ async function admit(connection: Connection, { version, pages }: FileFacts): Pro
   if ((await storedNames()).includes(DAMAGE_MARK)) {
     openingJob.setState("checking");
     await examine(connection);
-  } else if (pages <= PAGES_CHECKED_AT_START && !(await looksSound(connection))) {
+  } else if (bytes <= BYTES_CHECKED_AT_START && !(await looksSound(connection))) {
     await examine(connection);
   }
   if (version < migrations.length) {

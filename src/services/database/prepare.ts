@@ -7,7 +7,7 @@ import { migrations } from "./migrations";
 export interface FileFacts {
   /** How many migrations have run: 0 for a new file. */
   version: number;
-  pages: number;
+  bytes: number;
 }
 
 /** Rejects a file that this version does not understand. Writes nothing. */
@@ -19,9 +19,9 @@ export async function readFileFacts(connection: Connection): Promise<FileFacts> 
     PRAGMA temp_store = MEMORY;
   `);
   const { objects, ...facts } = (await connection.getFirstAsync(
-    `SELECT user_version AS version, page_count AS pages,
+    `SELECT user_version AS version, page_count * page_size AS bytes,
        (SELECT count(*) FROM sqlite_schema) AS objects
-     FROM pragma_user_version, pragma_page_count`,
+     FROM pragma_user_version, pragma_page_count, pragma_page_size`,
     [],
   )) as FileFacts & { objects: number };
 
@@ -35,9 +35,11 @@ export async function prepareFile(
   connection: Connection,
   goAhead?: Promise<unknown>,
 ): Promise<void> {
+  // Large pages cut the reads and writes of a long job. A file that exists keeps its own size.
   // A rollback journal works on every platform and leaves all data in the one file.
   // secure_delete overwrites what is deleted, which would otherwise travel on in every backup.
   await connection.execAsync(`
+    PRAGMA page_size = 16384;
     PRAGMA journal_mode = TRUNCATE;
     PRAGMA synchronous = FULL;
     PRAGMA secure_delete = ON;
