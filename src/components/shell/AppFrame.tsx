@@ -18,7 +18,6 @@ import { useChrome } from "@/src/stores/chrome";
 import { faultOf } from "@/src/utils/errors";
 
 import { OutcomeBar } from "./OutcomeBar";
-import { useWarmUp } from "./useWarmUp";
 
 const FONTS = {
   Montserrat_400Regular,
@@ -37,7 +36,6 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement | null {
   const isReady = (!isPending || job !== null) && (hasFonts || fontError !== null);
 
   useLaunchChores();
-  useWarmUp(isReady);
   useEffect(() => {
     if (isReady) hideSplash();
   }, [isReady]);

@@ -33,10 +33,9 @@ export const cache = new QueryClient({
   },
 });
 
-async function makeStale(query: Query): Promise<void> {
+async function readAgain(query: Query): Promise<void> {
   if (query.state.fetchStatus === "fetching") {
     // It may be older than the commit. Cancelling it would freeze the screen during quick taps.
-    query.invalidate();
     await Promise.allSettled([query.promise]);
   }
   await cache.invalidateQueries({ predicate: (each) => each === query }, { cancelRefetch: false });
@@ -45,7 +44,8 @@ async function makeStale(query: Query): Promise<void> {
 // The one refresh rule: the screen in front reads again now, and a covered one when it is shown.
 repository.onCommit(() => {
   withdrawFailure();
+  const queries = cache.getQueryCache().getAll();
+  for (const query of queries) query.invalidate();
   // Newest first: those are the reads that the owner is waiting for.
-  for (const query of cache.getQueryCache().getAll().reverse())
-    inBackground("task", makeStale(query));
+  for (const query of queries.reverse()) inBackground("task", readAgain(query));
 });

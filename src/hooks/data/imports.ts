@@ -100,8 +100,6 @@ export function useImportPlan(
     queryKey: recordKey("import", [id, choices]),
     async queryFn({ signal }) {
       setShare(0);
-      // A commit starts this read before it has marked the shop's contents as stale.
-      await Promise.resolve();
       return planImport(
         table,
         await cache.fetchQuery(contentsQuery),
