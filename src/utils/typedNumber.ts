@@ -58,8 +58,7 @@ function chooseReading(text: string, decimals: number): Reading | NumberProblem 
 
 /** Reads a number as people type it into whole units of 10^-decimals, never through a float. */
 export function readTypedNumber(typed: string, rules: NumberRules): TypedNumber {
-  if (typed.length > LONGEST_TEXT)
-    return { problem: /^\d+$/.test(typed) ? "tooLarge" : "notANumber" };
+  if (typed.length > LONGEST_TEXT) return { problem: /\D/.test(typed) ? "notANumber" : "tooLarge" };
   const plain = plainNumberText(typed);
   if (plain === "") return { problem: "empty" };
   const text = withoutSymbol(plain, rules.symbol ?? "");

@@ -39,7 +39,7 @@ beforeAll(async () => {
       sku: `N-${count}`,
       quantity: count,
       costMinor: 7,
-      description: `Item ${count}.`,
+      description: `Item ${count}.`.padEnd(500, "x"),
     });
   }
   small = shop.file.export();

@@ -93,3 +93,29 @@ test("release 1.0.0: its stored keys still search and keep names unique", async 
   await shop.products.adjustStock(sencha.id, 1);
   expect((await shop.products.get(sencha.id)).movements).toHaveLength(3);
 });
+
+test("release 1.1.0: its schema is today's, and its books, orders, sheets and notes are there", async () => {
+  const [shop, fresh] = [
+    await openShop(readFileSync("tests/fixtures/release-1.1.0.db")),
+    await openShop(),
+  ];
+  await fresh.settings.get();
+  expect(await shop.settings.get()).toMatchObject({ currencySymbol: "€", decimals: 3 });
+  const SCHEMA = "SELECT sql FROM sqlite_schema ORDER BY name";
+  expect(shop.select(SCHEMA)).toEqual(fresh.select(SCHEMA));
+
+  expect(await allRows(shop.products.list, { kind: "search", search: "cola" })).toMatchObject([
+    { quantity: 18, unitPriceMinor: 1900, onOrder: 32 },
+  ]);
+  expect(await shop.statements.get("2026-12")).toMatchObject({
+    closing: { price: 146_000n, cost: 9600n },
+    profit: 1300n,
+  });
+  expect(await allRows(shop.entries.list, { search: "" })).toHaveLength(4);
+  expect((await shop.sheets.open("count")).lines).toMatchObject([{ typed: "3", stockThen: 18 }]);
+  await shop.notes.restore(shop.select("SELECT id FROM kept_notes")[0].id);
+  expect(await allRows(shop.notes.list, { pinnedOnly: false, search: "" })).toMatchObject([
+    { heading: "Old plan", preview: "Paint the door" },
+    { heading: "Bills", pinned: true },
+  ]);
+});

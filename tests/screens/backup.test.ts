@@ -188,7 +188,9 @@ test("a file that cannot be opened can be saved as it is, and replaced by the ne
 });
 
 test("what can be read is exported, saying what is missing, before starting empty", async () => {
-  const products = Array.from({ length: 40 }, (_, index) => ({ description: `Item ${index}.` }));
+  const products = Array.from({ length: 40 }, (_, index) => ({
+    description: `Item ${index}.`.padEnd(500, "x"),
+  }));
   await stockTools(...products);
   await launchDamaged((bytes) => withPageFilled(bytes, pageHolding(bytes, "Item 20.")));
   await tap("Export what is left", "Export");

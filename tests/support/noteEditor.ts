@@ -47,7 +47,8 @@ export async function openEditor(note = undefined) {
     for (let tick = 0; tick < 5; tick++) await null;
     const fails = source !== "ROLLBACK" && (editor.isBroken || editor.failAfter-- === 0);
     if (fails) throw new Error("disk I/O error");
-    if (/^(BEGIN|COMMIT|ROLLBACK)/.test(source)) editor.isInTransaction = source.startsWith("BEGIN");
+    if (/^(BEGIN|COMMIT|ROLLBACK)/.test(source))
+      editor.isInTransaction = source.startsWith("BEGIN");
   };
   return editor;
 }
