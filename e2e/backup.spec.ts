@@ -170,7 +170,9 @@ test("after 1,200 writes have met a full disk, an open note is saved once there 
 
 for (const size of SIZES.slice(0, 3)) {
   test(`backup and recovery fit ${size.width} wide with text of ${size.text}`, async ({ app }) => {
-    const products = Array.from({ length: 40 }, (_, index) => ({ description: `Item ${index}.` }));
+    const products = Array.from({ length: 40 }, (_, index) => ({
+      description: `Item ${index}.`.padEnd(500, "x"),
+    }));
     const look = await startAt(app, size, tools(...products));
     await app.page.clock.setFixedTime(Date.now() + 15 * 86_400_000);
     await app.page.reload();

@@ -43,22 +43,22 @@ async function fillShop(repository: Repository): Promise<void> {
   }));
   await addCatalogue(repository, Buffer.from(Papa.unparse(rows)));
   const [decaf] = (await repository.products.list({ kind: "search", search: "decaf" })).rows;
-  for (const [delta, reason] of [
-    [12, "Received"],
-    [-11, "Sold"],
-    [-1, null],
-  ] as const) {
-    await repository.products.adjustStock(decaf?.id as string, delta, reason);
-  }
+  for (const delta of [12, -12]) await repository.products.adjustStock(decaf?.id as string, delta);
   for (const [title, body, pinned] of NOTES)
     await repository.notes.save({ id: randomUUID(), title, body, pinned });
 }
 
 async function photograph(page: Page): Promise<string[]> {
+  async function tap(...names: string[]): Promise<void> {
+    for (const name of names) await page.getByRole("button", { name }).first().click();
+  }
   const steps = [
-    () => page.getByRole("button", { name: "Coffee" }).click(),
-    () => page.getByRole("button", { name: "Decaf" }).click(),
-    () => page.getByRole("tab", { name: "Report" }).click(),
+    () => tap("Coffee"),
+    () => tap("Back", "Order", "Harbour Roasters"),
+    async () => {
+      await page.goto("/report");
+      await tap("Statement");
+    },
     async () => {
       await page.getByRole("tab", { name: "Notes" }).click();
       await page.getByPlaceholder("Search notes").fill("order");

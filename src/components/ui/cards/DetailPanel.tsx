@@ -32,7 +32,7 @@ function FactLine({
       <AppText tone="quiet" className="shrink">
         {label}
       </AppText>
-      <AppText selectable={!onPress} weight="medium" className="shrink" {...look}>
+      <AppText selectable={!onPress} weight="medium" className="ml-auto shrink" {...look}>
         {value}
         {onPress && <AppText aria-hidden>{"\u00a0›"}</AppText>}
       </AppText>
