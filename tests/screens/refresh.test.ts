@@ -11,7 +11,7 @@ import { useNoteList } from "@/src/hooks/data/notes";
 import { useProduct, useProductList } from "@/src/hooks/data/products";
 import { useShownQuery } from "@/src/hooks/data/useReads";
 
-import { repository, stockTools, stored, wait } from "../support/app";
+import { delayStatements, repository, stockTools, stored, wait } from "../support/app";
 import { device } from "../support/device";
 import { contactInput, noteInput, productInput, SEED } from "../support/shop";
 
@@ -121,7 +121,9 @@ test("a page that was asked for before a write is not joined to older rows", asy
   );
   await renderRouter({ _layout: Layout, "[list]": Probe }, { initialUrl: urlOf(0) });
   await wait(100);
+  delayStatements(/SELECT/, 10);
   await act(() => void [products.update(first.id, { name: "Zinc" }), front.list.loadMore()]);
+  for (let step = 0; step < 30; step++) await wait(10);
   await expectFresh();
   expect(front.list.rows).toHaveLength(50);
   await screen.unmount();
