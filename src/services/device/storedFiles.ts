@@ -24,7 +24,9 @@ export function deleteShopFile(): Promise<void> {
 
 export async function readStart(file: StoredFile, length: number): Promise<Uint8Array> {
   const handle = file.open(FileMode.ReadOnly);
-  return handle.readBytes(length).finally(() => handle.close());
+  // Some Android providers hand a file over as a pipe, which has no size and which no handle reads.
+  const reading = handle.size ? handle.readBytes(length) : file.bytes();
+  return (await reading.finally(() => handle.close())).slice(0, length);
 }
 
 export async function storedNames(): Promise<string[]> {
