@@ -56,8 +56,5 @@ export const textSharing = {
     return { action: device.cancelsHandOff ? "dismissedAction" : "sharedAction" };
   },
 };
-jest.mock("react-native/Libraries/Share/Share", () => ({
-  default: jest.requireActual("./device").textSharing,
-}));
 
 export const localization = { getLocales: () => [device.region] };

@@ -13,6 +13,9 @@ const fresh = () => ({
   beforeChange: null,
   /** The open databases other than the shop, by address. */
   scratch: new Map(),
+  beforeScratchStatement: null,
+  /** As from an Android provider that hands its files over as pipes, which no handle can read. */
+  pipesPicks: false,
   shopBytes: null,
   shopChangedAt: 0,
 });
@@ -87,7 +90,12 @@ class File extends Entry {
   text = async () => String(this.content);
   bytes = async () => new Uint8Array(this.content);
   arrayBuffer = async () => (await this.bytes()).buffer;
-  open = () => ({ readBytes: async (length) => (await this.bytes()).slice(0, length), close() {} });
+
+  open() {
+    const size = disk.pipesPicks && this.uri.startsWith("content:") ? 0 : this.size;
+    const readBytes = async (length) => (await this.bytes()).slice(0, Math.min(length, size));
+    return { size, readBytes, close() {} };
+  }
 
   create() {
     if (this.exists) throw new Error("File already exists");
@@ -183,7 +191,7 @@ export const sqlite = {
       disk.scratch.delete(uri);
       file.close();
     }
-    return { ...connectTo(file), file, closeAsync };
+    return { ...connectTo(file, () => disk.beforeScratchStatement?.()), file, closeAsync };
   },
   async backupDatabaseAsync({ sourceDatabase, destDatabase }) {
     await disk.beforeChange?.("replace", SHOP);

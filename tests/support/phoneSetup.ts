@@ -13,6 +13,9 @@ jest.mock("expo-document-picker", () => jest.requireActual("./disk").documentPic
 jest.mock("expo-mail-composer", () => jest.requireActual("./device").mail);
 jest.mock("expo-sharing", () => jest.requireActual("./device").sharing);
 jest.mock("expo-localization", () => jest.requireActual("./device").localization);
+jest.mock("react-native/Libraries/Share/Share", () => ({
+  default: jest.requireActual("./device").textSharing,
+}));
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
