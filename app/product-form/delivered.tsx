@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { ProductForm } from "@/src/components/stock/ProductForm";
-import { setArrival } from "@/src/stores/arrival";
+import { useDeliveredProductSave } from "@/src/hooks/data/sheets";
 
 /** A product that a delivery brings for the first time. Its units come in on the sheet. */
 export default function NewDeliveredProduct(): ReactElement {
@@ -10,7 +10,7 @@ export default function NewDeliveredProduct(): ReactElement {
   return (
     <ProductForm
       preset={{ quantity: 0, sku, supplierId, supplierName }}
-      onDelivered={(product, units) => setArrival({ product, units })}
+      write={useDeliveredProductSave()}
     />
   );
 }

@@ -7,7 +7,7 @@ interface Arrival {
   units: number;
 }
 
-/** A product that a delivery has just added, until the Receive sheet has taken its units. */
+/** A product that a delivery has just added, until the open Receive sheet shows its units. */
 export const useArrival = create<{ arrival: Arrival | null }>(() => ({ arrival: null }));
 
 export function setArrival(arrival: Arrival | null): void {

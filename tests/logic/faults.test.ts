@@ -11,6 +11,8 @@ const WRITES = {
   "add a product": (shop) => shop.add({ sku: "N-1", supplierId: shop.supplier.id }),
   "add a product in a new category": (shop) =>
     shop.products.save({ fields: productInput(""), newCategory: "New" }),
+  "add a product to a delivery": (shop) =>
+    shop.sheets.addDelivered({ fields: productInput(shop.tools.id) }),
   "edit a product": (shop) =>
     shop.products.update(shop.product.id, productInput(shop.spare.id, { quantity: 9 })),
   "adjust stock": (shop) => shop.products.adjustStock(shop.product.id, -2, "Sold"),

@@ -146,6 +146,8 @@ test("the quantity of a product that a delivery adds becomes its line", async ()
   await tap("Receive", "Add product");
   await fill({ Name: "Water", Quantity: "6", "Unit price": "1" });
   await tap("Category", "Drinks", "Save");
+  // With the product, and so before the sheet next saves itself.
+  expect((await repository.sheets.open("receive")).lines).toMatchObject([{ typed: "6" }]);
   expect([typedFor("Water"), isShown("6 in stock")]).toEqual(["6", false]);
   await tap("Review", "Confirm", "Receive");
   expect([typedFor("Water"), isShown("6 in stock")]).toEqual(["", true]);

@@ -7,9 +7,9 @@ import type { FieldLabel } from "@/src/components/ui/fields/FieldFrame";
 import { PickerField } from "@/src/components/ui/fields/PickerField";
 import { TextField } from "@/src/components/ui/fields/TextField";
 import { FormScreen } from "@/src/components/ui/screens/FormScreen";
-import { useProductSave } from "@/src/hooks/data/products";
 import { useCurrency } from "@/src/hooks/data/settings";
-import type { Product, ProductInput } from "@/src/types/product";
+import type { Write } from "@/src/hooks/data/useWrite";
+import type { Product, ProductInput, ProductSave } from "@/src/types/product";
 import { t } from "@/src/utils/i18n";
 import { formatAsTyped, formatMoney } from "@/src/utils/money";
 import { lineValue } from "@/src/utils/stock";
@@ -29,8 +29,7 @@ type PickerProps = Pick<ComponentProps<typeof CategoryPicker>, "chosenId" | "onC
 interface ProductFormProps {
   /** What the fields start with. With an `id`, it is the product to edit. */
   preset: Partial<Product>;
-  /** Takes the typed quantity, and the product is stored with none. */
-  onDelivered?(product: Product, units: number): void;
+  write: Write<ProductSave>;
 }
 
 // Stands in the form for a category that has been named in the picker, and is not stored yet.
@@ -101,7 +100,7 @@ function startingValues(preset: Partial<Product>, decimals: number): ProductForm
   };
 }
 
-export function ProductForm({ preset, onDelivered }: ProductFormProps): ReactElement {
+export function ProductForm({ preset, write }: ProductFormProps): ReactElement {
   const { id } = preset;
   const format = useCurrency();
   const form = useForm({
@@ -112,20 +111,14 @@ export function ProductForm({ preset, onDelivered }: ProductFormProps): ReactEle
   const [categoryName, setCategoryName] = useState(preset.categoryName);
   const [supplierName, setSupplierName] = useState(preset.supplierName);
 
-  function deliver(product: Product): void {
-    const units = readCount(form.getValues("quantity") ?? "");
-    if ("value" in units && units.value > 0) onDelivered?.(product, units.value);
-  }
-
   return (
     <FormScreen
       title={t(id ? "products.editTitle" : "products.newTitle")}
       form={form}
-      write={useProductSave(preset)}
-      onSaved={deliver}
+      write={write}
       inputOf={(all, edited) => ({
         id,
-        fields: id ? edited : { ...all, quantity: onDelivered ? 0 : all.quantity },
+        fields: id ? edited : all,
         newCategory: all.categoryId === NEW_CATEGORY ? categoryName : undefined,
       })}
     >

@@ -4,7 +4,10 @@ import { useStore } from "zustand";
 
 import { repository } from "@/src/services/repository";
 import { createSheetDraft, type SheetDraft } from "@/src/services/sheetDraft";
+import { setArrival } from "@/src/stores/arrival";
+import { markSaved } from "@/src/stores/justSaved";
 import { offerUndo, showToast } from "@/src/stores/toast";
+import type { ProductSave } from "@/src/types/product";
 import type {
   Sheet,
   SheetFilter,
@@ -60,6 +63,13 @@ export function useProductCount(categoryId: string | null): UseQueryResult<numbe
   return useShownQuery(recordKey("productCount", categoryId), () =>
     sheets.countProducts(categoryId),
   );
+}
+
+export function useDeliveredProductSave(): Write<ProductSave> {
+  return useWrite(sheets.addDelivered, (product, { fields }) => {
+    markSaved("products", product);
+    if (fields.quantity) setArrival({ product, units: fields.quantity });
+  });
 }
 
 export function useSheetDiscard(draft: SheetDraft): Write {

@@ -29,7 +29,10 @@ async function updateProduct(
 }
 
 /** A category that was made in the form's picker is stored with the product, or not at all. */
-async function saveProduct(sql: Sql, { id, fields, newCategory }: ProductSave): Promise<Product> {
+export async function saveProduct(
+  sql: Sql,
+  { id, fields, newCategory }: ProductSave,
+): Promise<Product> {
   const input = newCategory
     ? { ...fields, categoryId: (await insertCategory(sql, newCategory)).id }
     : fields;

@@ -1,4 +1,5 @@
 import type { OrderBoard, OrderStart } from "@/src/types/order";
+import type { Product, ProductSave } from "@/src/types/product";
 import {
   SHEET_KINDS,
   type Sheet,
@@ -17,6 +18,7 @@ import { reviewLines, type PricedLine } from "../sheetReview";
 
 import { recordEntry } from "./entries";
 import { bookDelivery, listOpenOrders, placeOrder } from "./orders";
+import { saveProduct } from "./products";
 import { selectRecords } from "./records";
 import { suggestLines, suppliersRunningLow } from "./reordering";
 import { deleteRow } from "./rows";
@@ -118,6 +120,14 @@ async function saveSheet(sql: Sql, id: string, head: SheetHead, lines: SheetLine
   await sql.runAsync("DELETE FROM sheet_lines WHERE sheet_id = ? AND typed = ''", [id]);
 }
 
+/** A product that a delivery brings starts with no stock. Its quantity becomes its line. */
+async function addDelivered(sql: Sql, save: ProductSave): Promise<Product> {
+  const product = await saveProduct(sql, { ...save, fields: { ...save.fields, quantity: 0 } });
+  const line = { ...product, typed: String(save.fields.quantity || ""), stockThen: 0 };
+  await saveSheet(sql, "receive", (await storedHead(sql, "receive")) ?? BLANK_HEAD, [line]);
+  return product;
+}
+
 async function reviewSheet(sql: Sql, id: string): Promise<SheetReview> {
   const [kind, head] = [kindOf(id), (await storedHead(sql, id)) ?? BLANK_HEAD];
   const fields = { ...PRODUCT_FIELDS, ...LINE, unitPriceMinor: "p.unit_price_minor" };
@@ -174,5 +184,11 @@ export const sheetSteps = {
     productByCode,
     countProducts,
   },
-  writes: { save: saveSheet, setShortfallKind, discard: discardSheet, confirm: confirmSheet },
+  writes: {
+    save: saveSheet,
+    addDelivered,
+    setShortfallKind,
+    discard: discardSheet,
+    confirm: confirmSheet,
+  },
 };

@@ -25,7 +25,7 @@ export function FormScreen<Values extends FieldValues, Output extends object, In
   title,
   children,
   ...submission
-}: FormScreenProps & Submission<Values, Output, Input, Result>): ReactElement {
+}: FormScreenProps & Omit<Submission<Values, Output, Input, Result>, "onSaved">): ReactElement {
   const { isDirty, submitCount } = useFormState({ control: submission.form.control });
   const { isBusy } = submission.write;
   const leave = useLeave();
@@ -34,13 +34,7 @@ export function FormScreen<Values extends FieldValues, Output extends object, In
     setHeldExit(isBusy ? null : way),
   );
 
-  const { submit, error } = useSubmit({
-    ...submission,
-    onSaved(result) {
-      submission.onSaved?.(result);
-      go({ repeat: leave });
-    },
-  });
+  const { submit, error } = useSubmit({ ...submission, onSaved: () => go({ repeat: leave }) });
 
   return (
     <Locked value={isBusy}>
