@@ -68,6 +68,7 @@ export type RowProblem =
   | "header"
   | "split"
   | "group"
+  | "location"
   | "bare"
   | "namedTotal";
 export type CellProblem =

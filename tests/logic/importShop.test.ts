@@ -95,6 +95,32 @@ test("variants take their name, category and supplier from the first row of thei
   expect(shop.select("SELECT name FROM contacts")).toHaveLength(1);
 });
 
+test("the rows of one product at several locations are summed, and listed", async () => {
+  const shop = await openShop();
+  const file = `Handle,Title,Option1 Value,SKU,Location,On hand (current),On hand (new)
+tee,Tee,S,T-1,North,not stocked,
+tee,Tee,M,,North,1,
+tee,,S,T-1,South,20,
+tee,,M,,South,300,
+tee,,M,,West,4000,`;
+  const plan = await importInto(shop, file);
+  expect(await linesOf(shop)).toMatchObject([
+    { name: "Tee – M", quantity: 4301 },
+    { name: "Tee – S", sku: "T-1", quantity: 20 },
+  ]);
+  expect(listed(plan).filter((line) => line.includes("another location"))).toHaveLength(3);
+  expect(await planOf(file, { shop })).toMatchObject(NO_CHANGE);
+});
+
+test.each([
+  ["no SKU", "Nut,,A,1\nNut,,B,2"],
+  ["two names", "Nut,N,A,1\nBolt,N,B,2"],
+  ["one location", "Nut,N,A,1\nNut,N,A,2"],
+  ["too many units for one product", "Nut,N,A,1\nNut,N,B,9999999"],
+])("two rows with %s stay two products", async (_, rows) => {
+  expect((await planOf(`Name,SKU,Location,Qty\n${rows}`)).tally.added).toBe(2);
+});
+
 test("a SKU is enough to update, a blank changes nothing, and quantities wait for the owner", async () => {
   const shop = await openShop();
   await importInto(shop, sample("own-sheet.csv"));

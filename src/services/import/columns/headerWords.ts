@@ -3,8 +3,8 @@
 // punctuation or linking words (of, de, di), and 1 stands for any number.
 import type { ImportField } from "@/src/types/import";
 
-/** What a column is for: a field, or a clue to which rows are variants of one product. */
-export type Role = ImportField | "handle" | "option" | "id" | "parent" | "attribute";
+/** What a column is for: a field, or a clue to which rows belong together. */
+export type Role = ImportField | "handle" | "option" | "id" | "parent" | "attribute" | "location";
 
 /** Each role's words, in groups from the surest to the least sure. Those of one group fit equally. */
 export const HEADER_WORDS: Record<Role, string[]> = {
@@ -101,6 +101,10 @@ export const HEADER_WORDS: Record<Role, string[]> = {
   id: ["id"],
   parent: ["parent, superior, ascendente, ubergeordnetes produkt, genitore"],
   attribute: ["attribute 1 value s"],
+  location: [
+    `location, location name, warehouse, warehouse name, store, branch, ubicacion, sucursal, almacen,
+    localizacao, loja, emplacement, entrepot, standort, lagerort, filiale, sede, ubicazione`,
+  ],
 };
 
 export const LINKING_WORDS = "of, de, del, do, da, du, d, l, la, di";

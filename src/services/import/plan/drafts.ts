@@ -17,6 +17,7 @@ import type { Layout } from "../columns/chooseColumns";
 
 import { readAmount, type Reading } from "./amounts";
 import type { KnownProduct, KnownShop } from "./knownShop";
+import { createLocationAdder } from "./locations";
 import { createRowJudge, isOnlyDoubt } from "./otherRows";
 import { createSkuReader } from "./skus";
 import { readDescription, readLinks, readName } from "./texts";
@@ -64,6 +65,7 @@ export async function readDrafts(reader: Reader, pace: Pace): Promise<Draft[]> {
   const skuSamples = table.columns.find(({ index }) => index === columns.sku)?.samples ?? [];
   const readSku = createSkuReader(skuSamples, shop);
   const judgeRow = createRowJudge(columns, table.width);
+  const addToFirstLocation = createLocationAdder(layout);
 
   function putAmounts(draft: Draft, row: FileRow): void {
     for (const field of NUMBER_FIELDS) {
@@ -92,6 +94,7 @@ export async function readDrafts(reader: Reader, pace: Pace): Promise<Draft[]> {
     if (problem && !isOnlyDoubt(problem)) return skipped(row, problem);
     if (problem) draft.notes.push({ problem, said: "" });
     putTexts(draft, row);
+    if (addToFirstLocation(row, draft.fields)) return skipped(row, "location");
 
     const code = textAt(row, columns.sku);
     const sku = code ? readSku(code) : {};
