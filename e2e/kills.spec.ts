@@ -37,8 +37,8 @@ async function expectNothingLost(app, shown) {
   const select = await app.inspect();
   expect(select("PRAGMA integrity_check")).toEqual([{ integrity_check: "ok" }]);
   const products = select(`
-    SELECT name, quantity, ${START} + (SELECT total(delta) FROM movements WHERE product_id = p.id) AS summed,
-      (SELECT quantity_after FROM movements WHERE product_id = p.id ORDER BY seq DESC) AS last
+    SELECT name, quantity, ${START} + (SELECT total(delta) FROM movements WHERE product_seq = p.seq) AS summed,
+      (SELECT quantity_after FROM movements WHERE product_seq = p.seq ORDER BY seq DESC) AS last
     FROM products p ORDER BY name`);
   for (const { quantity, summed, last } of products)
     expect([summed, last ?? START]).toEqual([quantity, quantity]);

@@ -68,7 +68,7 @@ async function play(shop, replay, categoryIds, { action, ...input }, serial) {
   } else if (action === "add") {
     const fields = { ...fieldsOf(input), name: `P${serial}`, quantity: input.quantity };
     const { id, name } = await shop.products.insert(productInput(null, fields));
-    replay.apply("add", { ...input, id, name });
+    replay.apply("add", { ...input, id, name, serial });
   } else if (action === "move") {
     const write = shop.categories.moveProducts(categoryIds[input.from], {
       id: categoryIds[input.to],
@@ -127,9 +127,10 @@ async function expectMonth(shop, replay, month) {
   );
   expect(statement.bestSellers.map((each) => ({ ...each, value: exact(each.value) }))).toEqual(
     [...sales]
+      .sort(([a], [b]) => a.serial - b.serial)
       .map(([product, sold]) => ({ id: product.id, name: nameToday(product), ...sold }))
       .filter(({ units }) => units > 0)
-      .sort((a, b) => b.units - a.units || Number(b.value - a.value) || (a.id < b.id ? -1 : 1))
+      .sort((a, b) => b.units - a.units || Number(b.value - a.value))
       .slice(0, 5),
   );
   expect(

@@ -174,3 +174,18 @@ test("a 1.0 shop's statements begin at the upgrade, and its movements get their 
   expect(march.year.filter(({ closing }) => closing)).toHaveLength(1);
   expect(await shop.statements.get()).toMatchObject({ upgradeDay: null, opening: march.closing });
 });
+
+test("a new product and category do not inherit the past of the last ones, once those are deleted", async () => {
+  at("2027-01-10T10:00");
+  const shop = await openToolShop();
+  const hammer = await shop.add();
+  await shop.products.adjustStock(hammer.id, -1);
+  at("2027-02-10T10:00");
+  await shop.products.delete(hammer.id);
+  await shop.categories.delete(shop.tools.id);
+  await shop.add({ name: "Fig", categoryId: (await shop.categories.insert("Fruit")).id });
+  expect(await shop.statements.withProducts("2027-01")).toMatchObject([
+    { bestSellers: [{ id: hammer.id, name: null }] },
+    [{ name: null, categoryName: "Tools", quantity: 3 }],
+  ]);
+});

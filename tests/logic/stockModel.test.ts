@@ -89,7 +89,8 @@ test("overlapping operations end as a simple model says", async () => {
 
         for (const [index, id] of ids.entries()) {
           const log = shop.select(
-            "SELECT delta, quantity_after FROM movements WHERE product_id = ? ORDER BY seq",
+            `SELECT delta, quantity_after FROM movements
+             WHERE product_seq = (SELECT seq FROM products WHERE id = ?) ORDER BY seq`,
             [id],
           );
           expect(log.map(Object.values)).toEqual(model[index]?.log ?? []);

@@ -12,7 +12,7 @@ export async function expectSound(shop) {
   assert.deepEqual(valuesOf("PRAGMA integrity_check"), ["ok"]);
   assert.deepEqual(valuesOf("PRAGMA foreign_key_check"), []);
   const unlogged = valuesOf(`SELECT name FROM products p WHERE quantity <>
-    (SELECT quantity_after FROM movements WHERE product_id = p.id ORDER BY seq DESC)`);
+    (SELECT quantity_after FROM movements WHERE product_seq = p.seq ORDER BY seq DESC)`);
   assert.deepEqual(unlogged, []);
 
   const { first, latest, extraDecimals } = await shop.statements.get();

@@ -17,7 +17,7 @@ const CATEGORIES = `(
   FROM open_month, categories WHERE product_count > 0
 ) closing`;
 const NAME_TODAY = "coalesce((SELECT name FROM categories WHERE id = closing.id), closing.name)";
-const STOCK = "id, category_id, quantity, unit_price_minor, cost_minor";
+const STOCK = "quantity, unit_price_minor, cost_minor";
 
 /** Resolves to a function that gives the closing value of any month from `from` to `to`. */
 export async function readClosings(
@@ -83,10 +83,12 @@ export async function readClosingProducts(
     cost: "stock.cost_minor",
   };
   const rows = await selectRecords<StockRow>(sql, fields, [
-    `FROM (SELECT ${STOCK} FROM closed_products WHERE since_month <= ? AND until_month > ?
-       UNION ALL SELECT ${STOCK} FROM products WHERE since_month <= ?) stock
-     LEFT JOIN products p ON p.id = stock.id ORDER BY p.sort_key NULLS LAST, p.seq`,
-    ...Array<string>(3).fill(closed.month),
+    `FROM (SELECT product_seq, c.id AS category_id, ${STOCK}
+       FROM closed_products CROSS JOIN closed_categories c ON c.month = ? AND c.seq = category_seq
+       WHERE since_month <= ? AND until_month > ?
+       UNION ALL SELECT seq, category_id, ${STOCK} FROM products WHERE since_month <= ?) stock
+     LEFT JOIN products p ON p.seq = product_seq ORDER BY p.sort_key NULLS LAST, p.seq`,
+    ...Array<string>(4).fill(closed.month),
   ]);
 
   const factor = powerOfTen(books.scale - closed.scale);

@@ -17,9 +17,9 @@ import { findEntry, IS_UNDONE, listEntries, listLines, subjectName } from "./ent
 import { openMonth } from "./months";
 import { insertMovements, planMovements, type Line, type PlannedMovement } from "./movements";
 import { selectRecords } from "./records";
-import { mustExist, timestamp } from "./rows";
+import { mustExist, timestamp, type Columns } from "./rows";
 
-interface EntryHead {
+export interface EntryHead {
   contactId?: string | null;
   reason?: string | null;
   /** That of the lines' prices, where they are not today's. */
@@ -28,21 +28,32 @@ interface EntryHead {
   undoDepth?: number;
 }
 
-async function storeEntry(sql: Sql, head: EntryHead, lines: PlannedMovement[]): Promise<string> {
-  const { contactId = null, reason = null, scale = null, originId = null, undoDepth = 0 } = head;
-  const [id, createdAt] = [sql.newId(), timestamp()];
+/** An entry's row, but for its id, its time and its scale. */
+export function entryColumns(head: EntryHead, lines: Line[]): Columns {
+  const { contactId = null, reason = null, originId = null, undoDepth = 0 } = head;
   const kinds = MOVEMENT_KINDS.filter((kind) => lines.some((line) => line.kind === kind));
-  const units = lines.reduce((sum, { delta }) => sum + delta, 0);
-  const unitsAdded = lines.reduce((sum, { delta }) => sum + Math.max(delta, 0), 0);
+  return {
+    kinds: JSON.stringify(kinds),
+    line_count: lines.length,
+    units: lines.reduce((sum, { delta }) => sum + delta, 0),
+    units_added: lines.reduce((sum, { delta }) => sum + Math.max(delta, 0), 0),
+    contact_id: contactId,
+    origin_id: originId,
+    undo_depth: undoDepth,
+    reason,
+    search_text: reason && searchText(reason),
+  };
+}
+
+async function storeEntry(sql: Sql, head: EntryHead, lines: PlannedMovement[]): Promise<string> {
+  const id = sql.newId();
+  const columns = { id, created_at: timestamp(), ...entryColumns(head, lines) };
+  const names = Object.keys(columns);
   await openMonth(sql);
   await sql.runAsync(
-    `INSERT INTO entries (id, kinds, line_count, units, scale, contact_id, origin_id, undo_depth,
-       created_at, reason, search_text, units_added)
-     VALUES (?, ?, ?, ?, coalesce(?, (SELECT scale FROM open_month)), ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      ...[id, JSON.stringify(kinds), lines.length, units, scale, contactId, originId, undoDepth],
-      ...[createdAt, reason, reason && searchText(reason), unitsAdded],
-    ],
+    `INSERT INTO entries (${names}, scale)
+     VALUES (${names.map(() => "?")}, coalesce(?, (SELECT scale FROM open_month)))`,
+    [...Object.values(columns), head.scale ?? null],
   );
   await insertMovements(sql, id, lines);
   return id;
@@ -77,7 +88,7 @@ export async function adjustStock(
 
 function oppositeLines(sql: Sql, entrySeq: number): Promise<Line[]> {
   const fields = {
-    productId: "product_id",
+    productId: "(SELECT id FROM products WHERE seq = product_seq)",
     delta: "-delta",
     kind: "kind",
     unitPriceMinor: "unit_price_minor",

@@ -34,7 +34,7 @@ const SUMMARY = {
   unitsAdded: "e.units_added",
   quantityAfter: "NULL",
   productName: `(SELECT name FROM products
-    WHERE id = (SELECT product_id FROM movements WHERE entry_seq = e.seq))`,
+    WHERE seq = (SELECT product_seq FROM movements WHERE entry_seq = e.seq))`,
   contactName: "(SELECT name FROM contacts WHERE id = e.contact_id)",
   reason: "e.reason",
   createdAt: "e.created_at",
@@ -47,6 +47,7 @@ const MOVEMENT = {
   quantityAfter: "m.quantity_after",
 };
 const WITH_ENTRY = "movements m CROSS JOIN entries e ON e.seq = m.entry_seq";
+const OF_PRODUCT = "m.product_seq = (SELECT seq FROM products WHERE id = ?)";
 
 function historyOf(productId?: string): ListQuery<EntrySummary> {
   if (!productId) return { fields: SUMMARY, from: "entries e", where: [], order: ["e.seq"] };
@@ -60,7 +61,7 @@ function historyOf(productId?: string): ListQuery<EntrySummary> {
       quantityAfter,
     },
     from: WITH_ENTRY,
-    where: [["m.product_id = ?", productId]],
+    where: [[OF_PRODUCT, productId]],
     order: ["m.entry_seq", "m.seq"],
   };
 }
@@ -110,7 +111,7 @@ export function listLines(
       unitPriceMinor: "m.unit_price_minor",
       costMinor: "m.cost_minor",
     },
-    from: "movements m CROSS JOIN products p ON p.id = m.product_id",
+    from: "movements m CROSS JOIN products p ON p.seq = m.product_seq",
     where: [
       ["m.entry_seq = (SELECT seq FROM entries WHERE id = ?)", entryId],
       ...matching("p.search_text", search),
@@ -126,10 +127,10 @@ export function latestMovements(sql: Sql, productId: string): Promise<Movement[]
     ...UNDO_STATE,
     entryId: "e.id",
     reason: "m.reason",
-    createdAt: "m.created_at",
+    createdAt: "e.created_at",
   };
   return selectRecords<Movement>(sql, fields, [
-    `FROM ${WITH_ENTRY} WHERE m.product_id = ?
+    `FROM ${WITH_ENTRY} WHERE ${OF_PRODUCT}
      ORDER BY m.entry_seq DESC, m.seq DESC LIMIT ${MOVEMENTS_SHOWN}`,
     productId,
   ]);

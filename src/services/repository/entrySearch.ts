@@ -31,7 +31,7 @@ function inHead(word: string): Clause[] {
 function hitsOf(word: string): Clause {
   const inLines: Clause = [
     `SELECT entry_seq FROM products p INDEXED BY products_for_search
-     CROSS JOIN movements ON product_id = p.id WHERE instr(p.search_text, ?)`,
+     CROSS JOIN movements ON product_seq = p.seq WHERE instr(p.search_text, ?)`,
     word,
   ];
   const inHeads = inHead(word).map((where) =>
@@ -44,7 +44,7 @@ function holds(word: string): Clause {
   const [head, ...params] = joinClauses(inHead(word), " OR ");
   return [
     `(EXISTS (SELECT 1 FROM entries WHERE seq = e.seq AND (${head}))
-      OR EXISTS (SELECT 1 FROM movements line CROSS JOIN products p ON p.id = line.product_id
+      OR EXISTS (SELECT 1 FROM movements line CROSS JOIN products p ON p.seq = line.product_seq
         WHERE line.entry_seq = e.seq AND instr(p.search_text, ?)))`,
     ...params,
     word,

@@ -62,10 +62,10 @@ export async function insertMovements(
       ...[line.quantityAfter, line.unitPriceMinor, line.costMinor],
     ]);
     await sql.runAsync(
-      `INSERT INTO movements (entry_seq, created_at, reason, id, product_id, kind, delta,
+      `INSERT INTO movements (entry_seq, reason, id, product_seq, kind, delta,
          quantity_after, unit_price_minor, cost_minor)
-       SELECT e.seq, e.created_at, e.reason, value->>0, value->>1, value->>2, value->>3,
-         value->>4, value->>5, value->>6
+       SELECT e.seq, e.reason, value->>0, (SELECT seq FROM products WHERE id = value->>1),
+         value->>2, value->>3, value->>4, value->>5, value->>6
        FROM entries e CROSS JOIN json_each(?) WHERE e.id = ?`,
       [JSON.stringify(rows), entryId],
     );

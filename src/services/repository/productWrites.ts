@@ -15,6 +15,9 @@ import { openMonth } from "./months";
 import { readInputs } from "./productInputs";
 import { mustExist, timestamp, type Columns } from "./rows";
 
+const LAST_SEQ = `max((SELECT coalesce(max(seq), 0) FROM products),
+  (SELECT coalesce(max(seq), 0) FROM deleted_products))`;
+
 type Fields = Partial<ProductInput>;
 
 interface UpdateOptions {
@@ -108,8 +111,9 @@ export async function insertProducts(
     const columns = Object.keys(rows[0] ?? {});
     const now = timestamp();
     await sql.runAsync(
-      `INSERT INTO products (${columns}, created_at, updated_at, since_month)
-       SELECT ${columns.map((_, index) => `value->>${index}`)}, ?, ?, (SELECT month FROM open_month)
+      `INSERT INTO products (${columns}, created_at, updated_at, since_month, seq)
+       SELECT ${columns.map((_, index) => `value->>${index}`)}, ?, ?,
+         (SELECT month FROM open_month), ${LAST_SEQ} + 1 + key
        FROM json_each(?)`,
       [now, now, JSON.stringify(rows.map(Object.values))],
     );

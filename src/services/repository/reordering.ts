@@ -6,10 +6,10 @@ import type { Sql } from "../database/connection";
 
 import { ON_ORDER } from "./onOrder";
 import { selectRecords } from "./records";
-import { BY_NAME, named } from "./sheetProducts";
+import { BY_NAME } from "./sheetProducts";
 
-// `is_low` follows from the rest, but has an index.
-const RUNS_LOW = `p.is_low AND p.quantity + ${ON_ORDER} <= p.low_stock_level`;
+const RUNNING_LOW = `products p INDEXED BY low_products_by_supplier
+  WHERE p.is_low AND p.quantity + ${ON_ORDER} <= p.low_stock_level`;
 const SUGGESTED = `max(1, min(2 * p.low_stock_level, ${MAX_QUANTITY}) - p.quantity - ${ON_ORDER})`;
 
 /** Enough of each product that runs low to reach twice its level. */
@@ -21,7 +21,7 @@ export function suggestLines(sql: Sql, supplierId: string | null): Promise<Sheet
     stockThen: "p.quantity",
   };
   return selectRecords<SheetLine>(sql, fields, [
-    `FROM products p WHERE p.supplier_id IS ? AND ${RUNS_LOW} ORDER BY ${BY_NAME}`,
+    `FROM ${RUNNING_LOW} AND p.supplier_id IS ? ORDER BY ${BY_NAME}`,
     supplierId,
   ]);
 }
@@ -30,12 +30,11 @@ export function suggestLines(sql: Sql, supplierId: string | null): Promise<Sheet
 export function suppliersRunningLow(sql: Sql): Promise<OrderStart[]> {
   const fields = {
     sheetId: "coalesce(s.id, 'order')",
-    supplier: named("contacts", "s.id"),
+    supplier: "iif(s.id IS NULL, NULL, json_object('id', s.id, 'name', s.name))",
     products: "low.products",
   };
   return selectRecords<OrderStart>(sql, fields, [
-    `FROM (SELECT supplier_id, count(*) AS products FROM products p WHERE ${RUNS_LOW}
-       GROUP BY +supplier_id) low
+    `FROM (SELECT supplier_id, count(*) AS products FROM ${RUNNING_LOW} GROUP BY supplier_id) low
      LEFT JOIN contacts s ON s.id = low.supplier_id
      ORDER BY s.id IS NULL, low.products DESC, s.sort_key, s.seq`,
   ]);

@@ -53,8 +53,7 @@ export async function listSheetRows(
     ...matching("p.search_text", search),
     ["p.id NOT IN (SELECT value FROM json_each(?))", topIds],
   ];
-  // The plus keeps a search on the index that holds its text.
-  if (categoryId) below.push([`${search ? "+" : ""}p.category_id = ?`, categoryId]);
+  if (categoryId) below.push(["p.category_id = ?", categoryId]);
   const part = (name: SheetRow["part"], where: Clause[]): ListQuery<SheetRow> => ({
     fields: { ...PRODUCT_FIELDS, part: `'${name}'` },
     from: "products p",

@@ -111,7 +111,7 @@ async function saveSheet(sql: Sql, id: string, head: SheetHead, lines: SheetLine
   await sql.runAsync(
     `INSERT INTO sheet_lines (sheet_id, product_id, stock_then, typed, entry_seq_then)
      SELECT ?, p.id, value->>1, value->>2,
-       (SELECT max(entry_seq) FROM movements WHERE product_id = p.id)
+       (SELECT max(entry_seq) FROM movements WHERE product_seq = p.seq)
      FROM json_each(?) CROSS JOIN products p WHERE p.id = value->>0
      ON CONFLICT DO UPDATE SET stock_then = excluded.stock_then, typed = excluded.typed,
        entry_seq_then = excluded.entry_seq_then`,

@@ -26,6 +26,7 @@ import { readBooks, type Books } from "./months";
 import { selectRecords } from "./records";
 
 const BEST_SELLERS = 5;
+const BEST_FIRST = "sold DESC, takings DESC, product_seq";
 const MONTHS_CHARTED = 12;
 
 type Booking = Worth & { line: StatementLine; hasCost: number };
@@ -65,22 +66,25 @@ function profitOf(bookings: Booking[]): Pick<Statement, "profit" | "salesWithout
 
 /** By units, and then by value. A product has a row for each scale at which it sold. */
 async function readBestSellers(sql: Sql, books: Books, month: string): Promise<BestSeller[]> {
+  const factor = `iif(scale = ${books.scale}, 1, '1e' || (${books.scale} - scale))`;
   const rows = await selectRecords<Omit<BestSeller, "value"> & { scale: number; value: Halves }>(
     sql,
     {
-      id: "product_id",
-      name: "(SELECT name FROM products WHERE id = product_id)",
+      id: `(SELECT id FROM products WHERE seq = product_seq
+        UNION ALL SELECT id FROM deleted_products WHERE seq = product_seq)`,
+      name: "(SELECT name FROM products WHERE seq = product_seq)",
       units: "sold",
       scale: "scale",
       value: WORTH_FIELDS.price,
     },
     [
-      `FROM (SELECT month, product_id, sum(units) AS sold,
-           sum((value_high * 1e9 + value_low) * ('1e' || (${books.scale} - scale))) AS takings
-         FROM month_sales WHERE month = ? GROUP BY product_id HAVING sold > 0
-         ORDER BY sold DESC, takings DESC, product_id LIMIT ${BEST_SELLERS})
-       CROSS JOIN month_sales USING (month, product_id)
-       GROUP BY product_id, scale ORDER BY sold DESC, takings DESC, product_id`,
+      `FROM (SELECT product_seq, sum(units) AS sold,
+           sum((value_high * 1e9 + value_low) * ${factor}) AS takings
+         FROM month_sales WHERE month = ? GROUP BY product_seq HAVING sold > 0
+         ORDER BY ${BEST_FIRST} LIMIT ${BEST_SELLERS})
+       CROSS JOIN month_sales USING (product_seq) WHERE month = ?
+       GROUP BY product_seq, scale ORDER BY ${BEST_FIRST}`,
+      month,
       month,
     ],
   );

@@ -1,3 +1,4 @@
+// The ledger is most of a shop's file, so it refers to a product by its `seq` and not by its id.
 import dayjs from "dayjs";
 
 import { searchText } from "@/src/utils/search";
@@ -5,17 +6,11 @@ import { searchText } from "@/src/utils/search";
 import type { Connection } from "../../connection";
 
 import { LEDGER_TRIGGERS } from "./ledgerTriggers";
+import { MONEY } from "./products";
 
 const KINDS = ["sold", "received", "returned", "damaged", "counted", "other"];
-const MONEY = "BETWEEN 0 AND 99999999999";
 const NAMES_A_KIND = "reason IN ('Sold', 'Received', 'Returned', 'Damaged', 'Counted', 'Other')";
-
-const COSTS = `
-ALTER TABLE products ADD COLUMN cost_minor INTEGER CHECK (cost_minor ${MONEY});
-ALTER TABLE categories ADD COLUMN costed_count INTEGER NOT NULL DEFAULT 0;
-ALTER TABLE categories ADD COLUMN cost_high INTEGER NOT NULL DEFAULT 0;
-ALTER TABLE categories ADD COLUMN cost_low INTEGER NOT NULL DEFAULT 0;
-CREATE INDEX products_without_cost ON products (sort_key) WHERE cost_minor IS NULL;`;
+const OLD_KIND = `iif(${NAMES_A_KIND}, lower(reason), 'other')`;
 
 // Each old movement becomes an entry. Its price was not recorded, so it has none, and no scale.
 const ENTRIES = `
@@ -41,27 +36,24 @@ CREATE TABLE movements (
   seq INTEGER PRIMARY KEY,
   id TEXT NOT NULL,
   entry_seq INTEGER NOT NULL REFERENCES entries (seq),
-  product_id TEXT NOT NULL REFERENCES products (id) ON DELETE CASCADE,
+  product_seq INTEGER NOT NULL REFERENCES products (seq) ON DELETE CASCADE,
   kind TEXT NOT NULL CHECK (${KINDS.map((kind) => `kind = '${kind}'`).join(" OR ")}),
   delta INTEGER NOT NULL CHECK (delta <> 0),
   quantity_after INTEGER NOT NULL CHECK (quantity_after BETWEEN 0 AND 9999999),
   unit_price_minor INTEGER CHECK (unit_price_minor ${MONEY}),
   cost_minor INTEGER CHECK (cost_minor ${MONEY}),
-  created_at TEXT NOT NULL,
   reason TEXT CHECK (length(reason) <= 100)
 ) STRICT;
 INSERT INTO movements
-SELECT seq, id, seq, product_id, iif(${NAMES_A_KIND}, lower(reason), 'other'), delta,
-  quantity_after, NULL, NULL, created_at, reason
+SELECT seq, id, seq, (SELECT seq FROM products WHERE id = product_id), ${OLD_KIND}, delta,
+  quantity_after, NULL, NULL, reason
 FROM old_movements;
-DROP TABLE old_movements;
 INSERT INTO entries (seq, id, kinds, line_count, units, units_added, created_at, reason)
-SELECT seq, id, json_array(kind), 1, delta, max(delta, 0), created_at,
+SELECT seq, id, json_array(${OLD_KIND}), 1, delta, max(delta, 0), created_at,
   iif(${NAMES_A_KIND}, NULL, reason)
-FROM movements;`;
+FROM old_movements;`;
 
 const ENTRY_INDEXES = `
-CREATE INDEX movements_by_product ON movements (product_id, entry_seq);
 CREATE INDEX movements_by_entry ON movements (entry_seq);
 CREATE UNIQUE INDEX entries_by_id ON entries (id);
 CREATE UNIQUE INDEX entries_by_origin ON entries (origin_id, undo_depth) WHERE origin_id NOT NULL;
@@ -70,6 +62,13 @@ CREATE INDEX entries_for_search ON entries (seq, search_text) WHERE search_text 
 ${KINDS.map(
   (kind) => `CREATE INDEX ${kind}_entries ON entries (seq) WHERE instr(kinds, '${kind}');`,
 ).join("\n")}`;
+
+// Last, and without overwriting: a freed page that stays as it is need not go through the journal.
+const DROP_OLD_MOVEMENTS = `
+PRAGMA secure_delete = FAST;
+DROP TABLE old_movements;
+PRAGMA secure_delete = ON;
+CREATE INDEX movements_by_product ON movements (product_seq, entry_seq);`;
 
 // "Keep prices" rewrites no history. An amount is stored with the scale of its moment, which is
 // how many places the decimal point had been moved by then, and is converted when it is read.
@@ -94,37 +93,41 @@ CREATE TABLE month_lines (
 
 CREATE TABLE month_sales (
   month TEXT,
-  product_id TEXT,
+  product_seq INTEGER,
   scale INTEGER,
   units INTEGER NOT NULL,
   value_high INTEGER NOT NULL,
   value_low INTEGER NOT NULL,
-  PRIMARY KEY (month, product_id, scale)
+  PRIMARY KEY (month, product_seq, scale)
 ) STRICT, WITHOUT ROWID;
 
 CREATE TABLE closed_categories (
   month TEXT,
-  id TEXT,
+  seq INTEGER,
+  id TEXT NOT NULL,
   name TEXT NOT NULL,
   value_high INTEGER NOT NULL,
   value_low INTEGER NOT NULL,
   cost_high INTEGER NOT NULL,
   cost_low INTEGER NOT NULL,
   without_cost INTEGER NOT NULL,
-  PRIMARY KEY (month, id)
+  PRIMARY KEY (month, seq)
 ) STRICT, WITHOUT ROWID;
 
 -- A product stood like this at the close of each month from since_month to before until_month.
 ALTER TABLE products ADD COLUMN since_month TEXT NOT NULL DEFAULT '';
 CREATE TABLE closed_products (
-  id TEXT NOT NULL,
+  product_seq INTEGER NOT NULL,
   since_month TEXT NOT NULL,
   until_month TEXT NOT NULL,
-  category_id TEXT NOT NULL,
+  category_seq INTEGER NOT NULL,
   quantity INTEGER NOT NULL,
   unit_price_minor INTEGER NOT NULL,
   cost_minor INTEGER
-) STRICT;`;
+) STRICT;
+
+-- Past months still refer to these, so no new product may take their seq.
+CREATE TABLE deleted_products (seq INTEGER PRIMARY KEY, id TEXT NOT NULL) STRICT;`;
 
 async function foldReasons(connection: Connection): Promise<void> {
   const reasons = await connection.getAllAsync<{ reason: string; seqs: string }>(
@@ -140,9 +143,9 @@ async function foldReasons(connection: Connection): Promise<void> {
 }
 
 export async function openLedger(connection: Connection): Promise<void> {
-  await connection.execAsync(COSTS + ENTRIES);
+  await connection.execAsync(ENTRIES);
   await foldReasons(connection);
-  await connection.execAsync(ENTRY_INDEXES + MONTHS + LEDGER_TRIGGERS);
+  await connection.execAsync(ENTRY_INDEXES + DROP_OLD_MOVEMENTS + MONTHS + LEDGER_TRIGGERS);
   await connection.runAsync(
     "INSERT INTO months SELECT ?, 0, ? WHERE EXISTS (SELECT 1 FROM products)",
     [dayjs().format("YYYY-MM"), dayjs().format("YYYY-MM-DD")],

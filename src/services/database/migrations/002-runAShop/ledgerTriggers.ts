@@ -4,7 +4,9 @@ type Row = "NEW" | "OLD";
 
 const OPEN_MONTH = "(SELECT max(month) FROM months)";
 const OPEN_SCALE = "(SELECT scale FROM open_month)";
-const ENTRY_SCALE = "(SELECT scale FROM entries WHERE seq = NEW.entry_seq)";
+
+const ofEntry = (column: string): string =>
+  `(SELECT ${column} FROM entries WHERE seq = NEW.entry_seq)`;
 
 const halves = (amount: string): string => `${amount} / 1000000000, ${amount} % 1000000000`;
 
@@ -18,36 +20,27 @@ const addToLine = (line: string, units: string, row: Row, scale: string): string
     ${halves(`${units} * coalesce(${row}.cost_minor, 0)`)}
   ) ${orAdd("value_high", "value_low", "cost_high", "cost_low")}`;
 
-const changeCosts = (sign: "+" | "-", row: Row): string => `
-  UPDATE categories SET
-    costed_count = costed_count ${sign} 1,
-    cost_high = cost_high ${sign} ${row}.quantity * ${row}.cost_minor / 1000000000,
-    cost_low = cost_low ${sign} ${row}.quantity * ${row}.cost_minor % 1000000000
-  WHERE id = ${row}.category_id AND ${row}.cost_minor NOT NULL;`;
-
 const IS_FIRST_CHANGE = `OLD.since_month < ${OPEN_MONTH}`;
 const KEEP_CLOSING = `
-  INSERT INTO closed_products VALUES (OLD.id, OLD.since_month, ${OPEN_MONTH}, OLD.category_id,
+  INSERT INTO closed_products VALUES (OLD.seq, OLD.since_month, ${OPEN_MONTH},
+    (SELECT seq FROM categories WHERE id = OLD.category_id),
     OLD.quantity, OLD.unit_price_minor, OLD.cost_minor);`;
 
 export const LEDGER_TRIGGERS = `
 CREATE TRIGGER close_month BEFORE INSERT ON months BEGIN
   INSERT INTO closed_categories
-  SELECT ${OPEN_MONTH}, id, name, value_high, value_low, cost_high, cost_low,
+  SELECT ${OPEN_MONTH}, seq, id, name, value_high, value_low, cost_high, cost_low,
     product_count - costed_count
   FROM categories WHERE product_count > 0;
 END;
 
 CREATE TRIGGER book_new_product AFTER INSERT ON products BEGIN
-  ${changeCosts("+", "NEW")}
   ${addToLine("'new'", "NEW.quantity", "NEW", OPEN_SCALE)}
 END;
 CREATE TRIGGER book_deleted_product AFTER DELETE ON products BEGIN
-  ${changeCosts("-", "OLD")}
+  INSERT INTO deleted_products VALUES (OLD.seq, OLD.id);
   ${addToLine("'deleted'", "-OLD.quantity", "OLD", OPEN_SCALE)}
 END;
-CREATE TRIGGER costs_after_update AFTER UPDATE OF category_id, quantity, cost_minor ON products
-BEGIN ${changeCosts("-", "OLD")} ${changeCosts("+", "NEW")} END;
 
 CREATE TRIGGER close_deleted_product AFTER DELETE ON products WHEN ${IS_FIRST_CHANGE}
 BEGIN ${KEEP_CLOSING} END;
@@ -59,13 +52,13 @@ WHEN ${IS_FIRST_CHANGE} BEGIN
 END;
 
 CREATE TRIGGER book_movement AFTER INSERT ON movements BEGIN
-  UPDATE products SET quantity = NEW.quantity_after, updated_at = NEW.created_at
-  WHERE id = NEW.product_id;
-  ${addToLine("NEW.kind", "NEW.delta", "NEW", ENTRY_SCALE)}
+  UPDATE products SET quantity = NEW.quantity_after, updated_at = ${ofEntry("created_at")}
+  WHERE seq = NEW.product_seq;
+  ${addToLine("NEW.kind", "NEW.delta", "NEW", ofEntry("scale"))}
 END;
 CREATE TRIGGER book_sale AFTER INSERT ON movements WHEN NEW.kind = 'sold' BEGIN
   INSERT INTO month_sales VALUES (
-    ${OPEN_MONTH}, NEW.product_id, ${ENTRY_SCALE}, -NEW.delta,
+    ${OPEN_MONTH}, NEW.product_seq, ${ofEntry("scale")}, -NEW.delta,
     ${halves("-NEW.delta * NEW.unit_price_minor")}
   ) ${orAdd("units", "value_high", "value_low")}
 END;

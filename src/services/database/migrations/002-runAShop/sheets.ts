@@ -61,9 +61,10 @@ CREATE INDEX sheet_lines_by_product ON sheet_lines (product_id);
 
 -- A Counted movement, or the undo of an entry from before the typing, moves no goods. It corrects
 -- the stock that a line was counted against, so the count must not correct that again.
-CREATE TRIGGER correct_stock_then AFTER INSERT ON movements BEGIN
+CREATE TRIGGER correct_stock_then AFTER INSERT ON movements
+WHEN EXISTS (SELECT 1 FROM sheets WHERE id = 'count') BEGIN
   UPDATE sheet_lines SET stock_then = stock_then + NEW.delta
-  WHERE sheet_id = 'count' AND product_id = NEW.product_id
+  WHERE sheet_id = 'count' AND product_id = (SELECT id FROM products WHERE seq = NEW.product_seq)
     AND (NEW.kind = 'counted' OR entry_seq_then >= (
       SELECT seq FROM entries WHERE id = (SELECT origin_id FROM entries WHERE seq = NEW.entry_seq)
     ));
