@@ -89,6 +89,10 @@ export function productName({ pick, below }: Dice): string {
   return `${pick(QUALITIES)} ${pick(THINGS)} ${below(1000) + 1} ${pick(SIZES)}`;
 }
 
+export function price({ below }: Dice): number {
+  return 25 * (1 + below(400));
+}
+
 export function tradeName({ pick, below }: Dice): string {
   return `${pick(QUALITIES)} ${pick(["Traders", "Foods", "Wholesale", "Market"])} ${below(900) + 100}`;
 }
@@ -98,4 +102,10 @@ export function prose({ pick, below }: Dice, length: number): string {
   let text = pick(WORDS);
   while (text.length < length) text += (below(12) === 0 ? "\n" : " ") + pick(WORDS);
   return text.slice(0, length);
+}
+
+/** Prose with numbers in it, so that it has about as many different words as real text has. */
+export function longText(dice: Dice, length: number): string {
+  const numbered = (space: string): string => (dice.below(3) ? space : ` ${dice.below(100_000)} `);
+  return prose(dice, length).replace(/ /g, numbered).slice(0, length);
 }

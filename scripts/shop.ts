@@ -1,11 +1,25 @@
 import { randomUUID } from "node:crypto";
 
+import type { Sql } from "../src/services/database/connection";
+import { insertCategory } from "../src/services/repository/categories";
+import { insertContact } from "../src/services/repository/contacts";
+import { noteSteps } from "../src/services/repository/notes";
 import { createRepository, type Repository } from "../src/services/repository/repository";
 
 import { connectTo, openMemoryFile } from "./memoryConnection";
-import { CATEGORIES, createDice, productName, prose, tradeName, type Dice } from "./sampleText";
+import {
+  CATEGORIES,
+  createDice,
+  longText,
+  price,
+  productName,
+  prose,
+  tradeName,
+  type Dice,
+} from "./sampleText";
 import { tradeForTwoYears, type Traders } from "./trading";
 
+const LONG_NOTE = 20_000;
 const NO_DETAILS = { company: null, phone: null, email: null, address: null, notes: null };
 
 /** The bytes of a database that `fill` has written through the real repository. */
@@ -17,11 +31,11 @@ export async function buildShop(
   return file.export();
 }
 
-async function addContacts(repository: Repository, dice: Dice, count: number): Promise<Traders> {
+async function addContacts(sql: Sql, dice: Dice, count: number): Promise<Traders> {
   const traders: Traders = { suppliers: [], customers: [] };
   for (let index = 0; index < count; index++) {
     const kind = index % 2 === 0 ? "supplier" : "customer";
-    const { id } = await repository.contacts.insert(kind, {
+    const { id } = await insertContact(sql, kind, {
       ...NO_DETAILS,
       name: tradeName(dice),
       company: tradeName(dice),
@@ -33,19 +47,13 @@ async function addContacts(repository: Repository, dice: Dice, count: number): P
   return traders;
 }
 
-/** Half of the products go into Groceries. There are a tenth as many contacts. */
-export async function addProducts(
-  repository: Repository,
-  count: number,
-  seed: number,
-): Promise<void> {
-  if (count === 0) return;
-  const dice = createDice(seed);
-  const traders = await addContacts(repository, dice, Math.ceil(count / 10));
+async function stockShop(sql: Sql, dice: Dice, count: number): Promise<void> {
+  const traders = await addContacts(sql, dice, Math.ceil(count / 10));
   const categories: string[] = [];
-  for (const name of CATEGORIES) categories.push((await repository.categories.insert(name)).id);
+  for (const name of CATEGORIES) categories.push((await insertCategory(sql, name)).id);
+  const anySupplier = (): string | null => (dice.below(5) ? dice.pick(traders.suppliers) : null);
   const products = Array.from({ length: count }, (_, index) => {
-    const unitPriceMinor = 25 * (1 + dice.below(400));
+    const unitPriceMinor = price(dice);
     return {
       name: productName(dice),
       categoryId: index % 2 === 0 ? (categories[0] as string) : dice.pick(categories.slice(1)),
@@ -54,23 +62,37 @@ export async function addProducts(
       unitPriceMinor,
       costMinor: dice.below(10) === 0 ? null : Math.floor(unitPriceMinor * 0.6),
       lowStockLevel: dice.below(3) === 0 ? null : dice.below(40),
-      supplierId: dice.below(5) === 0 ? null : dice.pick(traders.suppliers),
+      supplierId: index % 10 === 0 ? (traders.suppliers[0] as string) : anySupplier(),
       description: dice.below(4) === 0 ? prose(dice, 80) : null,
     };
   });
-  await repository.write((sql) => tradeForTwoYears(sql, dice, products, traders));
+  await tradeForTwoYears(sql, dice, products, traders);
 }
 
-/** One note in fifty, the newest among them, has 20,000 characters. */
-export async function addNotes(repository: Repository, count: number, seed: number): Promise<void> {
+/** Half are in Groceries, and a tenth have one supplier. There are a tenth as many contacts. */
+export async function addProducts(shop: Repository, count: number, seed: number): Promise<void> {
+  if (count > 0) await shop.write((sql) => stockShop(sql, createDice(seed), count));
+}
+
+/** One note in `longEvery`, the newest among them, has 20,000 characters. */
+export function addNotes(
+  shop: Repository,
+  count: number,
+  seed: number,
+  longEvery = 50,
+): Promise<void> {
   const dice = createDice(seed + 1);
-  for (let left = count - 1; left >= 0; left--) {
-    const isLong = left % 50 === 0;
-    await repository.notes.save({
-      id: randomUUID(),
-      title: isLong ? `Long note ${left}` : prose(dice, 8 + dice.below(24)).replace(/\n/g, " "),
-      body: prose(dice, isLong ? 20_000 : 20 + dice.below(300)),
-      pinned: dice.below(10) === 0,
-    });
-  }
+  const text = longText(dice, 10 * LONG_NOTE);
+  return shop.write(async (sql) => {
+    for (let left = count - 1; left >= 0; left--) {
+      const isLong = left % longEvery === 0;
+      const start = dice.below(text.length - LONG_NOTE);
+      await noteSteps.writes.save(sql, {
+        id: randomUUID(),
+        title: isLong ? `Long note ${left}` : prose(dice, 8 + dice.below(24)).replace(/\n/g, " "),
+        body: isLong ? text.slice(start, start + LONG_NOTE) : prose(dice, 20 + dice.below(300)),
+        pinned: dice.below(10) === 0,
+      });
+    }
+  });
 }
