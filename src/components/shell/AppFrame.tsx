@@ -18,6 +18,7 @@ import { useChrome } from "@/src/stores/chrome";
 import { faultOf } from "@/src/utils/errors";
 
 import { OutcomeBar } from "./OutcomeBar";
+import { WorkingBar } from "./WorkingBar";
 
 const FONTS = {
   Montserrat_400Regular,
@@ -53,6 +54,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement | null {
     <View className="flex-1 bg-canvas" collapsable={false} {...covered}>
       {content()}
       <OutcomeBar />
+      <WorkingBar />
     </View>
   );
 }

@@ -1,5 +1,3 @@
-import { Mutex } from "async-mutex";
-
 import { Refusal, StorageError } from "@/src/utils/errors";
 import { logFailure } from "@/src/utils/logger";
 
@@ -7,6 +5,7 @@ import { inTransaction, type Connection, type ShopConnection, type Sql } from ".
 import { tellsOfDamage, toStorageError } from "./faults";
 import { keptStatements } from "./keptStatements";
 import { prepareFile, readFileFacts, type FileFacts } from "./prepare";
+import { createQueue, type Queue } from "./queue";
 
 export type Task<Result> = (sql: Sql) => Promise<Result>;
 
@@ -31,7 +30,7 @@ export interface Keeper {
   examine(connection: Connection): Promise<"sound" | "mended">;
 }
 
-export interface Database {
+export interface Database extends Pick<Queue, "isHeldUp"> {
   /** No write runs between the statements of one read. */
   read<Result>(task: Task<Result>): Promise<Result>;
   /** All of the task's statements are stored, or none. */
@@ -58,7 +57,7 @@ export function createDatabase(
   newId: () => string,
   keeper?: Keeper,
 ): Database {
-  const queue = new Mutex();
+  const queue = createQueue();
   const listeners = new Set<CommitListener>();
   let current: Connection | null = null;
   let sql: Sql;
@@ -152,6 +151,7 @@ export function createDatabase(
     read: (task) => inOneTurn(() => task(sql)),
     write: (task) => inOneTurn(({ write }) => write(task)),
     inOneTurn,
+    isHeldUp: queue.isHeldUp,
     examine: () => queue.runExclusive(() => onOpenFile(examine).then(clearDamage)),
     swapFile: (swap) => queue.runExclusive(() => close().then(swap).then(clearDamage)),
     onCommit(listener) {
