@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import * as fc from "fast-check";
 
 import { openMemoryFile, selectAll } from "@/scripts/memoryConnection";
+import { addNotes } from "@/scripts/shop";
 
 import { expectAllOrNothing } from "../support/faults";
 import { allRows, noteInput, openShop, SEED } from "../support/shop";
@@ -103,6 +104,17 @@ test("Delete forever and the 30 days leave no version of a note's text in the fi
     }),
     { seed: SEED, numRuns: 10, endOnFailure: true },
   );
+});
+
+test("among very many notes, the 30 days overwrite the note without rewriting the others", async () => {
+  const shop = await openNoteShop();
+  await addNotes(shop, 110, SEED, 1);
+  backdate(shop, "gone", 31 * 24);
+  const rowsWritten = () => shop.select("SELECT total_changes() AS rows")[0].rows;
+  const before = rowsWritten();
+  await shop.notes.deleteExpired();
+  expect(rowsWritten() - before).toBeLessThan(10);
+  expect(fileText(shop)).not.toContain("bills");
 });
 
 describe("a file of release 1.0.0", () => {
