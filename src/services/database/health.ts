@@ -3,6 +3,9 @@ import { passes } from "./faults";
 import { compareSchema } from "./schema";
 import { totalsAgree } from "./totals";
 
+/** 64 MB at most, which holds what a search scans and the indexes in which a check seeks. */
+const LARGE_CACHE = "PRAGMA cache_size = -65536";
+
 async function checkRecords(connection: Connection): Promise<boolean> {
   if ((await readPragma(connection, "integrity_check(1)")) !== "ok") return false;
   const settings = await connection.getFirstAsync("SELECT 1 FROM settings", []);
@@ -10,6 +13,7 @@ async function checkRecords(connection: Connection): Promise<boolean> {
 }
 
 async function checkAll(connection: Connection): Promise<boolean> {
+  await connection.execAsync(LARGE_CACHE);
   return (await compareSchema(connection)).hasOurs && checkRecords(connection);
 }
 
