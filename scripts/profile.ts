@@ -1,5 +1,9 @@
 // expo-sqlite keeps a database in a pool of files in the browser's private file system. Each file
 // has a 4,096-byte header that starts with the path that it stands for.
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
 import {
   chromium,
   type BrowserContext,
@@ -63,22 +67,23 @@ export function readDatabase(context: BrowserContext): Promise<Buffer> {
 /** Replaces the profile's database. The app must have run in this profile, and be closed now. */
 function writeDatabase(context: BrowserContext, bytes: Uint8Array): Promise<void> {
   return withPoolFile(context, async (page) => {
+    // As a picked file, which the browser reads by itself.
+    const folder = mkdtempSync(join(tmpdir(), "stock-shop-"));
+    writeFileSync(join(folder, "shop.db"), bytes);
+    await page.evaluate(`document.body.innerHTML = "<input type=file>"`);
+    await page.setInputFiles("input", join(folder, "shop.db"));
     // The closed page's worker can hold the file for a moment longer.
-    await page.evaluate(`(async () => {
+    const writing = page.evaluate(`(async () => {
       for (let tries = 0; !globalThis.writer && tries < 100; tries++) {
         globalThis.writer = await file.createWritable({ keepExistingData: true }).catch(
           () => new Promise((again) => setTimeout(again, 50)));
       }
       await writer.truncate(4096);
       await writer.seek(4096);
+      await writer.write(document.querySelector("input").files[0]);
+      await writer.close();
     })()`);
-    for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
-      const chunk = Buffer.from(bytes.subarray(start, start + CHUNK_BYTES)).toString("base64");
-      await page.evaluate(
-        `fetch("data:;base64,${chunk}").then((data) => data.blob()).then((blob) => writer.write(blob))`,
-      );
-    }
-    await page.evaluate("writer.close()");
+    await writing.finally(() => rmSync(folder, { recursive: true }));
   });
 }
 
