@@ -15,8 +15,8 @@ export function nameDay(timestamp: string, today: number): string {
   return time.isSame(today, "year") ? time.format("D MMM") : formatDate(timestamp);
 }
 
-export function formatDate(timestamp: string): string {
-  return dayjs(timestamp).format("D MMM YYYY");
+export function formatDate(time: dayjs.ConfigType): string {
+  return dayjs(time).format("D MMM YYYY");
 }
 
 export function formatTime(timestamp: string): string {
@@ -34,6 +34,11 @@ export function formatDay(timestamp: string, today: number): string {
   const near = nearDay(time, today);
   if (near === "today") return formatMoment(timestamp, today);
   return near ? t("dates.yesterday") : formatDate(timestamp);
+}
+
+/** The local day of a moment, as "2026-12-31". */
+export function dayOf(time: dayjs.ConfigType): string {
+  return dayjs(time).format("YYYY-MM-DD");
 }
 
 /** The local month of a moment, as "2026-12". */

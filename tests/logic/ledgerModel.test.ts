@@ -32,6 +32,7 @@ const step = fc.oneof(
   weighted(1, "move", { from: category, to: category }),
   weighted(2, "delete", { pick }),
   weighted(2, "rescale", { from: fc.nat(3), to: fc.nat(3) }),
+  weighted(2, "setRight", { months: fc.integer({ min: -4, max: 1 }) }),
   weighted(5, "wait", { months: fc.constantFrom(1, 1, 1, 3, -1, -2) }),
 );
 
@@ -62,9 +63,10 @@ async function play(shop, replay, categoryIds, { action, ...input }, serial) {
   const product = products[input.pick % products.length];
   const entry = entries[input.pick % entries.length];
 
-  if (action === "wait") {
+  if (action === "wait" || action === "setRight") {
     replay.clock += input.months;
     jest.setSystemTime(dateOf(replay.clock));
+    if (action === "setRight") await both(shop.statements.mergeLaterMonths(), "merge");
   } else if (action === "add") {
     const fields = { ...fieldsOf(input), name: `P${serial}`, quantity: input.quantity };
     const { id, name } = await shop.products.insert(productInput(null, fields));

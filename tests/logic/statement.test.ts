@@ -84,6 +84,30 @@ test("after Keep prices, a month has the old decimals only if it needs them", as
   expect(await reading(shop, "2026-12", 3)).toBe(DECEMBER.replaceAll(".00", ".000"));
 });
 
+test("a sale under a clock ten years ahead returns to this month, all or nothing", async () => {
+  const shop = await tradeHammers();
+  at("2037-01-05T09:00");
+  await shop.products.adjustStock(shop.id, -1);
+  at("2036-12-05T09:00");
+  await expectAllOrNothing(shop, shop.statements.mergeLaterMonths);
+  at("2027-01-05T09:00");
+  await shop.statements.mergeLaterMonths();
+  at("2027-02-05T09:00");
+  await shop.products.adjustStock(shop.id, -2);
+  expect(await reading(shop, "2026-12")).toBe(DECEMBER);
+  expect(await reading(shop, "2027-01")).toBe("opening $299.00, sold −$13.00, closing $286.00");
+  expect(await reading(shop)).toBe("opening $286.00, sold −$26.00, closing $260.00");
+});
+
+test("an upgrade under a clock set ahead is then dated today", async () => {
+  at("2028-03-20T10:00");
+  const shop = await openShop(readFileSync("tests/fixtures/release-1.0.0.db"));
+  const { opening } = await shop.statements.get();
+  at("2027-03-21T10:00");
+  await shop.statements.mergeLaterMonths();
+  expect(await shop.statements.get()).toMatchObject({ upgradeDay: "2027-03-21", opening });
+});
+
 test("Keep prices is refused, by name, if a cost would pass the limit", async () => {
   const shop = await openToolShop();
   await shop.add({ name: "Crown", costMinor: 10_000_000_000 });

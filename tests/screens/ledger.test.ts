@@ -194,11 +194,20 @@ test("the statement outlives its only product, reads both ways, and is mailed", 
   expect(button("Previous month")).toBeDisabled();
 });
 
-test("with the clock set back, the statement stays on its open month and says why", async () => {
+test("with the clock set back, the statement stays on its open month until the owner says that the clock is right", async () => {
   at("2027-01-05T12:00");
   const [{ id }] = await stockTools({});
+  at("2027-02-05T12:00");
+  await repository.products.update(id, { costMinor: 1 });
   at("2026-12-20T12:00");
   await repository.products.adjustStock(id, -1);
   await launch("/report/statement");
-  expectShown("January 2027", /date is before this month/, "−$12.50", "$37.50");
+  await tap("Previous month", "Next month");
+  expectShown("February 2027", /date is before this month/, "−$12.50", "$37.50");
+  await tap("The phone's date is right");
+  expectShown("Is today 20 Dec 2026?");
+  await tap("Yes, move it");
+  expectShown("December 2026", "+$50.00", "−$12.50", "$37.50");
+  expect(isShown(/date is before this month/)).toBe(false);
+  for (const arrow of ["Previous month", "Next month"]) expect(button(arrow)).toBeDisabled();
 });

@@ -55,6 +55,24 @@ export class LedgerReplay {
     this.book("repriced", 0, { price: 0n });
   }
 
+  merge() {
+    const later = [...this.months].filter(([month]) => month > this.clock);
+    this.openMonth = this.clock;
+    this.touch();
+    const open = this.months.get(this.clock);
+    for (const [month, { lines, sales, profit }] of later) {
+      this.months.delete(month);
+      for (const line in lines) this.book(line, 1, lines[line]);
+      for (const [product, { units, value }] of sales) this.sell(open, product, units, value);
+      open.profit += profit;
+    }
+  }
+
+  sell({ sales }, product, units, value) {
+    const sold = sales.get(product) ?? { units: 0, value: 0n };
+    sales.set(product, { units: sold.units + units, value: sold.value + value });
+  }
+
   move(from, category) {
     this.touch();
     for (const product of this.products) if (product.category === from) product.category = category;
@@ -79,11 +97,7 @@ export class LedgerReplay {
       this.book("repriced", -delta, prices);
       this.book("repriced", delta, this.pricesOf(product));
       if (kind !== "sold") continue;
-      const { units = 0, value = 0n } = month.sales.get(product) ?? {};
-      month.sales.set(product, {
-        units: units - delta,
-        value: value - BigInt(delta) * prices.price,
-      });
+      this.sell(month, product, -delta, BigInt(-delta) * prices.price);
       if (prices.cost !== null) month.profit -= BigInt(delta) * (prices.price - prices.cost);
     }
     if (lines.length > 0) this.entries.push({ lines, isUndone: false });

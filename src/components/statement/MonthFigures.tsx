@@ -10,6 +10,8 @@ import { formatDate, monthOf } from "@/src/utils/dates";
 import { t } from "@/src/utils/i18n";
 import type { PastMoney } from "@/src/utils/pastMoney";
 
+import { ClockQuestion } from "./ClockQuestion";
+
 interface FiguresProps {
   statement: Statement;
   basis: Basis;
@@ -69,12 +71,17 @@ function Profit({ profit, money }: { profit: bigint; money: PastMoney }): ReactE
 export function MonthFigures(props: FiguresProps): ReactElement {
   const { statement, basis, money } = props;
   const { month, latest, upgradeDay, profit, salesWithoutCost } = statement;
-  const isClockBehind = monthOf(useToday()) < latest;
+  const today = useToday();
   const count = statement.categories.reduce((sum, { withoutCost }) => sum + withoutCost, 0);
   return (
     <>
       {upgradeDay && <Remark>{t("statement.begins", { day: formatDate(upgradeDay) })}</Remark>}
-      {isClockBehind && month === latest && <Remark>{t("statement.clockBehind")}</Remark>}
+      {month === latest && monthOf(today) < latest && (
+        <>
+          <Remark>{t("statement.clock.behind")}</Remark>
+          <ClockQuestion today={today} />
+        </>
+      )}
       <Balance {...props} />
       {basis === "cost" && count > 0 && <Remark>{t("statement.withoutCost", { count })}</Remark>}
       {profit !== null && <Profit profit={profit} money={money} />}

@@ -12,18 +12,20 @@ interface MonthStepperProps {
   statement: Statement;
   /** Ahead of the statement while that is being read, so that every quick tap counts. */
   chosen?: string;
-  onChoose(month: string): void;
+  /** The latest month is given as none, since it can change. */
+  onChoose(month?: string): void;
 }
 
 export function MonthStepper({ statement, chosen, onChoose }: MonthStepperProps): ReactElement {
-  const month = chosen ?? statement.month;
+  const month = chosen ?? statement.latest;
+  const choose = (next: string): void => onChoose(next < statement.latest ? next : undefined);
   const arrow = (step: 1 | -1, isAtEnd: boolean): ReactElement => (
     <Locked value={isAtEnd}>
       <GlyphButton
         glyph={step > 0 ? "chevron-right" : "chevron-left"}
         label={t(step > 0 ? "statement.next" : "statement.previous")}
         color={isAtEnd ? "faint" : "ink"}
-        onPress={() => onChoose(addMonths(month, step))}
+        onPress={() => choose(addMonths(month, step))}
       />
     </Locked>
   );

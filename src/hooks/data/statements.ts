@@ -12,7 +12,7 @@ import { recordKey } from "./cache";
 import { useTableExport, type ExportRequest } from "./export";
 import { useCurrency } from "./settings";
 import { useShownQuery } from "./useReads";
-import type { Write } from "./useWrite";
+import { useWrite, type Write } from "./useWrite";
 
 const { statements } = repository;
 
@@ -29,6 +29,10 @@ export function useStatement(month?: string): UseQueryResult<Statement> {
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),
   });
+}
+
+export function useMonthsMerge(): Write {
+  return useWrite(statements.mergeLaterMonths);
 }
 
 export function useStatementExport(month: string, onExported: () => void): Write<ExportRequest> {

@@ -22,6 +22,7 @@ import {
   type StoredWorth,
 } from "./amounts";
 import { readClosingCategories, readClosingProducts, readClosings } from "./closings";
+import { mergeLaterMonths } from "./laterMonths";
 import { readBooks, type Books } from "./months";
 import { selectRecords } from "./records";
 
@@ -151,5 +152,5 @@ async function readOverview(sql: Sql): Promise<Overview> {
 
 export const statementSteps = {
   reads: { get: readStatement, withProducts: readWithProducts, overview: readOverview },
-  writes: {},
+  writes: { mergeLaterMonths },
 };
