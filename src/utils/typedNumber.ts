@@ -19,13 +19,13 @@ const LONGEST_TEXT = 100;
 const GROUPED = /^[1-9]\d{0,2}([,. '])\d{3}(\1\d{3})*$/;
 const GROUPED_IN_LAKHS = /^[1-9]\d?(,\d{2})+,\d{3}$/;
 
-interface Reading {
+export interface Digits {
   whole: string;
   fraction: string;
 }
 
 /** What the text says if `mark` is its decimal mark, or null if it cannot be read that way. */
-export function readWith(mark: "." | ",", text: string): Reading | null {
+export function readWith(mark: "." | ",", text: string): Digits | null {
   const [whole = "", fraction = "", ...more] = text.split(mark);
   const isWhole = /^\d*$/.test(whole) || GROUPED.test(whole) || GROUPED_IN_LAKHS.test(whole);
   if (!isWhole || !/^\d*$/.test(fraction) || more.length > 0 || whole + fraction === "")
@@ -43,7 +43,7 @@ function withoutSymbol(text: string, symbol: string): string {
   return /\p{L}$/u.test(sought) && rest.startsWith(".") ? text : rest.trim();
 }
 
-function chooseReading(text: string, decimals: number): Reading | NumberProblem {
+function chooseReading(text: string, decimals: number): Digits | NumberProblem {
   const [byPoint, byComma] = [readWith(".", text), readWith(",", text)];
   if (!byPoint || !byComma || byPoint.whole === byComma.whole) {
     return byPoint ?? byComma ?? "notANumber";

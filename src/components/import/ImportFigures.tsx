@@ -19,7 +19,7 @@ const FIGURE = { figures: true, weight: "semibold" } as const;
 function detailsOf(tally: ImportTally): Fact[] {
   const changes = IMPORT_FIELDS.filter((field) => tally.changedFields[field]).map((field): Fact => [
     t("import.tally.changedField", { field: t(`import.fieldWords.${field}`) }),
-    t("import.tally.products", { count: tally.changedFields[field] }),
+    t("counts.products", { count: tally.changedFields[field] }),
     FIGURE,
   ]);
   const others = OTHER_COUNTS.filter((count) => tally[count] > 0).map((count): Fact => [

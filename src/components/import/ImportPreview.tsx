@@ -1,4 +1,3 @@
-import { usePreventRemove } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import { AppButton } from "@/src/components/ui/buttons/AppButton";
@@ -7,6 +6,7 @@ import { Failure, Problem } from "@/src/components/ui/feedback/Problem";
 import { Progress } from "@/src/components/ui/feedback/Progress";
 import { AppText } from "@/src/components/ui/text/AppText";
 import { useImport, useImportPlan, type Imported, type OpenFile } from "@/src/hooks/data/imports";
+import { useExitGuard } from "@/src/hooks/ui/useExitGuard";
 import { Locked } from "@/src/hooks/ui/useLocked";
 import type { ImportChoices } from "@/src/types/import";
 import { t } from "@/src/utils/i18n";
@@ -39,7 +39,7 @@ export function ImportPreview({
   const [choices, setChoices] = useState<ImportChoices>({});
   const write = useImport();
   const { query, share } = useImportPlan(file, choices, !write.isBusy);
-  usePreventRemove(write.isBusy, () => {});
+  useExitGuard(write.isBusy);
 
   const plan = query.data;
   if (query.error) return <StorageProblem error={query.error} onRetry={query.refetch} />;

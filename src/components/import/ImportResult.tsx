@@ -1,5 +1,4 @@
-import { usePreventRemove } from "expo-router";
-import { useEffect, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { AppButton } from "@/src/components/ui/buttons/AppButton";
 import { ButtonRow } from "@/src/components/ui/dialogs/AppDialog";
@@ -8,6 +7,7 @@ import { AppText } from "@/src/components/ui/text/AppText";
 import { Heading } from "@/src/components/ui/text/Heading";
 import { useImportUndo, type Imported } from "@/src/hooks/data/imports";
 import { useLeave } from "@/src/hooks/ui/navigation";
+import { useExitGuard } from "@/src/hooks/ui/useExitGuard";
 import { Locked } from "@/src/hooks/ui/useLocked";
 import { t } from "@/src/utils/i18n";
 
@@ -17,15 +17,10 @@ import { ImportStep } from "./ImportStep";
 export function ImportResult({ tally, trial }: Imported): ReactElement {
   const leave = useLeave();
   const undo = useImportUndo(trial);
-  const [isUndone, setUndone] = useState(false);
-  usePreventRemove(undo.isBusy && !isUndone, () => {});
-  // In an effect, so that the guard is down by the time the screen goes.
-  useEffect(() => {
-    if (isUndone) leave();
-  }, [isUndone, leave]);
+  const { isLeaving, go } = useExitGuard(undo.isBusy);
 
   const bar = (
-    <Locked value={undo.isBusy || isUndone}>
+    <Locked value={undo.isBusy || isLeaving}>
       <Failure error={undo.error} />
       <ButtonRow>
         {trial && (
@@ -34,7 +29,7 @@ export function ImportResult({ tally, trial }: Imported): ReactElement {
             look="plain"
             label={t("common.undo")}
             isBusy={undo.isBusy}
-            onPress={() => undo.run(undefined, () => setUndone(true))}
+            onPress={() => undo.run(undefined, () => go({ repeat: leave }))}
           />
         )}
         <AppButton grow label={t("common.done")} onPress={leave} />

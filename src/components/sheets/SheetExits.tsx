@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 
 import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
 import { ConfirmDialog } from "@/src/components/ui/dialogs/ConfirmDialog";
+import { DiscardDialog } from "@/src/components/ui/dialogs/DiscardDialog";
 import { useSheetDiscard, type DraftProps } from "@/src/hooks/data/sheets";
 import { useLeave } from "@/src/hooks/ui/navigation";
 import { useExitGuard, type Exit } from "@/src/hooks/ui/useExitGuard";
@@ -56,11 +57,7 @@ export function SaveGuard({ draft }: DraftProps): ReactElement | null {
 
   if (!held || guard.isLeaving) return null;
   return (
-    <ConfirmDialog
-      title={t("common.discardTitle")}
-      message={t("common.discardMessage")}
-      confirmLabel={t("common.discard")}
-      cancelLabel={t("common.keepEditing")}
+    <DiscardDialog
       onConfirm={() => {
         draft.abandon();
         guard.go(held);

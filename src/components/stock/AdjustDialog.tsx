@@ -43,7 +43,7 @@ function Preview({
     <AppText className="text-center">
       {`${groupDigits(quantity)} → `}
       <AppText weight="bold" tone={after !== null && quantityProblem(after) ? "danger" : "ink"}>
-        {after === null ? "…" : groupDigits(after).replace("-", "−")}
+        {after === null ? "…" : groupDigits(after)}
       </AppText>
     </AppText>
   );

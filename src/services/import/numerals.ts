@@ -1,11 +1,6 @@
 import type { Cell, DecimalMark } from "@/src/types/import";
 import { plainNumberText } from "@/src/utils/characters";
-import { readWith } from "@/src/utils/typedNumber";
-
-export interface Digits {
-  whole: string;
-  fraction: string;
-}
+import { readWith, type Digits } from "@/src/utils/typedNumber";
 
 /** A cell that holds a number, before the file's decimal mark is known. */
 export interface Numeral {

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
 
 import { AppButton } from "@/src/components/ui/buttons/AppButton";
-import { ConfirmDialog } from "@/src/components/ui/dialogs/ConfirmDialog";
+import { DiscardDialog } from "@/src/components/ui/dialogs/DiscardDialog";
 import { Failure } from "@/src/components/ui/feedback/Problem";
 import { useSubmit, type Submission } from "@/src/hooks/data/useSubmit";
 import { useLeave } from "@/src/hooks/ui/navigation";
@@ -47,14 +47,7 @@ export function FormScreen<Values extends FieldValues, Output extends object, In
           <AppButton label={t("common.save")} isBusy={isBusy} onPress={submit} />
         </BottomBar>
         {heldExit && !isLeaving && (
-          <ConfirmDialog
-            title={t("common.discardTitle")}
-            message={t("common.discardMessage")}
-            confirmLabel={t("common.discard")}
-            cancelLabel={t("common.keepEditing")}
-            onConfirm={() => go(heldExit)}
-            onCancel={() => setHeldExit(null)}
-          />
+          <DiscardDialog onConfirm={() => go(heldExit)} onCancel={() => setHeldExit(null)} />
         )}
       </Screen>
     </Locked>

@@ -1,9 +1,10 @@
 import type { Cell, CellProblem, DecimalMark, NumberField } from "@/src/types/import";
 import type { Currency } from "@/src/types/settings";
 import { isMoneyField } from "@/src/utils/importFields";
+import type { Digits } from "@/src/utils/typedNumber";
 import { MAX_PRICE_MINOR, MAX_QUANTITY } from "@/src/validations/product";
 
-import { isCurrency, isPieces, readNumeral, type Digits } from "../numerals";
+import { isCurrency, isPieces, readNumeral } from "../numerals";
 
 /** Without a value, the cell counts as blank. With a problem, its row is listed. */
 export interface Reading<Value> {

@@ -7,9 +7,10 @@ import type {
 } from "@/src/types/import";
 import { NUMBER_FIELDS } from "@/src/utils/importFields";
 import { inSlices, stageOf, type Pace } from "@/src/utils/pacing";
+import type { Digits } from "@/src/utils/typedNumber";
 
 import { stockHeader } from "../../export/stockTable";
-import { isNumeral, readNumeral, type Digits } from "../numerals";
+import { isNumeral, readNumeral } from "../numerals";
 
 interface Evidence {
   /** How many numbers can be read with that mark alone. */
