@@ -10,7 +10,7 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...pro
 
 export default function TabsLayout(): ReactElement {
   return (
-    <Tabs screenOptions={OPTIONS} tabBar={renderTabBar}>
+    <Tabs backBehavior="initialRoute" screenOptions={OPTIONS} tabBar={renderTabBar}>
       {TABS.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />
       ))}
