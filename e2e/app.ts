@@ -80,11 +80,17 @@ class App {
 
   /** A dialog's buttons come last, after those of the screen under it. */
   async tap(...names) {
-    for (const name of names) await this.button(name).last().click();
+    for (const name of names) await this.click(this.button(name).last());
   }
 
   async openTab(name) {
-    await this.page.getByRole("tab", { name }).click();
+    await this.click(this.page.getByRole("tab", { name }));
+  }
+
+  /** The old screen outlasts a click by a moment, and the next step must not find its controls. */
+  async click(control) {
+    await control.click();
+    await this.page.evaluate(() => new Promise(requestIdleCallback).then(() => undefined));
   }
 
   async fill(values) {
