@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 
 import { AppFrame } from "@/src/components/shell/AppFrame";
 import { ScreenStack } from "@/src/components/shell/ScreenStack";
-import { openStorage } from "@/src/hooks/data/settings";
+import { readStockAhead } from "@/src/hooks/data/ahead";
 import { AppProviders } from "@/src/providers/AppProviders";
 import { inBackground } from "@/src/utils/logger";
 
@@ -16,7 +16,7 @@ export { CrashScreen as ErrorBoundary } from "@/src/components/shell/CrashScreen
 export const unstable_settings = { anchor: "(tabs)" };
 
 inBackground("task", preventAutoHideAsync());
-openStorage();
+inBackground("task", readStockAhead());
 
 export default function RootLayout(): ReactElement {
   return (

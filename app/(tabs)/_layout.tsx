@@ -1,18 +1,26 @@
 import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
-import type { ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 
 import { TabBar, TABS } from "@/src/components/shell/TabBar";
 
 export const unstable_settings = { anchor: "(1-stock)" };
 
 const OPTIONS = { headerShown: false };
+// Drawn unseen soon after the start, which halves the time to open them.
+const DRAWN_AHEAD = ["(2-report)", "notes"];
+const AFTER_START_MS = 300;
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
 export default function TabsLayout(): ReactElement {
+  const [drawnAhead, setDrawnAhead] = useState<string[]>([]);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawnAhead(DRAWN_AHEAD), AFTER_START_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Tabs backBehavior="initialRoute" screenOptions={OPTIONS} tabBar={renderTabBar}>
       {TABS.map(({ route }) => (
-        <Tabs.Screen key={route} name={route} />
+        <Tabs.Screen key={route} name={route} options={{ lazy: !drawnAhead.includes(route) }} />
       ))}
     </Tabs>
   );

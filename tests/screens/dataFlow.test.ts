@@ -9,8 +9,10 @@ import {
   field,
   fill,
   healStorage,
+  isShielded,
   isShown,
   launch,
+  list,
   openTab,
   pressHardwareBack,
   readerAction,
@@ -27,7 +29,6 @@ import { contactInput } from "../support/shop";
 const categoryNames = () =>
   stored("SELECT name FROM categories ORDER BY name").map(({ name }) => name);
 const isBusy = () => screen.queryByRole("progressbar") !== null;
-const list = () => screen.container.queryAll(({ props }) => props.onEndReached).at(-1);
 
 async function openHammer() {
   const [hammer] = await stockTools({});
@@ -196,17 +197,12 @@ test("a form keeps what was typed when a read behind it fails", async () => {
 });
 
 test("the tap shield takes touches just after a screen opens, and then lifts", async () => {
-  const isShielded = (element) =>
-    element !== null &&
-    ((element.props.onStartShouldSetResponderCapture?.length === 0 &&
-      element.props.onStartShouldSetResponderCapture()) ||
-      isShielded(element.parent));
   await openHammer();
-  expect(isShielded(button("Back"))).toBe(true);
+  expect(isShielded("Back")).toBe(true);
   await wait(300);
-  expect(isShielded(button("Back"))).toBe(false);
+  expect(isShielded("Back")).toBe(false);
   await tap("Remove one");
-  expect(isShielded(button("Back"))).toBe(false);
+  expect(isShielded("Back")).toBe(false);
 });
 
 test("a preference that cannot be stored is logged, and still applies", async () => {

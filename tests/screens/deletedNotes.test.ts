@@ -6,6 +6,7 @@ import {
   failWrites,
   fill,
   healStorage,
+  isShielded,
   isShown,
   launch,
   longPress,
@@ -39,14 +40,6 @@ async function swipe(name, translationX) {
     fireGestureHandler(getByGestureTestId("swipe"), [{ translationX: -20 }, { translationX }]),
   );
   await wait(500);
-}
-
-/** Whether a view above this button would take a touch first, as a phone asks each of them. */
-function isShielded(name) {
-  for (let view = button(name); view; view = view.parent) {
-    if (view.type === "View" && view.props.onStartShouldSetResponderCapture?.()) return true;
-  }
-  return false;
 }
 
 test.each(BACKS)(

@@ -1,5 +1,12 @@
 // Drives the real routes as the owner would.
-import { act, fireEvent, renderRouter, screen, within } from "expo-router/testing-library";
+import {
+  act,
+  fireEvent,
+  isHiddenFromAccessibility,
+  renderRouter,
+  screen,
+  within,
+} from "expo-router/testing-library";
 import { AppState, BackHandler, Platform, TextInput } from "react-native";
 
 import { selectAll } from "@/scripts/memoryConnection";
@@ -141,3 +148,17 @@ export async function stockTools(...products) {
     products.map((changes) => repository.products.insert(productInput(id, changes))),
   );
 }
+
+/** Whether a view above this button would take a touch first, as a phone asks each of them. */
+export function isShielded(name) {
+  for (let view = button(name); view; view = view.parent) {
+    if (view.type === "View" && view.props.onStartShouldSetResponderCapture?.()) return true;
+  }
+  return false;
+}
+
+/** The list of the screen in front. */
+export const list = () =>
+  screen.container.queryAll(
+    (view) => view.props.onEndReached && !isHiddenFromAccessibility(view),
+  )[0];

@@ -1,7 +1,8 @@
-import type { Href } from "expo-router";
 import type { ReactElement } from "react";
 
 import { RowCard } from "@/src/components/ui/lists/RowCard";
+import { toProduct } from "@/src/hooks/data/ahead";
+import type { Destination } from "@/src/hooks/ui/navigation";
 import type { Entry, EntryLine } from "@/src/types/ledger";
 import type { Currency } from "@/src/types/settings";
 import { t } from "@/src/utils/i18n";
@@ -15,7 +16,7 @@ interface LineRowProps {
   line: EntryLine;
   entry: Entry;
   currency: Currency;
-  open(href: Href): void;
+  open(...to: Destination): void;
 }
 
 export function LineRow({ line, entry, currency, open }: LineRowProps): ReactElement {
@@ -30,7 +31,7 @@ export function LineRow({ line, entry, currency, open }: LineRowProps): ReactEle
       figure={formatChange(line.delta)}
       figureTone={toneOf(line.delta, entry.isUndone)}
       value={t("movements.left", { quantity: line.quantityAfter })}
-      onPress={() => open(`/product/${line.productId}`)}
+      onPress={() => open(...toProduct(line.productId))}
     />
   );
 }

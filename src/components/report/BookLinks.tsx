@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { HistoryLink } from "@/src/components/history/HistoryLink";
 import { RowCard } from "@/src/components/ui/lists/RowCard";
+import { toStatement } from "@/src/hooks/data/ahead";
 import { useOpen } from "@/src/hooks/ui/navigation";
 import type { Currency } from "@/src/types/settings";
 import type { Overview } from "@/src/types/statement";
@@ -25,7 +26,7 @@ export function BookLinks({
         glyph="file-document-outline"
         title={t("statement.title")}
         detail={t("statement.soldIn", { sales, month: nameMonth(overview.month) })}
-        onPress={() => open("/report/statement")}
+        onPress={() => open(...toStatement())}
       />
       <HistoryLink detail={t("history.ofShop")} />
     </View>

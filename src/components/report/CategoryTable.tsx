@@ -4,6 +4,7 @@ import { FlatList, Pressable, View } from "react-native";
 
 import { WINDOWING } from "@/src/components/ui/lists/PagedList";
 import { AppText } from "@/src/components/ui/text/AppText";
+import { toCategory } from "@/src/hooks/data/ahead";
 import { useOpen } from "@/src/hooks/ui/navigation";
 import { useBarClearance } from "@/src/hooks/ui/useBarClearance";
 import { fontSizeOf } from "@/src/theme/tokens";
@@ -147,7 +148,7 @@ export function CategoryTable({ report, currency, children }: CategoryTableProps
           <Pressable
             role="button"
             aria-label={[item.name, ...spoken].join(", ")}
-            onPress={() => open(`/category/${item.id}`)}
+            onPress={() => open(...toCategory(item.id))}
             className="min-h-12 justify-center border-b border-edge px-1 py-2 active:bg-panel"
           >
             <Cells name={item.name} figures={figures} layout={layout} />

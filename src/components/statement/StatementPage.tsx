@@ -1,7 +1,8 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { FlatList, View } from "react-native";
 
 import { WINDOWING } from "@/src/components/ui/lists/PagedList";
+import { DrawnLast } from "@/src/components/ui/screens/DrawnLast";
 import { AppText } from "@/src/components/ui/text/AppText";
 import { Heading } from "@/src/components/ui/text/Heading";
 import { useCurrency } from "@/src/hooks/data/settings";
@@ -48,33 +49,36 @@ export function StatementPage({
 }): ReactElement {
   const { bestSellers, categories } = statement;
   const money = statementMoney(statement, useCurrency());
+  const rows = useDeferredValue(highestFirst(categories, basis), []);
   return (
     <FlatList
       {...WINDOWING}
       initialNumToRender={4}
       // Nothing in it takes the focus, and a keyboard must be able to scroll it.
       tabIndex={0}
-      data={highestFirst(categories, basis)}
+      data={rows}
       contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: useBarClearance() }}
       ListHeaderComponent={
         <View className="gap-2">
           <MonthFigures statement={statement} basis={basis} money={money} />
-          <Heading>{t("statement.byMonth")}</Heading>
-          <YearChart statement={statement} basis={basis} />
-          {bestSellers.length > 0 && (
-            <View>
-              <Heading>{t("statement.bestSellers")}</Heading>
-              {bestSellers.map(({ id, name, units, value }) => (
-                <RankedLine
-                  key={id}
-                  name={name ?? t("statement.deletedProduct")}
-                  units={units}
-                  figure={money.format(value)}
-                />
-              ))}
-            </View>
-          )}
-          {categories.length > 0 && <Heading>{t("statement.byCategory")}</Heading>}
+          <DrawnLast>
+            <Heading>{t("statement.byMonth")}</Heading>
+            <YearChart statement={statement} basis={basis} />
+            {bestSellers.length > 0 && (
+              <View>
+                <Heading>{t("statement.bestSellers")}</Heading>
+                {bestSellers.map(({ id, name, units, value }) => (
+                  <RankedLine
+                    key={id}
+                    name={name ?? t("statement.deletedProduct")}
+                    units={units}
+                    figure={money.format(value)}
+                  />
+                ))}
+              </View>
+            )}
+            {categories.length > 0 && <Heading>{t("statement.byCategory")}</Heading>}
+          </DrawnLast>
         </View>
       }
       renderItem={({ item }) => (

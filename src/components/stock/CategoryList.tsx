@@ -7,6 +7,7 @@ import { EmptyState } from "@/src/components/ui/feedback/EmptyState";
 import { PagedList } from "@/src/components/ui/lists/PagedList";
 import { screenReaderActions } from "@/src/components/ui/lists/rowActions";
 import { RowCard } from "@/src/components/ui/lists/RowCard";
+import { toCategory } from "@/src/hooks/data/ahead";
 import { useCategoryList } from "@/src/hooks/data/categories";
 import { useOpen } from "@/src/hooks/ui/navigation";
 import type { Category } from "@/src/types/category";
@@ -33,7 +34,7 @@ export function CategoryList({ onCreate }: { onCreate(): void }): ReactElement {
           <RowCard
             title={item.name}
             detail={countsOf(item)}
-            onPress={() => open(`/category/${item.id}`)}
+            onPress={() => open(...toCategory(item.id))}
             onLongPress={() => showMenu(item)}
             {...screenReaderActions(actionsFor(item))}
           />

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { PagedList } from "@/src/components/ui/lists/PagedList";
 import { RowCard } from "@/src/components/ui/lists/RowCard";
+import { toProduct } from "@/src/hooks/data/ahead";
 import { useProductList, useQuantityStep } from "@/src/hooks/data/products";
 import { useCurrency } from "@/src/hooks/data/settings";
 import { useOpen } from "@/src/hooks/ui/navigation";
@@ -59,7 +60,7 @@ export function ProductList({ filter, ...frame }: ProductListProps): ReactElemen
   const list = useProductList(filter);
   const currency = useCurrency();
   const open = useOpen();
-  const openProduct = (id: string): void => open(`/product/${id}`);
+  const openProduct = (id: string): void => open(...toProduct(id));
   const showsCategory = filter.kind !== "category";
   const sells = filter.kind === "search";
   const sellOne = useQuantityStep(-1);

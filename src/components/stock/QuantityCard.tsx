@@ -13,14 +13,22 @@ import { AdjustDialog } from "./AdjustDialog";
 import { StockPills } from "./StockPills";
 
 /** Never disabled or busy: every tap joins the queue, and the stored quantity decides. */
-function StepButton({ product, delta }: { product: Product; delta: 1 | -1 }): ReactElement {
+function StepButton({
+  id,
+  name,
+  delta,
+}: {
+  id: string;
+  name: string;
+  delta: 1 | -1;
+}): ReactElement {
   const step = useQuantityStep(delta);
   return (
     <AppButton
       look="plain"
       label={delta > 0 ? "+1" : "−1"}
       accessibleName={t(delta > 0 ? "products.addOne" : "products.removeOne")}
-      onPress={() => step(product)}
+      onPress={() => step({ id, name })}
     />
   );
 }
@@ -36,11 +44,11 @@ export function QuantityCard({ product }: { product: Product }): ReactElement {
         <StockPills product={product} />
       </View>
       <View className="flex-row items-center gap-2">
-        <StepButton product={product} delta={-1} />
+        <StepButton id={product.id} name={product.name} delta={-1} />
         <View testID="quantity" className="flex-1">
           <FitText fontSize={44}>{groupDigits(product.quantity)}</FitText>
         </View>
-        <StepButton product={product} delta={1} />
+        <StepButton id={product.id} name={product.name} delta={1} />
       </View>
       {product.onOrder > 0 && (
         <AppText size="caption" tone="quiet" className="text-center">

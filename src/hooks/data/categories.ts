@@ -5,22 +5,28 @@ import { markSaved } from "@/src/stores/justSaved";
 import type { Category, CategoryChoice, Report } from "@/src/types/category";
 
 import { recordKey } from "./cache";
-import { usePagedRows, type PagedRows } from "./usePagedRows";
-import { useOpeningQuery, useShownQuery } from "./useReads";
+import { firstPage, usePagedRows, type PagedRows } from "./usePagedRows";
+import { useOpeningQuery, useShownQuery, type Read } from "./useReads";
 import { useWrite, type Write } from "./useWrite";
 
 const { categories } = repository;
+
+export const FIRST_CATEGORIES = firstPage("categories", "", categories.list);
+
+export function categoryRead(id: string): Read<Category | null> {
+  return [recordKey("categories", id), () => categories.get(id)];
+}
 
 export function useCategoryList(search = ""): PagedRows<Category, string> {
   return usePagedRows("categories", search, categories.list);
 }
 
 export function useCategory(id: string): UseQueryResult<Category | null> {
-  return useShownQuery(recordKey("categories", id), () => categories.get(id));
+  return useShownQuery(...categoryRead(id));
 }
 
 export function useCategoryForForm(id: string): UseQueryResult<Category | null> {
-  return useOpeningQuery(recordKey("categories", id), () => categories.get(id));
+  return useOpeningQuery(...categoryRead(id));
 }
 
 export function useReport(): UseQueryResult<Report> {

@@ -15,8 +15,8 @@ import { usualKind } from "@/src/utils/stock";
 
 import { recordKey } from "./cache";
 import { offerEntryUndo } from "./entries";
-import { usePagedRows, type PagedRows } from "./usePagedRows";
-import { useOpeningQuery, useShownQuery } from "./useReads";
+import { firstPage, usePagedRows, type PagedRows } from "./usePagedRows";
+import { useOpeningQuery, useShownQuery, type Read } from "./useReads";
 import { useTapWrite, useWrite, type Write } from "./useWrite";
 
 const { products } = repository;
@@ -29,16 +29,24 @@ async function adjust({ id, name }: Named, { delta, kind, reason }: Adjustment):
   offerEntryUndo(describeMovement(name, { kind, delta, quantityAfter }), entryId);
 }
 
+export function productRead(id: string): Read<Product | null> {
+  return [recordKey("products", id), () => products.get(id)];
+}
+
+export function firstProducts(filter: ProductFilter): Read<unknown> {
+  return firstPage("products", filter, products.list);
+}
+
 export function useProductList(filter: ProductFilter): PagedRows<ProductSummary, ProductFilter> {
   return usePagedRows("products", filter, products.list);
 }
 
 export function useProduct(id: string): UseQueryResult<Product | null> {
-  return useShownQuery(recordKey("products", id), () => products.get(id));
+  return useShownQuery(...productRead(id));
 }
 
 export function useProductForForm(id: string): UseQueryResult<Product | null> {
-  return useOpeningQuery(recordKey("products", id), () => products.get(id));
+  return useOpeningQuery(...productRead(id));
 }
 
 /** An edited quantity is an entry like any other, so its Undo is offered. */

@@ -7,28 +7,20 @@ import { keepPrices } from "@/src/services/repository/settings";
 import { showToast } from "@/src/stores/toast";
 import type { Currency, DecimalsAnswer, DecimalsQuestion, Settings } from "@/src/types/settings";
 import { t } from "@/src/utils/i18n";
-import { inBackground } from "@/src/utils/logger";
 
-import { cache, recordKey } from "./cache";
+import { recordKey } from "./cache";
+import type { Read } from "./useReads";
 import { useWrite, type Write } from "./useWrite";
 
 followDeviceRegion();
 
-const settingsQuery = {
-  queryKey: recordKey("settings"),
-  queryFn: () => repository.settings.get(),
-  gcTime: Infinity,
-};
+export const SETTINGS: Read<Settings> = [recordKey("settings"), () => repository.settings.get()];
+const settingsQuery = { queryKey: SETTINGS[0], queryFn: SETTINGS[1], gcTime: Infinity };
 
 const currencyOf = ({ currencySymbol, decimals }: Settings): Currency => ({
   currencySymbol,
   decimals,
 });
-
-/** The first read opens the database, so starting it early lets that overlap the first drawing. */
-export function openStorage(): void {
-  inBackground("task", cache.prefetchQuery(settingsQuery));
-}
 
 /** No screen is shown until this has succeeded, so the hooks below always have their data. */
 export function useSettingsQuery(): UseQueryResult<Settings> {

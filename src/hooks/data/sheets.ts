@@ -23,7 +23,7 @@ import { recordKey } from "./cache";
 import { offerEntryUndo } from "./entries";
 import { useAutosave } from "./useAutosave";
 import { usePagedRows, type PagedRows } from "./usePagedRows";
-import { useOpeningQuery, useShownQuery } from "./useReads";
+import { useOpeningQuery, useShownQuery, type Read } from "./useReads";
 import { useTapWrite, useWrite, type Write } from "./useWrite";
 
 export type { SheetDraft } from "@/src/services/sheetDraft";
@@ -34,8 +34,13 @@ export interface DraftProps {
 
 const { sheets, orders } = repository;
 
+export const UNFINISHED_KINDS: Read<SheetKind[] | null> = [
+  recordKey("unfinishedSheets"),
+  sheets.unfinishedKinds,
+];
+
 export function useUnfinishedKinds(): UseQueryResult<SheetKind[] | null> {
-  return useShownQuery(recordKey("unfinishedSheets"), sheets.unfinishedKinds);
+  return useShownQuery(...UNFINISHED_KINDS);
 }
 
 export function useSheet(id: string): UseQueryResult<Sheet | null> {

@@ -11,8 +11,8 @@ import { useToday } from "../ui/useToday";
 import { recordKey } from "./cache";
 import { useTableExport, type ExportRequest } from "./export";
 import { useCurrency } from "./settings";
-import { useShownQuery } from "./useReads";
 import { useWrite, type Write } from "./useWrite";
+import { useShownQuery, type Read } from "./useReads";
 
 const { statements } = repository;
 
@@ -21,11 +21,17 @@ export function useOverview(): UseQueryResult<Overview> {
   return useShownQuery(recordKey("overview", monthOf(useToday())), statements.overview);
 }
 
-/** Without a month, it is the latest. One month stays in view until the next has been read. */
+/** Without a month, it is the latest. */
+export function statementRead(today: number, month?: string): Read<Statement> {
+  return [recordKey("statements", [month, monthOf(today)]), () => statements.get(month)];
+}
+
+/** One month stays in view until the next has been read. */
 export function useStatement(month?: string): UseQueryResult<Statement> {
+  const [queryKey, queryFn] = statementRead(useToday(), month);
   return useQuery({
-    queryKey: recordKey("statements", [month, monthOf(useToday())]),
-    queryFn: () => statements.get(month),
+    queryKey,
+    queryFn,
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),
   });

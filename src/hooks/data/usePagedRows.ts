@@ -6,6 +6,9 @@ import { PAGE_SIZE, type Page, type PageRange } from "@/src/types/paging";
 import { inBackground } from "@/src/utils/logger";
 
 import { cache, listKey } from "./cache";
+import { mayRead, type Read } from "./useReads";
+
+type ListRead<Row, Filter> = (filter: Filter, range: PageRange) => Promise<Page<Row>>;
 
 export interface PagedRows<Row, Filter = unknown> {
   entity: string;
@@ -24,7 +27,7 @@ export interface PagedRows<Row, Filter = unknown> {
   find(id: string): Promise<Row | null>;
 }
 
-/** The first `size` rows. Those that are held are kept only if no commit has come since. */
+/** At least the first `size` rows. Those that are held are read again if a commit has come since. */
 async function readRows<Row>(
   queryKey: QueryKey,
   size: number,
@@ -36,14 +39,26 @@ async function readRows<Row>(
     const more = await read({ after: held.next, size: size - held.rows.length });
     if (isFresh()) return { rows: [...held.rows, ...more.rows], next: more.next };
   }
-  return read({ size });
+  return read({ size: Math.max(size, held?.rows.length ?? 0) });
+}
+
+/** What `usePagedRows` reads first. */
+export function firstPage<Row, Filter>(
+  entity: string,
+  filter: Filter,
+  read: ListRead<Row, Filter>,
+): Read<Page<Row>> {
+  const queryKey = listKey(entity, filter);
+  const readPage = (): Promise<Page<Row>> =>
+    readRows(queryKey, PAGE_SIZE, (range) => read(filter, range));
+  return [queryKey, async () => ({ ...(await readPage()), filter })];
 }
 
 /** One query holds a whole list, so a commit costs it one statement however far it is scrolled. */
 export function usePagedRows<Row, Filter>(
   entity: string,
   filter: Filter,
-  read: (filter: Filter, range: PageRange) => Promise<Page<Row>>,
+  read: ListRead<Row, Filter>,
 ): PagedRows<Row, Filter> {
   const isShown = useIsFocused();
   const navigation = useNavigation();
@@ -59,7 +74,7 @@ export function usePagedRows<Row, Filter>(
       return { ...page, filter };
     },
     placeholderData: keepPreviousData,
-    enabled: isShown,
+    enabled: mayRead(isShown),
   });
   const retry = (): void => inBackground("task", refetch());
   const [wasBehind, setBehind] = useState(false);

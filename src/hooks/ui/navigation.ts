@@ -2,8 +2,15 @@ import { router, useNavigation, type Href } from "expo-router";
 import { useEffect, useRef } from "react";
 import { Keyboard } from "react-native";
 
+import { inBackground } from "@/src/utils/logger";
+
+/** `ready` is the reading of the screen's data, which is waited for only briefly. */
+export type Destination = [href: Href, ready?: Promise<unknown>];
+
+const LONGEST_WAIT_MS = 50;
+
 /** Opens a screen over this one, once, however often it is tapped. */
-export function useOpen(): (href: Href) => void {
+export function useOpen(): (...to: Destination) => void {
   const navigation = useNavigation();
   const isOpening = useRef(false);
   useEffect(
@@ -13,11 +20,16 @@ export function useOpen(): (href: Href) => void {
       }),
     [navigation],
   );
-  return (href) => {
+  return (href, ready) => {
     if (isOpening.current) return;
     isOpening.current = true;
     Keyboard.dismiss();
-    router.push(href);
+    if (!ready) return router.push(href);
+    const timeUp = new Promise((done) => setTimeout(done, LONGEST_WAIT_MS));
+    inBackground(
+      "task",
+      Promise.race([ready, timeUp]).then(() => router.push(href)),
+    );
   };
 }
 

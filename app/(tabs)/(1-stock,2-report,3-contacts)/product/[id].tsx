@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { MovementLog } from "@/src/components/stock/MovementLog";
 import { ProductFacts } from "@/src/components/stock/ProductFacts";
 import { QuantityCard } from "@/src/components/stock/QuantityCard";
+import { DrawnLast } from "@/src/components/ui/screens/DrawnLast";
 import { Loaded } from "@/src/components/ui/screens/Loaded";
 import { RecordActions } from "@/src/components/ui/screens/RecordActions";
 import { Screen } from "@/src/components/ui/screens/Screen";
@@ -32,7 +33,9 @@ export default function ShowProduct(): ReactElement {
           <ScrollingPage>
             <QuantityCard product={product} />
             <ProductFacts product={product} />
-            <MovementLog product={product} />
+            <DrawnLast>
+              <MovementLog product={product} />
+            </DrawnLast>
           </ScrollingPage>
         </Screen>
       )}

@@ -33,7 +33,7 @@ interface PagedListProps<Row> {
 
 /** Enough rows for a screenful at once, and small batches after that, to keep each frame short. */
 export const WINDOWING = {
-  initialNumToRender: 10,
+  initialNumToRender: 8,
   maxToRenderPerBatch: 8,
   updateCellsBatchingPeriod: 16,
   windowSize: 5,

@@ -29,7 +29,9 @@ function useInFront(add: AddAction | undefined): boolean {
   useLayoutEffect(() => {
     if (isFocused) useChrome.setState({ addAction: add ?? null });
   }, [isFocused, add]);
-  useLayoutEffect(raiseTapShield, [isFocused]);
+  useLayoutEffect(() => {
+    if (isFocused) raiseTapShield();
+  }, [isFocused]);
   return isFocused;
 }
 
