@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { View } from "react-native";
 
+import { LonePage } from "@/src/components/ui/screens/LonePage";
 import { AppText } from "@/src/components/ui/text/AppText";
 import { Glyph } from "@/src/components/ui/text/Glyph";
 import { t } from "@/src/utils/i18n";
@@ -11,34 +11,26 @@ import { RestoreChoices } from "./RestoreChoices";
 
 /** Takes the place of every other screen while the shop's file is damaged. */
 export function RecoveryScreen(): ReactElement {
-  const { top, bottom } = useSafeAreaInsets();
   return (
-    <View className="flex-1" style={{ paddingTop: top }}>
-      <ScrollView>
-        <View
-          className="w-full max-w-page gap-2 self-center px-3"
-          style={{ paddingBottom: bottom + 12 }}
+    <LonePage>
+      <View className="items-center gap-2 px-1 pb-3 pt-6">
+        <Glyph name="database-alert-outline" size={48} color="accent" />
+        <AppText
+          role="heading"
+          aria-level={1}
+          size="heading"
+          weight="semibold"
+          className="text-center"
         >
-          <View className="items-center gap-2 px-1 pb-3 pt-6">
-            <Glyph name="database-alert-outline" size={48} color="accent" />
-            <AppText
-              role="heading"
-              aria-level={1}
-              size="heading"
-              weight="semibold"
-              className="text-center"
-            >
-              {t("storage.damaged.title")}
-            </AppText>
-            <AppText tone="quiet" className="text-center">
-              {t("storage.damaged.hint")}
-            </AppText>
-          </View>
-          <RestoreChoices main="newestCopy">
-            <LastResorts />
-          </RestoreChoices>
-        </View>
-      </ScrollView>
-    </View>
+          {t("storage.damaged.title")}
+        </AppText>
+        <AppText tone="quiet" className="text-center">
+          {t("storage.damaged.hint")}
+        </AppText>
+      </View>
+      <RestoreChoices main="newestCopy">
+        <LastResorts />
+      </RestoreChoices>
+    </LonePage>
   );
 }

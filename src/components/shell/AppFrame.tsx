@@ -10,6 +10,7 @@ import { View } from "react-native";
 import { OpeningScreen } from "@/src/components/backup/OpeningScreen";
 import { RecoveryScreen } from "@/src/components/backup/RecoveryScreen";
 import { StorageProblem } from "@/src/components/ui/feedback/EmptyState";
+import { LonePage } from "@/src/components/ui/screens/LonePage";
 import { glyphFont } from "@/src/components/ui/text/Glyph";
 import { useOpeningJob } from "@/src/hooks/data/backups";
 import { useSettingsQuery } from "@/src/hooks/data/settings";
@@ -49,7 +50,12 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement | null {
   function content(): ReactNode {
     if (isPending) return job && <OpeningScreen job={job} />;
     if (faultOf(error) === "damaged") return <RecoveryScreen />;
-    return isLoadingError ? <StorageProblem error={error} onRetry={refetch} /> : children;
+    if (!isLoadingError) return children;
+    return (
+      <LonePage>
+        <StorageProblem error={error} onRetry={refetch} />
+      </LonePage>
+    );
   }
 
   if (!isReady) return null;

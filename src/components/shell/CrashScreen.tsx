@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
 import { EmptyState } from "@/src/components/ui/feedback/EmptyState";
+import { LonePage } from "@/src/components/ui/screens/LonePage";
 import { paperTheme } from "@/src/theme/paper";
 import { t } from "@/src/utils/i18n";
 
@@ -14,12 +15,14 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <PaperProvider theme={paperTheme}>
       <View role="main" className="flex-1 bg-canvas">
-        <EmptyState
-          glyph="alert-circle-outline"
-          title={t("crash.title")}
-          hint={t("crash.hint")}
-          action={{ label: t("common.retry"), onPress: retry }}
-        />
+        <LonePage>
+          <EmptyState
+            glyph="alert-circle-outline"
+            title={t("crash.title")}
+            hint={t("crash.hint")}
+            action={{ label: t("common.retry"), onPress: retry }}
+          />
+        </LonePage>
       </View>
     </PaperProvider>
   );

@@ -26,7 +26,13 @@ export function EmptyState({
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-6">
       <Glyph name={glyph} size={60} color="faint" />
-      <AppText size="strong" weight="semibold" className="text-center">
+      <AppText
+        role="heading"
+        aria-level={1}
+        size="strong"
+        weight="semibold"
+        className="text-center"
+      >
         {title}
       </AppText>
       {hint !== undefined && (
