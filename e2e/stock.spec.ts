@@ -63,6 +63,41 @@ test("a double tap acts once, and its second half lands on nothing", async ({ ap
   await expect(app.text(/^\d+ left$/)).toHaveText(["5 left"]);
 });
 
+test("a finger's second tap leaves the focus where the first put it, and typing replaces a number", async ({
+  app,
+}) => {
+  await app.start(tools({}), { hasTouch: true });
+  const devtools = await app.context.newCDPSession(app.page);
+  await app.tap(/^Tools/, /^Hammer/);
+  const { x, y } = await app.button("Adjust").boundingBox();
+  // The touches carry their own times, so that they are a double tap on the slowest machine too.
+  let timestamp = Date.now() / 1000;
+  async function touch() {
+    timestamp += 0.1;
+    const touchPoints = [{ x: x + 4, y: y + 4 }];
+    await devtools.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints, timestamp });
+    await devtools.send("Input.dispatchTouchEvent", {
+      type: "touchEnd",
+      touchPoints: [],
+      timestamp,
+    });
+  }
+  await touch();
+  await expect(app.field("Amount")).toBeFocused();
+  await touch();
+  await app.page.keyboard.type("3");
+  await expect(app.field("Amount")).toHaveValue("3");
+
+  await app.tap("Save", "Edit");
+  await app.field("Quantity").tap();
+  await app.page.keyboard.type("24");
+  // As from a scanner, the next key is there before the field has had its focus for a moment.
+  await Promise.all(["Tab", "1"].map((key) => app.page.keyboard.press(key)));
+  await app.page.keyboard.type("99", { delay: 100 });
+  await expect(app.field("Quantity")).toHaveValue("24");
+  await expect(app.field("Unit price")).toHaveValue("199");
+});
+
 test("the browser's Back asks before it discards a changed form", async ({ app }) => {
   await app.start(tools());
   await app.tap(/^Tools/, "Add product");

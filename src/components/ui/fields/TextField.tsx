@@ -10,6 +10,7 @@ import { colors, sizes } from "@/src/theme/tokens";
 
 import { FieldFrame, type FieldLabel } from "./FieldFrame";
 import { PasteGuard } from "./PasteGuard";
+import { SELECT_ON_FOCUS } from "./selectAll";
 
 const KINDS = {
   line: { returnKeyType: "done" },
@@ -17,8 +18,8 @@ const KINDS = {
   code: { returnKeyType: "done", autoCapitalize: "none", autoCorrect: false },
   paragraph: { multiline: true },
   // An iOS number pad has no Return key; "done" gives it a toolbar with one.
-  count: { returnKeyType: "done", inputMode: "numeric", selectTextOnFocus: true },
-  price: { returnKeyType: "done", inputMode: "decimal", selectTextOnFocus: true },
+  count: { returnKeyType: "done", inputMode: "numeric", ...SELECT_ON_FOCUS },
+  price: { returnKeyType: "done", inputMode: "decimal", ...SELECT_ON_FOCUS },
   phone: { returnKeyType: "done", inputMode: "tel" },
   email: {
     returnKeyType: "done",

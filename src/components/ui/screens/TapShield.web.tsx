@@ -16,10 +16,13 @@ function absorbWhileRaised(event: MouseEvent): void {
   if (isRaised) absorbRepeat(event);
 }
 
-/** As on a phone, a tapped control takes no focus. A scanner's Enter would press it again. */
+/**
+ * As on a phone, a tapped control takes no focus: a scanner's Enter would press it again.
+ * Nor does an absorbed tap move the focus.
+ */
 function leaveFocus(event: MouseEvent): void {
   const control = (event.target as Element).closest("[role=button], [role=tab], [role=switch]");
-  if (control) event.preventDefault();
+  if (control || (isRaised && event.detail > 1)) event.preventDefault();
 }
 
 export function TapShield({ children }: PropsWithChildren): ReactElement {
