@@ -2,7 +2,7 @@ import type { EntrySummary, MovementKind } from "@/src/types/ledger";
 import type { Movement } from "@/src/types/product";
 
 import { t } from "./i18n";
-import { dotted, isolated } from "./lines";
+import { dotted, isolated, shortName } from "./lines";
 import { formatChange, groupDigits } from "./money";
 
 const ONE_WAY: MovementKind[] = ["sold", "received", "damaged"];
@@ -37,7 +37,7 @@ export function describeMovement(
 ): string {
   const units = ONE_WAY.includes(kind) ? groupDigits(Math.abs(delta)) : formatChange(delta);
   return dotted(
-    t("movements.done", { kind: t(`kinds.${kind}`), units, name: isolated(name) }),
+    t("movements.done", { kind: t(`kinds.${kind}`), units, name: isolated(shortName(name)) }),
     t("movements.left", { quantity: quantityAfter }),
   );
 }

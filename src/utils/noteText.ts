@@ -10,7 +10,6 @@ const ROW_OF_TEXT = /.{0,160}/u;
 // It ends at a space, so no search word lies across two pieces.
 const PIECE = /[\s\S]{1,200}[^ \n]*/g;
 const CLUSTERS_BEFORE_MATCH = 16;
-const CLUSTERS_IN_NAME = 40;
 
 export function isBlankNote({ title, body }: NoteText): boolean {
   return isBlank(title) && isBlank(body);
@@ -39,12 +38,6 @@ export function leadingLines({ title, body }: NoteText): NoteLines {
 /** Each word once: a search word holds no space, so it finds the same notes in much less text. */
 export function wordsOfNote(text: NoteText): string {
   return [...new Set(fold(joinedText(text)).split(/\s+/))].join(" ");
-}
-
-/** Enough of a heading to name its note in a sentence. */
-export function shortName(heading: string): string {
-  const name = splitClusters(heading).slice(0, CLUSTERS_IN_NAME).join("");
-  return name === heading ? name : `${name.trimEnd()}…`;
 }
 
 /** Goes piece by piece, since folding is slow and the text after the match needs none. */

@@ -9,7 +9,8 @@ import { AppText } from "@/src/components/ui/text/AppText";
 import { useDeletedNote, useDeleteForever } from "@/src/hooks/data/deletedNotes";
 import type { DeletedNote } from "@/src/types/note";
 import { t } from "@/src/utils/i18n";
-import { joinedText, shortName } from "@/src/utils/noteText";
+import { shortName } from "@/src/utils/lines";
+import { joinedText } from "@/src/utils/noteText";
 
 interface DialogProps {
   note: DeletedNote;

@@ -5,6 +5,7 @@ import { ArrivalShield, raiseTapShield } from "@/src/components/ui/screens/TapSh
 import { AppText } from "@/src/components/ui/text/AppText";
 import { useTapWrite } from "@/src/hooks/data/useWrite";
 import { useBarClearance } from "@/src/hooks/ui/useBarClearance";
+import { useChrome } from "@/src/stores/chrome";
 import { expireToast, takeUndo, useToasts } from "@/src/stores/toast";
 import { t } from "@/src/utils/i18n";
 
@@ -13,7 +14,7 @@ const UNDO_MS = 10_000;
 
 export function OutcomeBar(): ReactElement | null {
   const { notice, undoables } = useToasts();
-  const bottom = useBarClearance();
+  const bottom = useBarClearance(useChrome((chrome) => chrome.addAction !== null));
   const undo = useTapWrite(takeUndo);
   const shown = notice ?? undoables[undoables.length - 1];
 
@@ -34,9 +35,9 @@ export function OutcomeBar(): ReactElement | null {
     >
       <View
         role="status"
-        className="min-h-12 w-full max-w-[472px] flex-row items-center rounded-control bg-ink pl-4"
+        className="min-h-12 w-full max-w-[472px] flex-row items-end rounded-control bg-ink pl-4"
       >
-        <AppText tone="inverse" numberOfLines={notice ? undefined : 3} className="my-3 flex-1 pr-4">
+        <AppText tone="inverse" className="my-3 flex-1 self-center pr-4">
           {shown.message}
         </AppText>
         {"undo" in shown && (

@@ -7,8 +7,8 @@ import { markSaved } from "@/src/stores/justSaved";
 import { showToast } from "@/src/stores/toast";
 import type { DeletedNote, Note } from "@/src/types/note";
 import { t } from "@/src/utils/i18n";
+import { shortName } from "@/src/utils/lines";
 import { inBackground } from "@/src/utils/logger";
-import { shortName } from "@/src/utils/noteText";
 
 import { listKey, recordKey } from "./cache";
 import { usePagedRows, type PagedRows } from "./usePagedRows";

@@ -9,7 +9,8 @@ import { markSaved } from "@/src/stores/justSaved";
 import { offerUndo } from "@/src/stores/toast";
 import type { NoteFilter, NoteInput, NoteSummary, OpenedNote } from "@/src/types/note";
 import { t } from "@/src/utils/i18n";
-import { leadingLines, shortName } from "@/src/utils/noteText";
+import { shortName } from "@/src/utils/lines";
+import { leadingLines } from "@/src/utils/noteText";
 
 import { recordKey } from "./cache";
 import { restoreNote } from "./deletedNotes";

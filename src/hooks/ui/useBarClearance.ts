@@ -21,7 +21,7 @@ export function useBarLayout(): BarLayout {
 }
 
 /** How much of the bottom of a screen the tab bar and "+" can cover. */
-export function useBarClearance(): number {
+export function useBarClearance(hasAdd = true): number {
   const { bottom, addSitsAbove } = useBarLayout();
-  return bottom + (sizes.bar + BAR_GAP) * (addSitsAbove ? 2 : 1);
+  return bottom + (sizes.bar + BAR_GAP) * (hasAdd && addSitsAbove ? 2 : 1);
 }

@@ -2,7 +2,7 @@ import { useTextScale } from "@/src/theme/textScale";
 
 import { useBarClearance } from "./useBarClearance";
 
-// A toast with Undo has at most three lines of body text.
+// A sale's toast fits three lines of body text. If large text needs more, its Undo stays this low.
 const TEXT_HEIGHT = 3 * 22;
 const PADDING = 24;
 

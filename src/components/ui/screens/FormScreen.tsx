@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
 
 import { AppButton } from "@/src/components/ui/buttons/AppButton";
@@ -8,6 +8,7 @@ import { useSubmit, type Submission } from "@/src/hooks/data/useSubmit";
 import { useLeave } from "@/src/hooks/ui/navigation";
 import { useExitGuard, type Exit } from "@/src/hooks/ui/useExitGuard";
 import { Locked } from "@/src/hooks/ui/useLocked";
+import { withdrawUndo } from "@/src/stores/toast";
 import { t } from "@/src/utils/i18n";
 
 import { BottomBar } from "./BottomBar";
@@ -33,6 +34,9 @@ export function FormScreen<Values extends FieldValues, Output extends object, In
   const { isLeaving, go } = useExitGuard(isDirty || isBusy, (way) =>
     setHeldExit(isBusy ? null : way),
   );
+
+  // Over a form, Undo would cover a field, and change stock behind the quantity that it shows.
+  useLayoutEffect(withdrawUndo, []);
 
   const { submit, error } = useSubmit({ ...submission, onSaved: () => go({ repeat: leave }) });
 
