@@ -112,6 +112,15 @@ test("Receive lists five open orders until it is asked for all", async () => {
   expect(isShown("Acme")).toBe(false);
 });
 
+test("a picker ticks None where that is the choice, and nothing where none is made yet", async () => {
+  const ticked = () => screen.queryAllByRole("button", { name: /^No/, selected: true });
+  await launch();
+  await tap("Order", "Order from another supplier");
+  expect(ticked()).toHaveLength(0);
+  await tap("Cancel", "Back", "Receive", "Supplier");
+  expect(ticked()).toHaveLength(1);
+});
+
 test("cancelling an order asks first, and can be undone", async () => {
   await confirmSheet(repository, shop.acme.id);
   await launch("/orders");

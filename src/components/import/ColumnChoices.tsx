@@ -64,8 +64,7 @@ function ColumnChoice({
         <OptionsDialog
           title={label}
           options={[...new Set([...fitting, ...all])].map(optionOf)}
-          // An id of no option, so that not even "Leave out" is ticked.
-          chosenId={isOpen ? field : chosen?.id}
+          chosenId={isOpen ? undefined : (chosen?.id ?? null)}
           noneLabel={t("import.leaveOut")}
           onChoose={choose}
           onClose={close}

@@ -19,7 +19,7 @@ function ContactField({ draft, kind }: DraftProps & { kind: ContactKind }): Reac
       {(close) => (
         <ContactPicker
           kind={kind}
-          chosenId={chosen?.id}
+          chosenId={chosen?.id ?? null}
           onClose={close}
           onChoose={(contact) => {
             draft.changeHead({ contact });
@@ -49,7 +49,7 @@ export function CategoryField({ draft }: DraftProps): ReactElement {
     >
       {(close) => (
         <CategoryPicker
-          chosenId={chosen?.id}
+          chosenId={chosen?.id ?? null}
           noneLabel={t("sheets.allProducts")}
           onClose={close}
           onChoose={(choice) => {

@@ -41,6 +41,7 @@ function OptionRow({ name, company, isChosen, onPress }: OptionRowProps): ReactE
 }
 
 export interface Choice {
+  /** Null if the choice is none of the options. Left out, no choice has been made. */
   chosenId?: string | null;
   /** Offers, under this label, to choose none of the options. */
   noneLabel?: string;
@@ -67,7 +68,7 @@ export function OptionList({
   const isLong = (list.rows?.length ?? 0) > LONGEST_WITHOUT_SEARCH;
   const none =
     noneLabel === undefined || isSearching ? undefined : (
-      <OptionRow name={noneLabel} isChosen={!chosenId} onPress={() => onChoose(null)} />
+      <OptionRow name={noneLabel} isChosen={chosenId === null} onPress={() => onChoose(null)} />
     );
   return (
     <>
