@@ -38,7 +38,10 @@ function EntryFacts({ entry }: { entry: Entry }): ReactElement {
           entry.contactName,
           { onPress: () => open(`/contacts/${entry.contactId}`) },
         ],
-        [t("movements.reason"), entry.reason],
+        [
+          t(entry.kinds.includes("received") ? "entries.reference" : "movements.reason"),
+          entry.reason,
+        ],
         [t("report.products"), lineCount > 1 ? groupDigits(lineCount) : null],
         [t("report.units"), lineCount > 1 ? describeUnits(entry) : null],
         [

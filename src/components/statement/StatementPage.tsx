@@ -67,6 +67,11 @@ export function StatementPage({
             {bestSellers.length > 0 && (
               <View>
                 <Heading>{t("statement.bestSellers")}</Heading>
+                {basis === "cost" && (
+                  <AppText size="caption" tone="quiet">
+                    {t("statement.salesAtPrice")}
+                  </AppText>
+                )}
                 {bestSellers.map(({ id, name, units, value }) => (
                   <RankedLine
                     key={id}
