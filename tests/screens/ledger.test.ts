@@ -2,6 +2,7 @@ import { AccessibilityInfo, Keyboard } from "react-native";
 
 import {
   button,
+  delayStatements,
   failWrites,
   field,
   fill,
@@ -16,6 +17,7 @@ import {
   stored,
   tap,
   tapQuickly,
+  wait,
 } from "../support/app";
 import { device } from "../support/device";
 import { contactInput } from "../support/shop";
@@ -131,6 +133,36 @@ test("History opens an entry, whose Undo is refused by name, can fail, and then 
   expectShown("No matches");
 });
 
+test("an Undo that is refused after Back has closed its screen still says so", async () => {
+  const [, saw] = await receiveFromAcme();
+  await repository.products.adjustStock(saw.id, -1);
+  await launch("/report");
+  await tap(/History/, /^2 products/);
+  delayStatements(/^BEGIN/, 500);
+  await tap("Undo");
+  await pressHardwareBack();
+  await wait(600);
+  expectShown("History", /Saw: Quantity cannot go below 0/);
+});
+
+test("a sale's Undo does not follow the owner into a form", async () => {
+  await stockTools({});
+  await launch();
+  await tap(/^Tools/, /^Hammer/, "Remove one");
+  expectShown("Undo");
+  await tap("Edit");
+  expect(isShown("Undo")).toBe(false);
+});
+
+test("a delivery's entry shows its reference as one", async () => {
+  const [{ id }] = await stockTools({});
+  const lines = [{ productId: id, delta: 2 }];
+  await repository.entries.record({ kind: "received", lines, reason: "DN-4471" });
+  await launch("/report");
+  await tap(/History/, /^Hammer/);
+  expectShown("Reference or reason", "DN-4471");
+});
+
 test("a product leads to its own history and to its supplier, who shows their entries", async () => {
   const [hammer, saw] = await receiveFromAcme();
   for (const { id } of [hammer, saw]) await repository.products.adjustStock(id, -2);
@@ -176,7 +208,7 @@ test("the statement outlives its only product, reads both ways, and is mailed", 
   expectShown("December 2026", "$125.00", "−$50.00", "$75.00", "$22.00", "Deleted product");
   expect(isShown("Received")).toBe(false);
   await tap("At cost");
-  expectShown("$70.00", "−$28.00", "$42.00");
+  expectShown("$70.00", "−$28.00", "$42.00", "At the prices that they sold for");
   expect(screen.getByLabelText("November 2026: $70.00")).toBeOnTheScreen();
 
   device.isDiskFull = true;

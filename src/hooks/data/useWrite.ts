@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 
 import { showFailure } from "@/src/stores/toast";
 
@@ -22,11 +22,22 @@ export function useWrite<Input = void, Result = unknown>(
   onSuccess?: (result: Result, input: Input) => void,
 ): Write<Input, Result> {
   const isRunning = useRef(false);
+  const isShown = useRef(false);
+  useEffect(() => {
+    isShown.current = true;
+    return () => {
+      isShown.current = false;
+    };
+  }, []);
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: ([input]: Parameters<Write<Input, Result>["run"]>) => write(input),
     onSuccess(result, [input, onDone]) {
       onSuccess?.(result, input);
       onDone?.(result);
+    },
+    onError(failure) {
+      // Back has closed the screen that would have said so.
+      if (!isShown.current) showFailure(failure);
     },
     onSettled() {
       isRunning.current = false;
