@@ -7,7 +7,14 @@ import { parse } from "csv-parse/sync";
 import { expect, test } from "./app";
 import { chooseFile } from "./importing";
 
-const rowsOf = (path) => parse(readFileSync(path), { bom: true, columns: true });
+const rowsOf = (path) =>
+  parse(readFileSync(path), {
+    bom: true,
+    columns: true,
+    trim: true,
+    skip_empty_lines: true,
+    skip_records_with_empty_values: true,
+  });
 const cents = (price) => Math.round(Number(price) * 100);
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const valueOf = (rows) => sum(rows.map((row) => row.Quantity * cents(row["Unit price"]))) / 100;
