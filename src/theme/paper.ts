@@ -27,6 +27,7 @@ export const paperTheme: MD3Theme = {
     error: colors["accent-deep"],
     background: colors.canvas,
     surface: colors.canvas,
+    surfaceVariant: colors.edge,
     onSurface: colors.ink,
     onSurfaceVariant: colors.quiet,
     surfaceDisabled: colors.panel,

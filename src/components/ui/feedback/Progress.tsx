@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { ProgressBar } from "react-native-paper";
 
 import { AppText } from "@/src/components/ui/text/AppText";
-import { colors } from "@/src/theme/tokens";
 
 /** For work that can pass half a second. Without a `share` from 0 to 1, the bar just keeps moving. */
 export function Progress({ label, share }: { label: string; share?: number }): ReactElement {
@@ -26,5 +25,5 @@ export function Progress({ label, share }: { label: string; share?: number }): R
 }
 
 const styles = StyleSheet.create({
-  track: { height: 6, borderRadius: 3, backgroundColor: colors.edge },
+  track: { height: 6, borderRadius: 3 },
 });
