@@ -1,6 +1,6 @@
 // What only the native styles and roles show.
-import { fireEvent } from "expo-router/testing-library";
-import { Platform, StyleSheet } from "react-native";
+import { act, fireEvent } from "expo-router/testing-library";
+import { Dimensions, Platform, StyleSheet } from "react-native";
 
 import { colors } from "@/src/theme/tokens";
 
@@ -38,6 +38,21 @@ test("rows of one name differ by SKU, and one at 0 is Out as well as Low", async
   await tap(/^Tools/);
   expect(button(/H-S/)).toHaveTextContent(/^HammerLowOutH-S · \$12\.500\$0\.00/);
   expect(button(/H-L/)).toHaveTextContent(/^HammerH-L · \$12\.504\$50\.00/);
+});
+
+test("a card, a row and a picker give their text twice the room at twice the size", async () => {
+  async function roomOf(text, fontScale) {
+    await act(() => Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } }));
+    let box = screen.getByText(text);
+    while (box && !StyleSheet.flatten(box.props.style)?.flexBasis) box = box.parent;
+    return StyleSheet.flatten(box?.props.style)?.flexBasis;
+  }
+  const growthOf = async (text) => (await roomOf(text, 2)) / (await roomOf(text, 1));
+  await stockTools({});
+  await launch("/report");
+  const growths = [await growthOf(/^Low stock/), await growthOf("History")];
+  await tap(/^History/);
+  expect([...growths, await growthOf("Kind")]).toEqual([2, 2, 2]);
 });
 
 test("in Adjust, erasing a typed minus goes back to Add", async () => {

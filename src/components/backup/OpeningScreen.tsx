@@ -9,7 +9,7 @@ import { t } from "@/src/utils/i18n";
 /** For a start that has more to do than usual. */
 export function OpeningScreen({ job }: { job: OpeningJob }): ReactElement {
   return (
-    <View className="w-full max-w-page flex-1 justify-center self-center px-8">
+    <View className="w-full max-w-page flex-1 justify-center self-center px-4">
       <AppText role="heading" aria-level={1} size="heading" weight="semibold">
         {t(`opening.${job}.title`)}
       </AppText>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AppText } from "@/src/components/ui/text/AppText";
 import { FitText } from "@/src/components/ui/text/FitText";
 import type { Preview } from "@/src/hooks/data/restore";
+import { useTextColumn } from "@/src/hooks/ui/useTextColumn";
 import { useToday } from "@/src/hooks/ui/useToday";
 import type { ShopSummary } from "@/src/types/backup";
 import { formatMoment } from "@/src/utils/dates";
@@ -29,7 +30,8 @@ function ShopCard({ side, shop }: { side: keyof typeof SIDES; shop: ShopSummary 
       accessible
       role="group"
       aria-label={`${title}: ${[value, ...counts].join(", ")}`}
-      className={`min-w-[7rem] flex-1 items-center gap-0.5 rounded-control border px-2 py-3 ${look}`}
+      className={`items-center gap-0.5 rounded-control border px-2 py-3 ${look}`}
+      style={useTextColumn(112)}
     >
       <AppText size="caption" weight="semibold" tone={tone}>
         {title}

@@ -1,5 +1,5 @@
 import { useState, type ComponentRef, type ReactElement } from "react";
-import { TextInput } from "react-native";
+import { TextInput, useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 
 import { selectAll } from "@/src/components/ui/fields/selectAll";
@@ -14,9 +14,9 @@ import { changeOf } from "@/src/validations/sheet";
 
 import { RowProblem } from "./ListParts";
 
-// Seven digits. With the largest text the field stops growing, and leaves the name some room.
+// Seven digits. With large text the field stops growing, and leaves the name some room.
 const FIELD_WIDTH = 86;
-const LARGEST_WIDENING = 1.6;
+const LARGEST_SHARE_OF_WINDOW = 0.3;
 
 export type Fields = Map<string, ComponentRef<typeof TextInput> | null>;
 
@@ -42,7 +42,8 @@ export function QuantityRow({
   const { id, name, sku, quantity, onOrder } = product;
   const line = useStore(draft.state, () => draft.line(id));
   const [isFocused, setFocused] = useState(false);
-  const width = FIELD_WIDTH * Math.min(useTextScale(), LARGEST_WIDENING);
+  const widest = useWindowDimensions().width * LARGEST_SHARE_OF_WINDOW;
+  const width = Math.min(FIELD_WIDTH * useTextScale(), widest);
   const typed = line?.typed ?? "";
   const change = line && changeOf(draft.kind, line, product);
   const hasMoved = draft.kind === "count" && change && line.stockThen !== quantity;

@@ -7,6 +7,7 @@ import { AppText } from "@/src/components/ui/text/AppText";
 import { Heading } from "@/src/components/ui/text/Heading";
 import { useCurrency } from "@/src/hooks/data/settings";
 import { useBarClearance } from "@/src/hooks/ui/useBarClearance";
+import { useTextColumn } from "@/src/hooks/ui/useTextColumn";
 import type { Basis, Statement } from "@/src/types/statement";
 import { t } from "@/src/utils/i18n";
 import { isolated } from "@/src/utils/lines";
@@ -27,7 +28,7 @@ function RankedLine({ name, units, figure }: RankedLineProps): ReactElement {
       accessible
       className="flex-row flex-wrap items-center justify-end gap-x-3 border-b border-edge px-1 py-2.5"
     >
-      <AppText className="shrink grow basis-[120px]">{isolated(name)}</AppText>
+      <AppText style={useTextColumn(120)}>{isolated(name)}</AppText>
       {units !== undefined && (
         <AppText size="caption" tone="quiet">
           {t("counts.units", { count: units })}

@@ -7,6 +7,7 @@ import { HistoryLink } from "@/src/components/history/HistoryLink";
 import { AppText } from "@/src/components/ui/text/AppText";
 import { Heading } from "@/src/components/ui/text/Heading";
 import { useOpen } from "@/src/hooks/ui/navigation";
+import { useTextColumn } from "@/src/hooks/ui/useTextColumn";
 import { useToday } from "@/src/hooks/ui/useToday";
 import type { Movement, Product } from "@/src/types/product";
 import { formatMoment } from "@/src/utils/dates";
@@ -29,7 +30,7 @@ function MovementRow(props: Movement & { open(href: Href): void }): ReactElement
         <AppText figures weight="semibold" tone={toneOf(delta, isUndone)} className="min-w-8">
           {formatChange(delta)}
         </AppText>
-        <View className="shrink grow basis-[96px]">
+        <View style={useTextColumn(96)}>
           <View className="flex-row flex-wrap items-center gap-x-2">
             <AppText>{action}</AppText>
             {isUndone && <UndonePill />}

@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/text/AppText";
 import { FitText } from "@/src/components/ui/text/FitText";
+import { useTextColumn } from "@/src/hooks/ui/useTextColumn";
 import { dotted } from "@/src/utils/lines";
 
 const TINTS = {
@@ -11,6 +12,8 @@ const TINTS = {
   ink: "border-edge bg-panel",
   caution: "border-caution-edge bg-caution-tint",
 };
+
+const WHOLE_ROW = { width: "100%" } as const;
 
 interface SummaryCardProps {
   label: string;
@@ -30,7 +33,9 @@ export function SummaryCard({
   isWide,
   onPress,
 }: SummaryCardProps): ReactElement {
-  const look = `items-center justify-center rounded-control border px-2 py-3 ${TINTS[tone]} ${isWide ? "w-full" : "min-w-[5rem] flex-1"}`;
+  const look = `items-center justify-center rounded-control border px-2 py-3 ${TINTS[tone]}`;
+  const column = useTextColumn(92);
+  const size = isWide ? WHOLE_ROW : column;
   const name = dotted(`${label}: ${figure}`, remark);
   const content = (
     <>
@@ -48,11 +53,12 @@ export function SummaryCard({
       aria-label={name}
       onPress={onPress}
       className={`${look} active:opacity-60`}
+      style={size}
     >
       {content}
     </Pressable>
   ) : (
-    <View accessible role="group" aria-label={name} className={look}>
+    <View accessible role="group" aria-label={name} className={look} style={size}>
       {content}
     </View>
   );

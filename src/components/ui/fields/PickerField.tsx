@@ -4,6 +4,7 @@ import { Keyboard, Pressable, View } from "react-native";
 import { AppText } from "@/src/components/ui/text/AppText";
 import { Glyph } from "@/src/components/ui/text/Glyph";
 import { useLocked } from "@/src/hooks/ui/useLocked";
+import { useTextColumn } from "@/src/hooks/ui/useTextColumn";
 
 import { FieldFrame, type FieldLabel } from "./FieldFrame";
 
@@ -25,6 +26,7 @@ export function PickerField({
   ...frame
 }: PickerFieldProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
+  const column = useTextColumn(88);
   return (
     <FieldFrame {...frame} label={isInline ? undefined : frame.label}>
       <Pressable
@@ -40,7 +42,7 @@ export function PickerField({
       >
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
           {isInline && (
-            <View className="grow basis-[5.5rem]">
+            <View style={column}>
               <AppText {...(detail === undefined ? { tone: "quiet" } : { weight: "semibold" })}>
                 {frame.label}
               </AppText>

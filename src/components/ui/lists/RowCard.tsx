@@ -3,6 +3,7 @@ import { Pressable, View, type PressableProps } from "react-native";
 
 import { AppText, type AppTextProps } from "@/src/components/ui/text/AppText";
 import { Glyph, type GlyphName } from "@/src/components/ui/text/Glyph";
+import { useTextColumn } from "@/src/hooks/ui/useTextColumn";
 import { dotted } from "@/src/utils/lines";
 
 interface RowTextProps {
@@ -25,10 +26,11 @@ const CARD = "mb-2 rounded-control border border-edge";
 const ROW = "min-h-[68px] flex-row items-center gap-1 py-2.5 pl-4";
 
 function RowText({ title, pills, detail, figure, figureTone, value }: RowTextProps): ReactElement {
+  const column = useTextColumn(112);
   return (
     // Long figures drop to a line of their own rather than squeezing the name.
     <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
-      <View className="grow basis-[124px] gap-0.5">
+      <View className="gap-0.5" style={column}>
         <View className="flex-row flex-wrap items-center gap-x-2">
           <AppText size="strong" weight="semibold" className="shrink">
             {title}
