@@ -96,7 +96,11 @@ async function untilWriting() {
 async function figuresAfterKill(app) {
   await app.kill();
   await app.start();
-  await expect(app.button(/ units?$/).first()).toBeVisible();
+  // This start may have a whole upgrade to do.
+  await app
+    .button(/ units?$/)
+    .first()
+    .waitFor({ timeout: 60_000 });
   const shop = await expectSoundShop(app);
   const counts = ["products", "movements", "entries", "sheet_lines"].map(
     (table) => `(SELECT count(*) FROM ${table})`,
