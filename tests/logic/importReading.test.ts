@@ -96,6 +96,11 @@ test("a file without a header loses no row", async () => {
   ]);
 });
 
+test.each(["THÉ", "the\u0301", "thé.", "ｔｈé"])("%s is the handle thé", async (handle) => {
+  const file = `Handle,Title,Option1 Value,Location,Qty\nthé,Tea,S,A,1\n${handle},,M,A,2\nthé,,M,B,3`;
+  expect(await addedBy(file)).toMatchObject([{ quantity: 1 }, { name: "Tea – M", quantity: 5 }]);
+});
+
 test("WooCommerce variations take their parent's category, and the parent is no product", async () => {
   const plan =
     await planOf(`ID,Type,SKU,Name,In stock?,Stock,Regular price,Categories,Parent,Attribute 1 value(s)

@@ -2,6 +2,7 @@
 import { decode } from "html-entities";
 
 import { countCharacters, isBlank, markUnstorable } from "@/src/utils/characters";
+import { uniqueKey } from "@/src/utils/fold";
 
 import { isGuarded } from "../export/csv";
 
@@ -40,6 +41,11 @@ export function cleanProse(text: string): string {
     .replace(/<\/t[dh]>/gi, " ")
     .replace(/<\/?[a-z][^<>]*>/gi, "");
   return cleanProse(decode(words)).replace(/\n+/g, "\n");
+}
+
+/** Equal for names that a file means as one: "Acme Ltd." is "acme ltd". */
+export function nameKey(name: string): string {
+  return uniqueKey(name).replace(/\.$/, "");
 }
 
 export function shorten(text: string, limit: number): string {

@@ -1,9 +1,9 @@
 import type { Named, ShopContents, Supplier } from "@/src/types/import";
 import type { StockLine } from "@/src/types/product";
-import { skuKey, uniqueKey } from "@/src/utils/fold";
+import { skuKey } from "@/src/utils/fold";
 import { inSlices, type Pace } from "@/src/utils/pacing";
 
-import { cleanLine, cleanProse } from "../text";
+import { cleanLine, cleanProse, nameKey } from "../text";
 
 export interface KnownProduct {
   id: string;
@@ -33,8 +33,7 @@ function namesOf(records: (Named & Partial<Supplier>)[]): Names {
   function spell(name: string, spelling = name): string {
     const text = cleanLine(name);
     if (byText.has(text)) return byText.get(text) as string;
-    // "Acme Ltd." is "acme ltd".
-    const key = uniqueKey(text).replace(/\.$/, "");
+    const key = nameKey(text);
     if (!byKey.has(key)) byKey.set(key, spelling);
     return byKey.get(key) as string;
   }

@@ -4,6 +4,7 @@ import { MAX_QUANTITY } from "@/src/validations/product";
 
 import { textAt } from "../cells";
 import type { Layout } from "../columns/chooseColumns";
+import { nameKey } from "../text";
 
 type Fields = Partial<StockLine>;
 
@@ -23,7 +24,7 @@ export function createLocationAdder({
     // A name alone is not enough, since two products may share one.
     const codes = place && textAt(row, handle) + textAt(row, columns.sku);
     if (!codes) return false;
-    const key = `${codes}\n${fields.name}`;
+    const key = `${nameKey(codes)}\n${nameKey(fields.name ?? "")}`;
     const first = firsts.get(key) ?? { fields, places: new Set([place]) };
     firsts.set(key, first);
     const sum = (first.fields.quantity ?? 0) + (fields.quantity ?? 0);

@@ -3,7 +3,7 @@ import { NUMBER_FIELDS } from "@/src/utils/importFields";
 
 import { textAt } from "../cells";
 import type { Layout } from "../columns/chooseColumns";
-import { cleanLine } from "../text";
+import { cleanLine, nameKey } from "../text";
 
 const PLACEHOLDER = /^(default title|default|regular)$/i;
 
@@ -25,14 +25,15 @@ export function findVariants(rows: FileRow[], { columns, best }: Layout): Varian
   const ownColumns = [columns.sku, ...options, ...NUMBER_FIELDS.map((field) => columns[field])];
   const link = handle ?? parent;
 
-  const heads = new Map<string, FileRow>();
-  for (const row of link === undefined ? [] : rows) {
+  const linked = link === undefined ? [] : rows;
+  const firsts = new Map<string, FileRow>();
+  for (const row of linked.filter((each) => textAt(each, columns.name))) {
     const keys =
       link === handle ? [textAt(row, handle)] : [`id:${textAt(row, id)}`, textAt(row, columns.sku)];
-    for (const key of keys)
-      if (key && !heads.has(key) && textAt(row, columns.name)) heads.set(key, row);
+    for (const key of keys.map(nameKey)) if (key && !firsts.has(key)) firsts.set(key, row);
   }
-  const headOf = (row: FileRow): FileRow => heads.get(textAt(row, link)) ?? row;
+  const heads = new Map(linked.map((row) => [row, firsts.get(nameKey(textAt(row, link)))]));
+  const headOf = (row: FileRow): FileRow => heads.get(row) ?? row;
   const parents = new Set(
     link === handle ? [] : rows.filter((row) => headOf(row) !== row).map(headOf),
   );
