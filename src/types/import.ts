@@ -1,3 +1,4 @@
+import type { Named } from "./named";
 import type { StockLine } from "./product";
 import type { Currency } from "./settings";
 
@@ -41,11 +42,6 @@ export interface ImportChoices {
   columns?: FieldColumns;
   mark?: DecimalMark;
   quantities?: "file" | "shop";
-}
-
-export interface Named {
-  id: string;
-  name: string;
 }
 
 export interface Supplier extends Named {

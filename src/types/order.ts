@@ -1,4 +1,5 @@
-import type { Named, SheetProduct } from "./sheet";
+import type { Named } from "./named";
+import type { SheetProduct } from "./sheet";
 
 export interface OrderSummary {
   id: string;

@@ -1,13 +1,10 @@
+import type { Named } from "./named";
+
 export const SHEET_KINDS = ["sell", "receive", "count", "order"] as const;
 export type SheetKind = (typeof SHEET_KINDS)[number];
 
 export const SHORTFALL_KINDS = ["counted", "sold"] as const;
 export type ShortfallKind = (typeof SHORTFALL_KINDS)[number];
-
-export interface Named {
-  id: string;
-  name: string;
-}
 
 export interface SheetHead {
   contact: Named | null;

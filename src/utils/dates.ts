@@ -41,6 +41,11 @@ export function dayOf(time: dayjs.ConfigType): string {
   return dayjs(time).format("YYYY-MM-DD");
 }
 
+/** The local time in a file's name, as "20261231-2330". */
+export function fileTimeOf(time: dayjs.ConfigType): string {
+  return dayjs(time).format("YYYYMMDD-HHmm");
+}
+
 /** The local month of a moment, as "2026-12". */
 export function monthOf(time: dayjs.ConfigType): string {
   return dayjs(time).format("YYYY-MM");

@@ -1,19 +1,15 @@
 import type { MovementKind } from "@/src/types/ledger";
 import type { ProductSummary } from "@/src/types/product";
 
-import { Refusal, type RefusalCode } from "./errors";
+import { Refusal } from "./errors";
 
-/** The refusal of a whole entry, because of one product's line. */
-export class ProductRefusal extends Refusal {
+/** The refusal of a whole entry, because of what one line would leave in stock. */
+export class QuantityRefusal extends Refusal {
   constructor(
-    code: RefusalCode,
     message: string,
-    readonly productId: string,
-    /** Unless the product no longer exists. */
-    readonly productName?: string,
-    field?: string,
+    readonly productName: string,
   ) {
-    super(code, message, field);
+    super("quantityOutOfRange", message, "amount");
   }
 }
 

@@ -31,7 +31,7 @@ function ReachButtons({ phone, email }: Pick<Contact, "phone" | "email">): React
           grow
           look={phone === null ? "primary" : "plain"}
           label={t("contacts.email")}
-          onPress={() => mail.run({ address: email })}
+          onPress={() => mail.run(email)}
         />
       )}
     </ButtonRow>

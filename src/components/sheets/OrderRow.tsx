@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { RowCard } from "@/src/components/ui/lists/RowCard";
 import { useToday } from "@/src/hooks/ui/useToday";
+import type { Named } from "@/src/types/named";
 import type { OrderSummary } from "@/src/types/order";
-import type { Named } from "@/src/types/sheet";
 import { formatMoment } from "@/src/utils/dates";
 import { t } from "@/src/utils/i18n";
 import { dotted } from "@/src/utils/lines";

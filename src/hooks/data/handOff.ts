@@ -21,8 +21,8 @@ export function useDialer(): HandOff<string> {
   return useHandOff(openDialer);
 }
 
-export function useMail(): HandOff<{ address: string; message?: TextMessage }> {
-  return useHandOff(({ address, message }) => openMail(address, message));
+export function useMail(): HandOff<string> {
+  return useHandOff(openMail);
 }
 
 export function useTextShare(): HandOff<TextMessage> {

@@ -3,6 +3,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { repository } from "@/src/services/repository";
 import { markSaved } from "@/src/stores/justSaved";
 import { withdrawUndo } from "@/src/stores/toast";
+import type { Named } from "@/src/types/named";
 import type {
   Movement,
   Product,
@@ -22,7 +23,6 @@ import { useTapWrite, useWrite, type Write } from "./useWrite";
 const { products } = repository;
 
 type Adjustment = Pick<Movement, "delta" | "kind" | "reason">;
-type Named = Pick<Product, "id" | "name">;
 
 async function adjust({ id, name }: Named, { delta, kind, reason }: Adjustment): Promise<void> {
   const { entryId, quantityAfter } = await products.adjustStock(id, delta, reason, kind);

@@ -1,6 +1,5 @@
-import dayjs from "dayjs";
-
 import type { ExportOutcome } from "@/src/types/export";
+import { dayOf, fileTimeOf } from "@/src/utils/dates";
 import { t } from "@/src/utils/i18n";
 
 import { deliverExport } from "../device/exportFile";
@@ -11,7 +10,7 @@ import { withSoundSnapshot } from "./soundSnapshot";
 type Kind = "backup" | "damaged";
 
 export function fileName(kind: Kind, madeAt: string): string {
-  return `stock-${kind}-${dayjs(madeAt).format("YYYYMMDD-HHmm")}.db`;
+  return `stock-${kind}-${fileTimeOf(madeAt)}.db`;
 }
 
 export function handOver(
@@ -20,7 +19,7 @@ export function handOver(
   madeAt: string,
 ): Promise<ExportOutcome> {
   const name = fileName(kind, madeAt);
-  const subject = t(`backup.subject.${kind}`, { date: dayjs(madeAt).format("YYYY-MM-DD") });
+  const subject = t(`backup.subject.${kind}`, { date: dayOf(madeAt) });
   return deliverExport({ name, subject, format: "database", bytes }, false);
 }
 

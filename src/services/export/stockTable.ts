@@ -1,7 +1,6 @@
-import dayjs from "dayjs";
-
 import type { ExportCell, ExportTable, TableFormat } from "@/src/types/export";
 import type { StockLine } from "@/src/types/product";
+import { dayOf, fileTimeOf } from "@/src/utils/dates";
 import { t } from "@/src/utils/i18n";
 import { lineValue } from "@/src/utils/stock";
 
@@ -35,8 +34,8 @@ export function stockTable(
 ): ExportTable {
   const header = stockHeader(format);
   return {
-    name: `stock-${dayjs(at).format("YYYYMMDD-HHmm")}`,
-    subject: t("export.subject", { date: dayjs(at).format("YYYY-MM-DD") }),
+    name: `stock-${fileTimeOf(at)}`,
+    subject: t("export.subject", { date: dayOf(at) }),
     sheet: t("export.sheet"),
     decimals,
     rows: [header, ...lines.map((line) => cellsOf(line).slice(0, header.length))],

@@ -7,7 +7,7 @@ import {
 import { Refusal } from "@/src/utils/errors";
 import { t } from "@/src/utils/i18n";
 import { searchText } from "@/src/utils/search";
-import { ProductRefusal, usualKind } from "@/src/utils/stock";
+import { QuantityRefusal, usualKind } from "@/src/utils/stock";
 import { accept } from "@/src/validations/fields";
 import { entrySchema, movementSchema } from "@/src/validations/movement";
 
@@ -101,7 +101,7 @@ function oppositeLines(sql: Sql, entrySeq: number): Promise<Line[]> {
 }
 
 function refuseUndo(error: unknown): never {
-  if (!(error instanceof ProductRefusal)) throw error;
+  if (!(error instanceof QuantityRefusal)) throw error;
   const { productName: name, message: problem } = error;
   throw new Refusal(error.code, t("entries.undoRefused", { name, problem }));
 }

@@ -1,4 +1,5 @@
-import type { ImportChanges, Named, ShopContents, Supplier } from "@/src/types/import";
+import type { ImportChanges, ShopContents, Supplier } from "@/src/types/import";
+import type { Named } from "@/src/types/named";
 import type { ProductInput, StockLine } from "@/src/types/product";
 import { t } from "@/src/utils/i18n";
 import { namesToCreate } from "@/src/utils/importFields";

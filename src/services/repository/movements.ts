@@ -1,12 +1,12 @@
 import type { MovementKind } from "@/src/types/ledger";
-import { t } from "@/src/utils/i18n";
-import { ProductRefusal } from "@/src/utils/stock";
+import { QuantityRefusal } from "@/src/utils/stock";
 import { quantityProblem } from "@/src/validations/movement";
 
 import type { Sql } from "../database/connection";
 
 import { batchesOf } from "./batches";
 import { readInputs } from "./productInputs";
+import { mustExist } from "./rows";
 
 export interface Line {
   productId: string;
@@ -28,19 +28,10 @@ export async function planMovements(sql: Sql, lines: Line[]): Promise<PlannedMov
     lines.map(({ productId }) => productId),
   );
   return lines.map((line) => {
-    const product = stock.get(line.productId);
-    if (!product) throw new ProductRefusal("missing", t("missing.product"), line.productId);
+    const product = mustExist(stock.get(line.productId) ?? null, "product");
     product.quantity += line.delta;
     const problem = quantityProblem(product.quantity);
-    if (problem) {
-      throw new ProductRefusal(
-        "quantityOutOfRange",
-        problem,
-        line.productId,
-        product.name,
-        "amount",
-      );
-    }
+    if (problem) throw new QuantityRefusal(problem, product.name);
     return {
       costMinor: product.costMinor,
       ...line,

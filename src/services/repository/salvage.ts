@@ -1,13 +1,9 @@
 // Reads stock out of a damaged file of any version, table by table, trusting no index.
 import type { Salvage } from "@/src/types/backup";
+import type { Named } from "@/src/types/named";
 import type { StockLine } from "@/src/types/product";
 
 import type { Connection } from "../database/connection";
-
-interface Named {
-  id: string;
-  name: string;
-}
 
 interface CategoryRow extends Named {
   product_count: number;

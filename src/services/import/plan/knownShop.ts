@@ -1,4 +1,5 @@
-import type { Named, ShopContents, Supplier } from "@/src/types/import";
+import type { ShopContents, Supplier } from "@/src/types/import";
+import type { Named } from "@/src/types/named";
 import type { StockLine } from "@/src/types/product";
 import { skuKey } from "@/src/utils/fold";
 import { inSlices, type Pace } from "@/src/utils/pacing";
