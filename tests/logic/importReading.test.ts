@@ -87,6 +87,19 @@ test("where columns fit equally the owner must choose, and can also leave the fi
   });
 });
 
+test("locations above or below the header are not taken for it", async () => {
+  expect(await addedBy("Location:,Warehouse\nName,Qty\nTea,1")).toMatchObject([{ quantity: 1 }]);
+  expect((await planOf("Name,Stock,,\n,Store,Warehouse,Branch\nTea,1,2,3")).undecided).toEqual({
+    quantity: [1, 2, 3],
+  });
+});
+
+test("a word for no SKU is none, or it would match another product in the next file", async () => {
+  const plan = await planOf("Name,SKU\nA,-\nB,N/A\nC,#N/A\nD,none\nE,NA-1");
+  expect(plan.changes.added.map(({ sku }) => sku)).toEqual([null, null, null, null, "NA-1"]);
+  expect(listed(plan)[1]).toBe("Row 3, B: SKU “N/A” cannot be read, so it will be left empty");
+});
+
 test("a file without a header loses no row", async () => {
   const file = "Stock pot,4,25.00\nLadle,9,3.00";
   expect((await planOf(file)).awaits).toBe("columns");

@@ -31,7 +31,10 @@ function joinTitles(upper: string[], lower: string[]): string[] {
 }
 
 function headerOf(titles: string[], rowCount: number): Header {
-  const fits = titles.flatMap((title) => fitOf(title) ?? []);
+  // Export details and the lower row of a header name locations too.
+  const fits = titles
+    .flatMap((title) => fitOf(title) ?? [])
+    .filter(({ role }) => role !== "location");
   const has = (...roles: string[]): boolean => fits.some(({ role }) => roles.includes(role));
   const exactCount = fits.filter(({ isExact }) => isExact).length;
   // Beside a number, one known word is more likely the name of a product.

@@ -10,6 +10,8 @@ import type { KnownProduct, KnownShop } from "./knownShop";
 const KEPT_AS_TEXT = /^'(?=\d)|^="(.*)"$/;
 const SCIENTIFIC = /^(\d)(?:[.,](\d+))?e\+(\d\d)$/i;
 const WITH_POINT = /^\d+\.0$/;
+// What people and spreadsheets write where there is no code.
+const NO_CODE = /^([-–—?]+|n\/a|none|null|#(n\/a|ref!|value!|name\?))$/i;
 
 interface SkuReading extends Reading<string> {
   /** The product that has this SKU. */
@@ -45,6 +47,7 @@ export function createSkuReader(
     // A SKU that the shop has is right as it stands, however odd it looks.
     if (typeof identity !== "string") return claim(said, identity);
     const code = cleanLine(cleanLine(said).replace(KEPT_AS_TEXT, "$1"));
+    if (NO_CODE.test(code)) return { problem: "unreadable" };
     const { value, problem } = restoreDigits(code, hasPoints);
     return value ? claim(value, value === said ? identity : undefined) : { problem };
   };
