@@ -38,6 +38,7 @@ export function createSkuReader(
   function claim(sku: string, identity = identify(sku)): SkuReading {
     const isNew = typeof identity === "string";
     if (isNew && countCharacters(sku) > PRODUCT_LIMITS.sku) return { problem: "longSku" };
+    if (isNew && NO_CODE.test(sku)) return { problem: "unreadable" };
     if (used.has(identity)) return { problem: "repeatedSku" };
     used.add(identity);
     return isNew ? { value: sku } : { product: identity };
@@ -47,7 +48,6 @@ export function createSkuReader(
     // A SKU that the shop has is right as it stands, however odd it looks.
     if (typeof identity !== "string") return claim(said, identity);
     const code = cleanLine(cleanLine(said).replace(KEPT_AS_TEXT, "$1"));
-    if (NO_CODE.test(code)) return { problem: "unreadable" };
     const { value, problem } = restoreDigits(code, hasPoints);
     return value ? claim(value, value === said ? identity : undefined) : { problem };
   };
