@@ -124,7 +124,7 @@ test("9 and 10: the CSV is quoted, and named by local time", async ({ app }) => 
 test("11: records made offline are there after a restart", async ({ app }) => {
   await app.start();
   await expect(app.text("No categories yet")).toBeVisible();
-  await app.context.setOffline(true);
+  await app.goOffline();
   await app.create("Add category", { Name: "Tools" });
   await app.tap(/^Tools/);
   await app.create("Add product", { Name: "Hammer", Quantity: "4", "Unit price": "1" });

@@ -90,7 +90,14 @@ class App {
   /** The old screen outlasts a click by a moment, and the next step must not find its controls. */
   async click(control) {
     await control.click();
-    await this.page.evaluate(() => new Promise(requestIdleCallback).then(() => undefined));
+    // After the app's longest wait for a screen's data, and behind all of its drawing.
+    await this.page.evaluate(`scheduler.postTask(() => {}, { priority: "background", delay: 60 })`);
+  }
+
+  /** A browser has to fetch the app's workers first, which on a phone are part of it. */
+  async goOffline() {
+    await this.page.waitForLoadState("networkidle");
+    await this.context.setOffline(true);
   }
 
   async fill(values) {

@@ -54,7 +54,7 @@ test("offline, a backup is saved, a 1.0 file restored, and the backup restored o
   await installDatabase(app.context, large);
   await app.open("/backup");
   await expect(app.button(/^Today.*300 products/)).toBeVisible();
-  await app.context.setOffline(true);
+  await app.goOffline();
   const backup = await download(app, "Save backup");
   expect(backup.name).toMatch(/^stock-backup-\d{8}-\d{4}\.db$/);
   await app.tap("Yes");

@@ -13,7 +13,7 @@ test("offline and with double taps: import, export to Excel, import again, undo,
 }) => {
   await app.start();
   await expect(app.button("Import products")).toBeVisible();
-  await app.context.setOffline(true);
+  await app.goOffline();
   await app.tap("Import products");
   await chooseFile(app, fileOf(sample("own-sheet.csv")));
   await app.button("Import").dblclick({ delay: 100 });

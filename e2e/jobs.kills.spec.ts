@@ -120,7 +120,7 @@ for (const [name, job] of Object.entries(JOBS)) {
       await app.open(job.path);
       await job.ready?.(app);
     }
-    const begin = () => job.tap && app.tap(job.tap);
+    const begin = () => job.tap && app.button(job.tap).last().click();
 
     await app.launchBrowser();
     await prepare();

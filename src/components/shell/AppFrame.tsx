@@ -29,12 +29,6 @@ const FONTS = {
   ...glyphFont,
 };
 
-/** A component, so that they begin after the first screen is drawn. */
-function LaunchChores(): null {
-  useLaunchChores();
-  return null;
-}
-
 /** Shows the app once fonts and database are ready, or says why the database will not open. */
 export function AppFrame({ children }: PropsWithChildren): ReactElement | null {
   const [hasFonts, fontError] = useFonts(FONTS);
@@ -43,6 +37,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement | null {
   const job = useOpeningJob();
   const isReady = (!isPending || job !== null) && (hasFonts || fontError !== null);
 
+  useLaunchChores();
   useEffect(() => {
     if (isReady) hideSplash();
   }, [isReady]);
@@ -66,7 +61,6 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement | null {
       {content()}
       <OutcomeBar />
       <WorkingBar />
-      <LaunchChores />
     </View>
   );
 }

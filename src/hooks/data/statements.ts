@@ -11,8 +11,8 @@ import { useToday } from "../ui/useToday";
 import { recordKey } from "./cache";
 import { useTableExport, type ExportRequest } from "./export";
 import { useCurrency } from "./settings";
-import { useWrite, type Write } from "./useWrite";
 import { useShownQuery, type Read } from "./useReads";
+import { useWrite, type Write } from "./useWrite";
 
 const { statements } = repository;
 

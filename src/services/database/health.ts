@@ -1,10 +1,8 @@
 import { readPragma, type Connection } from "./connection";
 import { passes } from "./faults";
+import { LARGE_CACHE } from "./prepare";
 import { compareSchema } from "./schema";
 import { totalsAgree } from "./totals";
-
-/** 64 MB at most, which holds what a search scans and the indexes in which a check seeks. */
-const LARGE_CACHE = "PRAGMA cache_size = -65536";
 
 async function checkRecords(connection: Connection): Promise<boolean> {
   if ((await readPragma(connection, "integrity_check(1)")) !== "ok") return false;

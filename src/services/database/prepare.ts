@@ -4,6 +4,9 @@ import { readPragma, type Connection } from "./connection";
 import { migrate } from "./migrate";
 import { migrations } from "./migrations";
 
+/** 64 MB at most, which holds what a search scans and the indexes in which a check seeks. */
+export const LARGE_CACHE = "PRAGMA cache_size = -65536";
+
 export interface FileFacts {
   /** How many migrations have run: 0 for a new file. */
   version: number;
@@ -12,10 +15,9 @@ export interface FileFacts {
 
 /** Rejects a file that this version does not understand. Writes nothing. */
 export async function readFileFacts(connection: Connection): Promise<FileFacts> {
-  // The cache (64 MB at most) holds what a search scans.
   await connection.execAsync(`
     PRAGMA foreign_keys = ON;
-    PRAGMA cache_size = -65536;
+    ${LARGE_CACHE};
     PRAGMA temp_store = MEMORY;
   `);
   const { objects, ...facts } = (await connection.getFirstAsync(
