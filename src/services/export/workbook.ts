@@ -21,6 +21,12 @@ const COLUMN_WIDTH = { least: 14, most: 48 };
 const FROZEN_HEADER =
   '<sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>';
 
+/** It spares a reader the counting of the rows. */
+function dimensionXml({ rows }: ExportTable): string {
+  const width = rows.reduce((most, { length }) => Math.max(most, length), 1);
+  return `<dimension ref="A1:${columnLetters(width - 1)}${rows.length}"/>`;
+}
+
 function columnsXml({ rows, decimals }: ExportTable): string {
   const widths: number[] = [];
   for (const row of rows.slice(0, ROWS_MEASURED)) {
@@ -86,7 +92,9 @@ export async function writeWorkbook(
 
   const strings = new Map<string, number>();
   const toSheet = addPart(SHEET_PATH);
-  toSheet(`${openPart("worksheet")}${FROZEN_HEADER}${columnsXml(table)}<sheetData>`);
+  toSheet(
+    `${openPart("worksheet")}${dimensionXml(table)}${FROZEN_HEADER}${columnsXml(table)}<sheetData>`,
+  );
   await inSlices(rows, pace, (slice, start) =>
     toSheet(slice.map((cells, at) => rowXml(cells, start + at + 1, decimals, strings)).join("")),
   );

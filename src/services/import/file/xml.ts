@@ -5,6 +5,7 @@ import { Parser } from "saxen";
 import type { Pace } from "@/src/utils/pacing";
 
 const BYTES_PER_SLICE = 100_000;
+const TAG_END = ">".charCodeAt(0);
 
 export type Attributes = Partial<Record<string, string>>;
 
@@ -21,15 +22,17 @@ const localName = (name: string): string => name.slice(name.indexOf(":") + 1);
 const decode = (text: string): string =>
   text.includes("&") ? decodeEntities(text, { level: "xml" }) : text;
 
+/** Each ends with a tag, so that the parser has no remainder to join to the next. */
 export async function inTextSlices(
   bytes: Uint8Array,
   pace: Pace,
   work: (text: string) => void,
 ): Promise<void> {
   const decoder = new TextDecoder("utf-8", { fatal: true });
-  for (let start = 0; start < bytes.length; start += BYTES_PER_SLICE) {
+  for (let start = 0, end = 0; start < bytes.length; start = end) {
     await pace(start / bytes.length);
-    work(decoder.decode(bytes.subarray(start, start + BYTES_PER_SLICE), { stream: true }));
+    end = bytes.indexOf(TAG_END, start + BYTES_PER_SLICE) + 1 || bytes.length;
+    work(decoder.decode(bytes.subarray(start, end), { stream: true }));
   }
 }
 
