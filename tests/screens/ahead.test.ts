@@ -68,6 +68,20 @@ test("on slow storage a screen opens at once, and is filled later", async () => 
   expect(isShown("Hammer")).toBe(true);
 });
 
+test("a screen does not open once the owner has gone to another tab", async () => {
+  await stockTools({});
+  await launch();
+  delayStatements(/products/, 20);
+  await tap(/^Tools/);
+  await openTab("Contacts");
+  await wait(100);
+  expect(screen.getPathname()).toBe("/contacts");
+  await openTab("Stock");
+  await tap(/^Tools/);
+  await wait(100);
+  expect(isShown("Hammer")).toBe(true);
+});
+
 test("a list that is opened again at once loses no rows to the next change", async () => {
   const [{ id }] = await stockTools(
     ...Array.from({ length: 60 }, (_, n) => ({ name: `Bolt ${n}` })),

@@ -20,16 +20,18 @@ export function useOpen(): (...to: Destination) => void {
       }),
     [navigation],
   );
+
+  async function pushOnceReady(href: Href, ready: Promise<unknown>): Promise<void> {
+    await Promise.race([ready, new Promise((timeUp) => setTimeout(timeUp, LONGEST_WAIT_MS))]);
+    if (navigation.isFocused()) router.push(href);
+  }
+
   return (href, ready) => {
     if (isOpening.current) return;
     isOpening.current = true;
     Keyboard.dismiss();
-    if (!ready) return router.push(href);
-    const timeUp = new Promise((done) => setTimeout(done, LONGEST_WAIT_MS));
-    inBackground(
-      "task",
-      Promise.race([ready, timeUp]).then(() => router.push(href)),
-    );
+    if (ready) inBackground("task", pushOnceReady(href, ready));
+    else router.push(href);
   };
 }
 
