@@ -7,6 +7,7 @@ import type { ReactElement } from "react";
 import { AppFrame } from "@/src/components/shell/AppFrame";
 import { ScreenStack } from "@/src/components/shell/ScreenStack";
 import { readStockAhead } from "@/src/hooks/data/ahead";
+import { prepareScratch } from "@/src/hooks/data/useLaunchChores";
 import { AppProviders } from "@/src/providers/AppProviders";
 import { inBackground } from "@/src/utils/logger";
 
@@ -17,6 +18,8 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 inBackground("task", preventAutoHideAsync());
 inBackground("task", readStockAhead());
+// Not with the other chores: a browser may go offline as soon as a screen is shown.
+inBackground("file", prepareScratch());
 
 export default function RootLayout(): ReactElement {
   return (

@@ -45,3 +45,21 @@ test("the first release's database opens in the app", async ({ app }) => {
   await app.open("/report");
   await expect(app.page.getByLabel("Total stock value: €999,999,899,990,059.001")).toBeVisible();
 });
+
+test("what a backup needs is loaded before any screen, so the network can go at once", async ({
+  app,
+}) => {
+  await app.launchBrowser();
+  const loaded = [/scratchWorker/, /sql-wasm/].map((name) =>
+    app.context.waitForEvent("requestfinished", (request) => name.test(request.url())),
+  );
+  // No screen is shown without the shop's own engine.
+  await app.context.route(/wa-sqlite.*wasm/, (route) =>
+    Promise.all(loaded).then(() => route.continue()),
+  );
+  await app.open("/backup");
+  await expect(app.button("Save backup")).toBeVisible();
+  await app.context.setOffline(true);
+  await app.tap("Save backup");
+  await expect(app.text("Was the backup saved?")).toBeVisible();
+});

@@ -1,6 +1,8 @@
 // expo-sqlite has one worker for all databases, so a check there would hold up every tap.
 // Scratch copies live in a worker of their own.
 import { backupDatabaseAsync, deserializeDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+// @ts-expect-error -- Metro turns the file into its address.
+import engineUrl from "sql.js/dist/sql-wasm-browser.wasm";
 
 import type { Connection, SqlValue } from "../database/connection";
 
@@ -9,6 +11,7 @@ import type { ScratchAnswer, ScratchCalls } from "./scratchWorker.web";
 import type { StoredFile } from "./storedFiles";
 
 let worker: Worker | undefined;
+let engine: Blob | undefined;
 let opened = 0;
 
 function startWorker(): Worker {
@@ -18,9 +21,10 @@ function startWorker(): Worker {
   return worker;
 }
 
-/** Loads the worker now, since it could not be loaded offline. */
+/** Loads the worker and its engine now, since they could not be loaded offline. */
 export async function prepareScratch(): Promise<void> {
   startWorker();
+  engine ??= await (await fetch(engineUrl)).blob();
 }
 
 function ask<Result>(call: keyof ScratchCalls, ...input: unknown[]): Promise<Result> {
@@ -40,7 +44,8 @@ function ask<Result>(call: keyof ScratchCalls, ...input: unknown[]): Promise<Res
 
 export async function openScratch(source: Blob): Promise<Scratch> {
   const id = opened++;
-  await ask("open", id, source);
+  await prepareScratch();
+  await ask("open", id, source, engine);
   const file = (): Promise<StoredFile> => ask("file", id);
   const bytes = (): Promise<Uint8Array<ArrayBuffer>> => ask("bytes", id);
   const connection: Connection = {

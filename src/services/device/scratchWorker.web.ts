@@ -1,8 +1,5 @@
 import initSqlJs, { type Database, type SqlValue } from "sql.js";
-// @ts-expect-error -- Metro turns the file into its address.
-import engineUrl from "sql.js/dist/sql-wasm-browser.wasm";
 
-const engine = initSqlJs({ locateFile: () => engineUrl });
 const databases = new Map<number, Database>();
 
 const database = (id: number): Database => databases.get(id) as Database;
@@ -10,8 +7,10 @@ const bytes = (id: number): Uint8Array<ArrayBuffer> =>
   database(id).export() as Uint8Array<ArrayBuffer>;
 
 const calls = {
-  async open(id: number, source: Blob): Promise<void> {
-    databases.set(id, new (await engine).Database(new Uint8Array(await source.arrayBuffer())));
+  async open(id: number, source: Blob, engine: Blob): Promise<void> {
+    // Only the first call compiles the engine.
+    const sqlite = await initSqlJs({ locateFile: () => URL.createObjectURL(engine) });
+    databases.set(id, new sqlite.Database(new Uint8Array(await source.arrayBuffer())));
   },
   exec(id: number, sql: string): void {
     database(id).exec(sql);
