@@ -89,9 +89,13 @@ export async function matchByName(
   pace: Pace,
 ): Promise<void> {
   const taken = new Set(drafts.map(({ product }) => product));
+  // Only a row without a SKU can take a product that has one.
+  const anyLacksSku = drafts.some(({ product, fields }) => !product && fields.name && !fields.sku);
+  const isCandidate = (product: KnownProduct): boolean =>
+    !taken.has(product) && (anyLacksSku || product.line.sku === null);
   const byName = new Map<string, Namesakes>();
   await inSlices(products, stageOf(pace, 0, 0.2), (slice) => {
-    for (const product of slice.filter((each) => !taken.has(each))) {
+    for (const product of slice.filter(isCandidate)) {
       const key = uniqueKey(product.line.name);
       if (!byName.has(key)) byName.set(key, { drafts: [], products: [] });
       byName.get(key)?.products.push(product);
