@@ -6,7 +6,8 @@ import { inBackground, logFailure } from "@/src/utils/logger";
 
 import { readPragma, type Connection } from "../database/connection";
 import { tellsOfDamage } from "../database/faults";
-import { hasLooseRows, isSound } from "../database/health";
+import { hasLooseRows } from "../database/findsRow";
+import { isSound } from "../database/health";
 import { migrations } from "../database/migrations";
 import { APPLICATION_ID } from "../database/migrations/002-runAShop/backups";
 import { prepareFile } from "../database/prepare";

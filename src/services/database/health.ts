@@ -1,5 +1,6 @@
 import { readPragma, type Connection } from "./connection";
 import { passes } from "./faults";
+import { hasLooseRows } from "./findsRow";
 import { LARGE_CACHE } from "./prepare";
 import { compareSchema } from "./schema";
 import { totalsAgree } from "./totals";
@@ -23,10 +24,6 @@ export function isSound(connection: Connection): Promise<boolean> {
 /** Leaves out the schema, which for a small file takes longest. Any failure is a reason to look. */
 export function looksSound(connection: Connection): Promise<boolean> {
   return checkRecords(connection).catch(() => false);
-}
-
-export async function hasLooseRows(connection: Connection): Promise<boolean> {
-  return (await connection.getFirstAsync("PRAGMA foreign_key_check", [])) !== null;
 }
 
 /**

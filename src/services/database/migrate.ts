@@ -1,4 +1,5 @@
 import { inTransaction, type Connection } from "./connection";
+import { hasLooseRows } from "./findsRow";
 
 export type Migration = (connection: Connection) => Promise<void>;
 
@@ -14,7 +15,7 @@ export async function migrate(
   try {
     await inTransaction(connection, async () => {
       for (const migration of migrations.slice(version)) await migration(connection);
-      if (await connection.getFirstAsync("PRAGMA foreign_key_check", [])) {
+      if (await hasLooseRows(connection)) {
         throw new Error("A migration left a row that refers to nothing");
       }
       await connection.execAsync(`PRAGMA user_version = ${migrations.length}`);

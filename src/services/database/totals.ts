@@ -1,4 +1,5 @@
 import { readPragma, type Connection } from "./connection";
+import { findsRow } from "./findsRow";
 
 /** Each total that a category stores in that version, and what the product `p` adds to it. */
 export function totalsOf(version: number, p: string): [column: string, share: string][] {
@@ -22,13 +23,13 @@ export function totalsOf(version: number, p: string): [column: string, share: st
 /** Whether each category's stored totals are those of its products. No index is trusted. */
 export async function totalsAgree(connection: Connection): Promise<boolean> {
   const totals = totalsOf(await readPragma<number>(connection, "user_version"), "products");
-  const disagreeing = await connection.getFirstAsync(
+  const anyDisagrees = await findsRow(
+    connection,
     `SELECT 1 FROM (
        SELECT id, ${totals.map(([column]) => column)} FROM categories NOT INDEXED
        UNION ALL
        SELECT category_id, ${totals.map(([, share]) => `-(${share})`)} FROM products NOT INDEXED
      ) GROUP BY id HAVING ${totals.map(([column]) => `total(${column}) <> 0`).join(" OR ")}`,
-    [],
   );
-  return disagreeing === null;
+  return !anyDisagrees;
 }
