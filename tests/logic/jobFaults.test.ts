@@ -75,6 +75,7 @@ test("whichever statement of the upgrade fails, the next start has the whole sho
     await newPhone(release("1.0.0"));
     ({ hasMet } = await runFailing(failing, repository.settings.get));
     expect([before, after]).toContainEqual(storedRows());
+    await repository.settings.get();
     await expectSound(shop);
     expect(storedRows()).toEqual(after);
   }
