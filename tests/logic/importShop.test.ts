@@ -100,7 +100,7 @@ test("the rows of one product at several locations are summed, and listed", asyn
   const file = `Handle,Title,Option1 Value,SKU,Location,On hand (current),On hand (new)
 tee,Tee,S,T-1,North,not stocked,
 tee,Tee,M,,North,1,
-tee,,S,T-1,South,20,
+Tee.,,S,T-1,South,20,
 tee,,M,,South,300,
 tee,,M,,West,4000,`;
   const plan = await importInto(shop, file);

@@ -22,9 +22,9 @@ export function createLocationAdder({
   return (row, fields) => {
     const place = textAt(row, location);
     // A name alone is not enough, since two products may share one.
-    const codes = place && textAt(row, handle) + textAt(row, columns.sku);
-    if (!codes) return false;
-    const key = `${nameKey(codes)}\n${nameKey(fields.name ?? "")}`;
+    const codes = place ? [textAt(row, handle), textAt(row, columns.sku)] : [];
+    if (!codes.some(Boolean)) return false;
+    const key = [...codes, fields.name ?? ""].map(nameKey).join("\n");
     const first = firsts.get(key) ?? { fields, places: new Set([place]) };
     firsts.set(key, first);
     const sum = (first.fields.quantity ?? 0) + (fields.quantity ?? 0);
