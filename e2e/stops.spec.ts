@@ -42,6 +42,18 @@ test("a file from a newer version", async ({ app }) => {
   await lookAt(app)("newer", app.button("Try again"));
 });
 
+test("a damaged file, and the way from there to an import", async ({ app }) => {
+  const look = lookAt(app);
+  await app.launchBrowser(SMALLEST);
+  await installDatabase(app.context, (await buildShop(tools())).fill(7, 0, 50));
+  await openWithLargeText(app);
+  await look("recovery", app.button("Restore from file"));
+  await app.tap("Start empty");
+  await look("start-empty", app.button("Cancel"));
+  await app.tap("Start empty", "Import products");
+  await look("import", app.button("Choose file"));
+});
+
 test("an upgrade", async ({ app }) => {
   await app.launchBrowser(SMALLEST);
   await installDatabase(app.context, readFileSync("tests/fixtures/release-1.0.0.db"));

@@ -37,8 +37,8 @@ export function SalvageDialog({
         ))}
         <AppText tone="quiet">{t("recovery.salvage.stockOnly")}</AppText>
         <ExportControls write={write} />
+        <AppButton look="plain" label={t("common.done")} onPress={onClose} />
       </DialogBody>
-      <AppButton look="plain" label={t("common.done")} onPress={onClose} />
     </AppDialog>
   );
 }

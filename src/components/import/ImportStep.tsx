@@ -16,7 +16,7 @@ export function ImportStep({
   useLayoutEffect(raiseTapShield, []);
   return (
     <>
-      <ScrollView className="flex-1" contentContainerClassName="grow gap-2 px-3 pb-4">
+      <ScrollView tabIndex={0} className="flex-1" contentContainerClassName="grow gap-2 px-3 pb-4">
         {children}
       </ScrollView>
       <BottomBar>{bar}</BottomBar>

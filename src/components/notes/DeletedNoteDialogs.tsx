@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { AppButton } from "@/src/components/ui/buttons/AppButton";
 import { AppDialog, ButtonRow, DialogBody } from "@/src/components/ui/dialogs/AppDialog";
@@ -28,10 +27,7 @@ export function ReadingDialog({
     <AppDialog title={t("deletedNotes.readingTitle")} onDismiss={onClose}>
       <DialogBody>
         {error && <StorageProblem error={error} onRetry={refetch} />}
-        {/* It takes the focus, so that a keyboard can scroll it. */}
-        <View tabIndex={0}>
-          <AppText selectable>{data && joinedText(data)}</AppText>
-        </View>
+        <AppText selectable>{data && joinedText(data)}</AppText>
       </DialogBody>
       <ButtonRow>
         <AppButton grow look="plain" label={t("common.done")} onPress={onClose} />

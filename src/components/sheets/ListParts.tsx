@@ -27,5 +27,5 @@ export function RowProblem({ message }: { message?: string | null }): ReactEleme
 /** A virtualised list whose rows are all held, because its totals need them all. */
 export function WholeList<Row>(props: FlatListProps<Row>): ReactElement {
   const padding = { paddingHorizontal: 12, paddingBottom: useBarClearance() };
-  return <FlatList {...WINDOWING} contentContainerStyle={padding} {...props} />;
+  return <FlatList {...WINDOWING} tabIndex={0} contentContainerStyle={padding} {...props} />;
 }

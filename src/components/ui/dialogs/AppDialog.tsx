@@ -83,7 +83,12 @@ export function AppDialog(props: AppDialogProps): ReactElement {
 /** The part of a dialog that scrolls when the keyboard or large text leaves too little room. */
 export function DialogBody({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3">
+    <ScrollView
+      // Its text may have no control, and a keyboard must be able to scroll it.
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-3"
+    >
       {children}
     </ScrollView>
   );

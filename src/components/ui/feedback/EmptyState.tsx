@@ -31,12 +31,12 @@ export function EmptyState({
         aria-level={1}
         size="strong"
         weight="semibold"
-        className="text-center"
+        className="max-w-full text-center"
       >
         {title}
       </AppText>
       {hint !== undefined && (
-        <AppText tone="quiet" className="text-center">
+        <AppText tone="quiet" className="max-w-full text-center">
           {hint}
         </AppText>
       )}
