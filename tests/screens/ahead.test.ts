@@ -19,7 +19,7 @@ import { noteInput } from "../support/shop";
 
 const isDrawn = (text) => screen.queryAllByText(text, { includeHiddenElements: true }).length > 0;
 
-test("the Report and Notes are drawn unseen, take no tap meanwhile, and show later changes", async () => {
+test("the Report and Notes are drawn unseen, take no tap meanwhile, and open on what is stored", async () => {
   const [{ id }] = await stockTools({});
   await repository.notes.save(noteInput({ title: "Bills" }));
   await launch();
@@ -35,8 +35,13 @@ test("the Report and Notes are drawn unseen, take no tap meanwhile, and show lat
   expect(button("Add category")).toBeOnTheScreen();
 
   await act(() => repository.products.adjustStock(id, -1));
+  delayStatements(/SELECT/, 5);
   await openTab("Report");
-  expect([isShown("$37.50"), isShown("$50.00")]).toEqual([true, false]);
+  for (let step = 0; step < 10; step++) {
+    expect(isShown("$50.00")).toBe(false);
+    await wait(5);
+  }
+  expect(isShown("$37.50")).toBe(true);
 });
 
 test.each([

@@ -5,10 +5,11 @@ import * as fc from "fast-check";
 import { createElement, useEffect, useState } from "react";
 
 import { cache } from "@/src/hooks/data/cache";
-import { useCategoryList, useReport } from "@/src/hooks/data/categories";
+import { useCategoryList } from "@/src/hooks/data/categories";
 import { useContactList } from "@/src/hooks/data/contacts";
 import { useNoteList } from "@/src/hooks/data/notes";
 import { useProduct, useProductList } from "@/src/hooks/data/products";
+import { useReport } from "@/src/hooks/data/statements";
 import { useShownQuery } from "@/src/hooks/data/useReads";
 
 import { delayStatements, repository, stockTools, stored, wait } from "../support/app";
@@ -53,7 +54,7 @@ function Probe() {
     setSearch,
     list: useList(filterOf(search)),
     product: useProduct(id).data,
-    report: useReport().data,
+    report: useReport().data?.[0],
   };
   const isFocused = useIsFocused();
   // Pages from before and after a write would repeat a row that has moved.

@@ -4,6 +4,8 @@ import { Platform, Pressable, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/text/AppText";
 import { Glyph, type GlyphName } from "@/src/components/ui/text/Glyph";
+import { readNotesAhead, readReportAhead } from "@/src/hooks/data/ahead";
+import { onceReady } from "@/src/hooks/ui/navigation";
 import { useBarLayout } from "@/src/hooks/ui/useBarClearance";
 import { useChrome } from "@/src/stores/chrome";
 import { sizes } from "@/src/theme/tokens";
@@ -16,6 +18,11 @@ export const TABS = [
   { route: "notes", label: "tabs.notes", glyph: "note-text-outline" },
   { route: "(more)", label: "tabs.more", glyph: "dots-horizontal" },
 ] as const;
+
+const READ_AHEAD: Record<string, () => Promise<unknown>> = {
+  "(2-report)": readReportAhead,
+  notes: readNotesAhead,
+};
 
 // iOS gives the roles `tab` and `tablist` no trait. To VoiceOver, a tab is a button in a tab bar.
 const ROLES =
@@ -65,7 +72,7 @@ export function TabBar({ state, emitter, navigateToTab }: BottomTabBarProps): Re
     const key = state.routes.find((route) => route.name === name)?.key as string;
     // A stack hears this and, if its tab is already active, returns to its first screen.
     emitter.emit({ type: "tabPress", target: key, canPreventDefault: true });
-    if (name !== activeRoute) navigateToTab(key);
+    if (name !== activeRoute) onceReady(READ_AHEAD[name]?.(), () => navigateToTab(key));
   }
 
   return (

@@ -5,10 +5,11 @@ import { usePreferences } from "@/src/stores/preferences";
 
 import { cache } from "./cache";
 import { categoryRead, FIRST_CATEGORIES } from "./categories";
+import { FIRST_NOTES } from "./notes";
 import { firstProducts, productRead } from "./products";
 import { SETTINGS } from "./settings";
 import { UNFINISHED_KINDS } from "./sheets";
-import { statementRead } from "./statements";
+import { reportRead, statementRead } from "./statements";
 import type { Read } from "./useReads";
 
 const KEPT_FOR_ITS_SCREEN_MS = 1000;
@@ -24,6 +25,14 @@ function readAhead(...reads: Read<unknown>[]): Promise<unknown> {
 /** The first read opens the database. Settings come last, since the app is drawn once it has them. */
 export function readStockAhead(): Promise<unknown> {
   return readAhead(FIRST_CATEGORIES, UNFINISHED_KINDS, SETTINGS);
+}
+
+export function readReportAhead(): Promise<unknown> {
+  return readAhead(reportRead(Date.now()));
+}
+
+export function readNotesAhead(): Promise<unknown> {
+  return readAhead(FIRST_NOTES);
 }
 
 export function toCategory(categoryId: string): Destination {

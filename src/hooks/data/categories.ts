@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 
 import { repository } from "@/src/services/repository";
 import { markSaved } from "@/src/stores/justSaved";
-import type { Category, CategoryChoice, Report } from "@/src/types/category";
+import type { Category, CategoryChoice } from "@/src/types/category";
 
 import { recordKey } from "./cache";
 import { firstPage, usePagedRows, type PagedRows } from "./usePagedRows";
@@ -27,10 +27,6 @@ export function useCategory(id: string): UseQueryResult<Category | null> {
 
 export function useCategoryForForm(id: string): UseQueryResult<Category | null> {
   return useOpeningQuery(...categoryRead(id));
-}
-
-export function useReport(): UseQueryResult<Report> {
-  return useShownQuery(recordKey("report"), categories.report);
 }
 
 /** Renames the category with this id or, without one, adds a category. */

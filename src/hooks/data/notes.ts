@@ -15,7 +15,7 @@ import { leadingLines } from "@/src/utils/noteText";
 import { recordKey } from "./cache";
 import { restoreNote } from "./deletedNotes";
 import { useAutosave } from "./useAutosave";
-import { usePagedRows, type PagedRows } from "./usePagedRows";
+import { firstPage, usePagedRows, type PagedRows } from "./usePagedRows";
 import { useOpeningQuery } from "./useReads";
 import { useTapWrite } from "./useWrite";
 
@@ -25,8 +25,11 @@ const { notes } = repository;
 
 export const newNoteId: () => string = newId;
 
+const readNotes = findNotes.bind(null, repository);
+export const FIRST_NOTES = firstPage("notes", { pinnedOnly: false, search: "" }, readNotes);
+
 export function useNoteList(filter: NoteFilter): PagedRows<NoteSummary, NoteFilter> {
-  return usePagedRows("notes", filter, (asked, range) => findNotes(repository, asked, range));
+  return usePagedRows("notes", filter, readNotes);
 }
 
 async function openNote(id: string, isNew: boolean): Promise<OpenedNote | null> {

@@ -3,6 +3,7 @@ import { useIsFocused } from "expo-router";
 
 import { statementTable } from "@/src/services/export/statementTable";
 import { repository } from "@/src/services/repository";
+import type { Report } from "@/src/types/category";
 import type { Overview, Statement } from "@/src/types/statement";
 import { monthOf } from "@/src/utils/dates";
 
@@ -14,11 +15,18 @@ import { useCurrency } from "./settings";
 import { useShownQuery, type Read } from "./useReads";
 import { useWrite, type Write } from "./useWrite";
 
-const { statements } = repository;
+const { categories, statements } = repository;
 
 // A month can end without a commit, so the present one is part of these keys.
-export function useOverview(): UseQueryResult<Overview> {
-  return useShownQuery(recordKey("overview", monthOf(useToday())), statements.overview);
+export function reportRead(today: number): Read<[Report, Overview]> {
+  return [
+    recordKey("report", monthOf(today)),
+    () => Promise.all([categories.report(), statements.overview()]),
+  ];
+}
+
+export function useReport(): UseQueryResult<[Report, Overview]> {
+  return useShownQuery(...reportRead(useToday()));
 }
 
 /** Without a month, it is the latest. */

@@ -4,10 +4,16 @@ import { Keyboard } from "react-native";
 
 import { inBackground } from "@/src/utils/logger";
 
-/** `ready` is the reading of the screen's data, which is waited for only briefly. */
 export type Destination = [href: Href, ready?: Promise<unknown>];
 
 const LONGEST_WAIT_MS = 50;
+
+/** `ready` is the reading of the next screen's data, which is waited for only briefly. */
+export function onceReady(ready: Promise<unknown> | undefined, go: () => void): void {
+  if (!ready) return go();
+  const timeUp = new Promise((done) => setTimeout(done, LONGEST_WAIT_MS));
+  inBackground("task", Promise.race([ready, timeUp]).then(go));
+}
 
 /** Opens a screen over this one, once, however often it is tapped. */
 export function useOpen(): (...to: Destination) => void {
@@ -20,18 +26,11 @@ export function useOpen(): (...to: Destination) => void {
       }),
     [navigation],
   );
-
-  async function pushOnceReady(href: Href, ready: Promise<unknown>): Promise<void> {
-    await Promise.race([ready, new Promise((timeUp) => setTimeout(timeUp, LONGEST_WAIT_MS))]);
-    if (navigation.isFocused()) router.push(href);
-  }
-
   return (href, ready) => {
     if (isOpening.current) return;
     isOpening.current = true;
     Keyboard.dismiss();
-    if (ready) inBackground("task", pushOnceReady(href, ready));
-    else router.push(href);
+    onceReady(ready, () => navigation.isFocused() && router.push(href));
   };
 }
 

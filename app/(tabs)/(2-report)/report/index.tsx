@@ -7,19 +7,16 @@ import { CategoryTable } from "@/src/components/report/CategoryTable";
 import { SummaryCards } from "@/src/components/report/SummaryCards";
 import { EmptyState, StorageProblem } from "@/src/components/ui/feedback/EmptyState";
 import { Screen } from "@/src/components/ui/screens/Screen";
-import { useReport } from "@/src/hooks/data/categories";
 import { useCurrency } from "@/src/hooks/data/settings";
-import { useOverview } from "@/src/hooks/data/statements";
+import { useReport } from "@/src/hooks/data/statements";
 import { t } from "@/src/utils/i18n";
 
 function ReportContent(): ReactElement | null {
-  const queries = [useReport(), useOverview()] as const;
-  const [{ data: report }, { data: overview }] = queries;
+  const { data, error, refetch } = useReport();
   const currency = useCurrency();
-  const failed = queries.filter(({ error }) => error);
-  const retry = (): unknown => failed.map(({ refetch }) => refetch());
-  if (failed[0]) return <StorageProblem error={failed[0].error} onRetry={retry} />;
-  if (!report || !overview) return null;
+  if (error) return <StorageProblem error={error} onRetry={refetch} />;
+  if (!data) return null;
+  const [report, overview] = data;
   const links = <BookLinks overview={overview} currency={currency} />;
   if (report.totals.productCount === 0) {
     return (
