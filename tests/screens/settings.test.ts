@@ -108,7 +108,7 @@ test("while prices are being kept, neither Back nor the other answer gets in", a
   delayStatements(/UPDATE products/, 500);
   await tap("Keep prices", "Only reformat");
   await pressHardwareBack();
-  expect(screen.getByRole("progressbar", { name: "Saving" })).toBeOnTheScreen();
+  expect(screen.getByRole("progressbar", { name: "Saving…" })).toBeOnTheScreen();
   await wait(2000);
   expect([figures(), isShown("Keep prices")]).toEqual([[0, 13], false]);
 });
