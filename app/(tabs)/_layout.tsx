@@ -6,7 +6,7 @@ import { TabBar, TABS } from "@/src/components/shell/TabBar";
 export const unstable_settings = { anchor: "(1-stock)" };
 
 const OPTIONS = { headerShown: false };
-// Drawn unseen soon after the start, which halves the time to open them.
+// Drawn unseen soon after the start, which takes a third or more off the time to open them.
 const DRAWN_AHEAD = ["(2-report)", "notes"];
 const AFTER_START_MS = 300;
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
