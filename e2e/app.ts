@@ -100,6 +100,17 @@ class App {
     await this.context.setOffline(true);
   }
 
+  /** Leaves the app this many more bytes. Resolves to the way to lift the limit. */
+  async limitDisk(room) {
+    const devtools = await this.context.newCDPSession(this.page);
+    const { usage } = await devtools.send("Storage.getUsageAndQuota", { origin: ORIGIN });
+    await devtools.send("Storage.overrideQuotaForOrigin", {
+      origin: ORIGIN,
+      quotaSize: usage + room,
+    });
+    return () => devtools.send("Storage.overrideQuotaForOrigin", { origin: ORIGIN });
+  }
+
   async fill(values) {
     for (const [name, text] of Object.entries(values)) await this.field(name).fill(text);
   }

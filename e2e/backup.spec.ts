@@ -2,7 +2,6 @@ import { readFileSync } from "node:fs";
 
 import { openMemoryFile, selectAll } from "../scripts/memoryConnection";
 import { installDatabase, readDatabase } from "../scripts/profile";
-import { ORIGIN } from "../scripts/server";
 import { addProducts, buildShop } from "../scripts/shop";
 import { everyRow } from "../tests/support/shop";
 import { addBulk, pageHolding, withBrokenRoot, withPageFilled } from "../tests/support/spoil";
@@ -34,17 +33,6 @@ async function pick(app, bytes) {
     app.tap("Restore from file"),
   ]);
   await chooser.setFiles({ name: "shop.db", mimeType: "", buffer: Buffer.from(bytes) });
-}
-
-/** Leaves the app this many more bytes. Resolves to the way to lift the limit. */
-async function limitDisk(app, room) {
-  const devtools = await app.context.newCDPSession(app.page);
-  const { usage } = await devtools.send("Storage.getUsageAndQuota", { origin: ORIGIN });
-  await devtools.send("Storage.overrideQuotaForOrigin", {
-    origin: ORIGIN,
-    quotaSize: usage + room,
-  });
-  return () => devtools.send("Storage.overrideQuotaForOrigin", { origin: ORIGIN });
 }
 
 test("offline, a backup is saved, a 1.0 file restored, and the backup restored over it", async ({
@@ -131,7 +119,7 @@ test("a disk that fills in mid-restore leaves the old shop, which takes writes a
   await app.tap(/^Backup/);
   await expect(app.button(/^Today/)).toBeVisible();
   await pick(app, large);
-  const freeSpace = await limitDisk(app, large.length / 2);
+  const freeSpace = await app.limitDisk(large.length / 2);
   await app.tap("Restore");
   await expect(app.text(/^Could not restore/)).toBeVisible();
   await freeSpace();
@@ -160,7 +148,7 @@ test("after 1,200 writes have met a full disk, an open note is saved once there 
     const { setTimeout: original } = window;
     window.setTimeout = (task, ms, ...rest) => original(task, ms === 2000 ? 0 : ms, ...rest);
   });
-  const freeSpace = await limitDisk(app, -100_000);
+  const freeSpace = await app.limitDisk(-100_000);
   await app.fill({ Body: body });
   await expect.poll(() => failures, { timeout: 100_000 }).toBeGreaterThan(1200);
   await freeSpace();
@@ -168,7 +156,7 @@ test("after 1,200 writes have met a full disk, an open note is saved once there 
   expect((await app.inspect())("SELECT body FROM notes")).toEqual([{ body }]);
 });
 
-for (const size of SIZES.slice(0, 3)) {
+for (const size of SIZES) {
   test(`backup and recovery fit ${size.width} wide with text of ${size.text}`, async ({ app }) => {
     const products = Array.from({ length: 40 }, (_, index) => ({
       description: `Item ${index}.`.padEnd(500, "x"),

@@ -57,7 +57,7 @@ test("kills during and after the erasing lose no word, and Delete forever leaves
   expect(/quillfe/i.test((await readDatabase(app.context)).toString())).toBe(false);
 });
 
-for (const size of SIZES.filter(({ width }) => width < 400)) {
+for (const size of SIZES) {
   test(`the notes' screens and dialogs fit at ${size.width} wide, text ${size.text}`, async ({
     app,
   }) => {

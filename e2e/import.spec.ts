@@ -70,7 +70,7 @@ const WORKBOOK = workbookOf({
   Notes: [["Counted in January"]],
 });
 
-for (const size of SIZES.slice(0, 3)) {
+for (const size of SIZES) {
   test(`the import's screens at ${size.width} wide with text of ${size.text}`, async ({ app }) => {
     const look = await startAt(app, size, tools({}));
     await app.openTab("More");

@@ -138,7 +138,7 @@ async function tradeAtTheLimits(repository) {
     await repository.products.adjustStock(productId, -9_000_000);
 }
 
-for (const size of SIZES.slice(0, 3)) {
+for (const size of SIZES) {
   test(`the ledger's screens, ${size.width} wide with text of ${size.text}`, async ({ app }) => {
     test.slow();
     const look = await startAt(app, size, tradeAtTheLimits);

@@ -68,7 +68,7 @@ async function awkwardGrocer(repository) {
   await confirmSheet(repository, acme.id);
 }
 
-for (const size of SIZES.filter(({ width }) => width < 600)) {
+for (const size of SIZES) {
   test(`sheets and orders fit ${size.width} wide with text of ${size.text}`, async ({ app }) => {
     const look = await startAt(app, size, awkwardGrocer);
     await app.tap("Receive");

@@ -95,7 +95,7 @@ test("a scanner's code finds its product first, and its Enter changes no stock",
   expect((await app.inspect())("SELECT delta FROM movements")).toEqual([{ delta: 1 }]);
 });
 
-for (const size of [SIZES[0], SIZES[2]]) {
+for (const size of SIZES) {
   test(`settings and contacts at ${size.width} wide with text of ${size.text}`, async ({ app }) => {
     const look = await startAt(app, size, async (repository) => {
       await tools({}, { name: "Saw", unitPriceMinor: 1999 })(repository);
