@@ -45,6 +45,45 @@ test.each([
     "Name|Quantity On Hand|Sales Price|Cost|Product Category|Internal Reference|-|-|-",
   ],
   ["Item #,Description,Qty.,Price (€)", "Description|Qty.|Price (€)|-|-|Item #|-|-|-"],
+  ["Item,Description,Qty", "Item|Qty|-|-|-|-|-|-|Description", "Tea,Green,1"],
+  ["Item,Description,Qty", "Description|Qty|-|-|-|-|-|-|-", "1,Tea,1\n2,Mug,1"],
+  ["Item,Qty", "Item|Qty|-|-|-|-|-|-|-"],
+  ["Product,Description,Qty", "Product|Qty|-|-|-|-|-|-|Description"],
+  ["Name,Starting Inventory,Qty Purchased,Sold,Remaining", "Name|Remaining|-|-|-|-|-|-|-"],
+  [
+    "Product/Service Name,Sales Price / Rate,Total sales price,Total stock cost,Supplier price (EUR)",
+    "Product/Service Name|-|Sales Price / Rate|Supplier price (EUR)|-|-|-|-|-",
+  ],
+  ["Produto,Valor de venda (R$),Valor total", "Produto|-|Valor de venda (R$)|-|-|-|-|-|-"],
+  [
+    "Código,Descrição do Produto,Qtde,Valor Unit.",
+    "Descrição do Produto|Qtde|Valor Unit.|-|-|Código|-|-|-",
+  ],
+  [
+    "Código,Descripción del artículo,Uds.,P. Compra,P. Venta",
+    "Descripción del artículo|Uds.|P. Venta|P. Compra|-|Código|-|-|-",
+  ],
+  [
+    "Réf.,Libellé article,Stock actuel,Stock de sécurité,PU HT,Total HT",
+    "Libellé article|Stock actuel|PU HT|-|-|Réf.|Stock de sécurité|-|-",
+  ],
+  [
+    "Name,Vorrätige Menge,Prognostizierte Menge,Geringe Lagermenge,Nettopreis",
+    "Name|Vorrätige Menge|Nettopreis|-|-|-|Geringe Lagermenge|-|-",
+  ],
+  ["Cod.,Descrizione articolo,Q.tà", "Descrizione articolo|Q.tà|-|-|-|Cod.|-|-|-"],
+  [
+    "Name,Item code (SKU),Total qty (pcs),Supplier (company),Price (old),Supplier price (total)",
+    "Name|Total qty (pcs)|-|-|-|Item code (SKU)|-|Supplier (company)|-",
+  ],
+  [
+    "Name,No. of units,Product Category/Name,Vendors/Vendor,Vendors/Price",
+    "Name|No. of units|-|Vendors/Price|Product Category/Name|-|-|Vendors/Vendor|-",
+  ],
+  [
+    "Name,Qty (price),Price (qty),Supplier (code),Item code (stock),Price bought",
+    "Name|-|-|Price bought|-|-|-|-|-",
+  ],
   ["SKU,Description", "-|-|-|-|-|SKU|-|-|Description"],
   [
     "ProductName,QuantityPerUnit,UnitsInStock,UnitsOnOrder,UnitPrice",
@@ -54,7 +93,7 @@ test.each([
     "Name,Cost price (USD),Compare-at price,Total price,Price (total),Stock value,Qty x Price,Qty sold,Reorder qty",
     "Name|-|-|Cost price (USD)|-|-|-|-|-",
   ],
-])("%s", async (header, taken) => expect(await takenFrom(header)).toBe(taken));
+])("%s", async (header, taken, ...row) => expect(await takenFrom(header, ...row)).toBe(taken));
 
 test.each([
   "Artículo,Existencias,Precio de venta,Precio de compra,Categoría,Código,Stock mínimo,Proveedor,Descripción",
@@ -299,3 +338,30 @@ test("of a description in HTML, the words and lines are kept", async () => {
     { description: "1 < 2 &amp; 3 > 2" },
   ]);
 });
+
+test("WooCommerce's \\n is a line break in plain descriptions too, and in no other file", async () => {
+  const file = 'Name,Parent,Description\nA,,"Soft.\r\\n\r\\nWash\\ncold."\nB,,C:\\\\new';
+  expect(await addedBy(file)).toMatchObject([
+    { description: "Soft.\n\nWash\ncold." },
+    { description: "C:\\new" },
+  ]);
+  expect(await addedBy("Name,Description\nA,C:\\new")).toMatchObject([{ description: "C:\\new" }]);
+});
+
+test.each(["", ",Category", ",Category,Price"])(
+  "a group's total adds no units under Name,Qty%s",
+  async (more) => {
+    const rest = more && ",Drinks";
+    const rows = ["Cola,3", "Tea,5", "Total drinks,8", "Soap,2", "Colgate Total,4", "Care total,6"];
+    const plan = await planOf(`Name,Qty${more}\n${rows.map((row) => row + rest).join("\n")}`);
+    expect(plan.tally).toMatchObject({ added: 4, units: 14 });
+    expect(listed(plan)).toEqual([
+      expect.stringMatching(/^Row 4: .* is a total/),
+      expect.stringMatching(/^Row 7: .* is a total/),
+    ]);
+  },
+);
+
+test.each(["Nom de la variante", "Nombre de la variante"])("%s joins the name", async (title) =>
+  expect(await addedBy(`Name,${title}\nTee,S`)).toMatchObject([{ name: "Tee – S" }]),
+);

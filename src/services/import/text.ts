@@ -43,6 +43,11 @@ export function cleanProse(text: string): string {
   return cleanProse(decode(words)).replace(/\n+/g, "\n");
 }
 
+/** WooCommerce writes a line break as \n, after its carriage return, and a typed \n as \\n. */
+export function withWooBreaks(text: string): string {
+  return text.replace(/(\\\\n)|\n?\\n/g, (_, typed?: string) => (typed ? "\\n" : "\n"));
+}
+
 /** Equal for names that a file means as one: "Acme Ltd." is "acme ltd". */
 export function nameKey(name: string): string {
   return uniqueKey(name).replace(/\.$/, "");

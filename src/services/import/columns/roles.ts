@@ -42,6 +42,11 @@ const PARTIAL = PARTIAL_ROLES.map((role) => ({
   role,
   pattern: anyOf(HEADER_WORDS[role].flatMap(listed).filter((phrase) => !ALONE.has(phrase))),
 }));
+const MONEY_PHRASE = anyOf(
+  [...HEADER_WORDS.costMinor, ...HEADER_WORDS.unitPriceMinor]
+    .flatMap(listed)
+    .filter((phrase) => OTHER_MATTER.test(phrase)),
+);
 
 function wordsOf(title: string): string[] {
   // Before folding, which would join the d' of "prix d'achat" to its noun.
@@ -59,10 +64,15 @@ export function fitOf(title: string): Fit | null {
   const exact = EXACT.get(wordsOf(title).join(""));
   if (exact) return exact;
   const telling = wordsOf(title.replace(WITH_SHOP_NAME, "$1")).join(" ");
-  if (OTHER_MATTER.test(telling)) return null;
-  const { role } =
-    PARTIAL.find(({ pattern }) => pattern.test(telling)) ??
-    EXACT.get(wordsOf(title.replace(BRACKETED, "")).join("")) ??
-    {};
+  const unbracketed = wordsOf(title.replace(BRACKETED, ""));
+  const known = EXACT.get(unbracketed.join(""));
+  const { role } = PARTIAL.find(({ pattern }) => pattern.test(telling)) ?? known ?? {};
+  // A known word is no other matter: "Item code (SKU)", "Sales price incl. tax".
+  const own = unbracketed.join(" ");
+  const rest =
+    role === known?.role && OTHER_MATTER.test(own)
+      ? telling.replace(own, "")
+      : telling.replace(MONEY_PHRASE, "$1price$3");
+  if (OTHER_MATTER.test(rest)) return null;
   return role ? { role, rank: PARTIAL_RANK, isExact: false } : null;
 }

@@ -14,6 +14,8 @@ import { inSlices, type Pace } from "@/src/utils/pacing";
 
 import { isFilled, textAt } from "../cells";
 import type { Layout } from "../columns/chooseColumns";
+import { fitOf } from "../columns/roles";
+import { withWooBreaks } from "../text";
 
 import { readAmount, type Reading } from "./amounts";
 import type { KnownProduct, KnownShop } from "./knownShop";
@@ -66,6 +68,7 @@ export async function readDrafts(reader: Reader, pace: Pace): Promise<Draft[]> {
   const readSku = createSkuReader(skuSamples, shop);
   const judgeRow = createRowJudge(columns, table.width);
   const addToFirstLocation = createLocationAdder(layout);
+  const isWooCommerce = table.columns.some(({ title }) => fitOf(title)?.role === "parent");
 
   function putAmounts(draft: Draft, row: FileRow): void {
     for (const field of NUMBER_FIELDS) {
@@ -84,7 +87,9 @@ export async function readDrafts(reader: Reader, pace: Pace): Promise<Draft[]> {
     put(draft, "name", name);
     draft.fullName = name.said;
     for (const [field, readings] of links) put(draft, field, readings.get(inherited(field)) ?? {});
-    put(draft, "description", readDescription(textAt(row, columns.description), draft.fullName));
+    const said = textAt(row, columns.description);
+    const description = isWooCommerce ? withWooBreaks(said) : said;
+    put(draft, "description", readDescription(description, draft.fullName));
   }
 
   function readRow(row: FileRow): Draft {

@@ -25,14 +25,22 @@ const REMARK_WORDS =
 const SUM_TOLERANCE = 0.05;
 
 /** `texts` are its name, category, SKU and supplier. */
-function looksLikeTotal(row: FileRow, columns: FieldColumns, texts: string[]): boolean {
+function looksLikeTotal(
+  row: FileRow,
+  columns: FieldColumns,
+  texts: string[],
+  addsUp: boolean,
+): boolean {
   const hasPrice = textAt(row, columns.unitPriceMinor) !== "";
   if (texts.length > 1) {
-    return !hasPrice && !textAt(row, columns.sku) && TOTAL.test(textAt(row, columns.name));
+    if (hasPrice || textAt(row, columns.sku)) return false;
+    const name = textAt(row, columns.name);
+    return TOTAL.test(name) || (addsUp && TOTAL_OF_SOMETHING.test(name));
   }
   const [label = ""] = texts;
-  const lacksPrice = columns.unitPriceMinor !== null && !hasPrice;
-  return TOTAL.test(label) || (lacksPrice && TOTAL_OF_SOMETHING.test(label));
+  // In a file without prices, only its sum tells "Drinks total" from "Colgate Total".
+  const isTelling = !hasPrice && (columns.unitPriceMinor !== null || addsUp);
+  return TOTAL.test(label) || (isTelling && TOTAL_OF_SOMETHING.test(label));
 }
 
 function isHeader(row: FileRow, columns: FieldColumns, texts: string[]): boolean {
@@ -68,7 +76,8 @@ export function createRowJudge(
     const texts = [columns.name, columns.categoryName, columns.sku, columns.supplierName]
       .map((column) => textAt(row, column))
       .filter(Boolean);
-    if (looksLikeTotal(row, columns, texts)) return judgeTotal(quantity, hasPrice);
+    const addsUp = quantity > 0 && (quantity === units.sinceTotal || quantity === units.all);
+    if (looksLikeTotal(row, columns, texts, addsUp)) return judgeTotal(quantity, hasPrice);
     if (isHeader(row, columns, texts)) return "header";
 
     const name = textAt(row, columns.name);
