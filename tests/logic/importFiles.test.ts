@@ -131,6 +131,17 @@ test("a priced row called Total is a total only if its quantity is a sum", async
   expect(listed(plan)[0]).toMatch(/^Row 3, Total: is named like a total/);
 });
 
+test.each(["\t", ",", ";"])("a cell may open with a quotation, between %j", async (separator) => {
+  const cells = ['"Best Dad" mug', '"A" and "B" cups', '"Rule, 12"" long"', '"Two\n""big"" lines"'];
+  const file = ["Name", ...cells].map((name, row) => name + separator + (row || "Qty")).join("\n");
+  expect((await addedBy(file)).map(({ name, quantity }) => [name, quantity])).toEqual([
+    ['"Best Dad" mug', 1],
+    ['"A" and "B" cups', 2],
+    ['Rule, 12" long', 3],
+    ['Two "big" lines', 4],
+  ]);
+});
+
 test("quoted line breaks survive the slices that a long file is read in", async () => {
   const rows = Array.from({ length: 6000 }, (_, index) => [
     `P${index}`,
@@ -257,6 +268,8 @@ test.each([
       }),
     /damaged/,
   ],
+  ["an open quote before another", () => 'Name,Qty\n"Mug,2\n"Cup" set,3', /^Row 2 has a quotation/],
+  ["quotes within quotes", () => 'Name,Qty\n"The "Best" mug",2', /^Row 2 has a quotation mark/],
   ["an open quote", () => 'Name,Qty\nTea,1\n"Best mug,2\nCup,3', /^Row 3 has a quotation mark/],
   ["an empty file", () => "", /no rows/],
   ["a header alone", () => HEADER, /no rows/],

@@ -39,10 +39,16 @@ function findSeparator(text: string): string {
   return tries.reduce((best, next) => (next.score > best.score ? next : best)).separator;
 }
 
-/** Papa takes a quote after a space for a plain character. */
-function withoutSpaceBeforeQuotes(text: string, separator: string): string {
-  if (!text.includes(`${separator} "`)) return text;
-  return text.replace(new RegExp(`(^|[\\${separator}\n]) *((?:"[^"]*")+)`, "g"), "$1$2");
+/** Papa misreads a quoted cell after a space, and a plain one such as `"Best Dad" mug`. */
+function withStandardQuotes(text: string, separator: string): string {
+  const ends = `\\${separator}\n`;
+  if (!new RegExp(`(^|[${ends}])( +"|"[^"${ends}]+"[^"${ends}])`).test(text)) return text;
+  const opensWithQuote = new RegExp(`(^|[${ends}]) *((?:"[^"]*")+)([^${ends}]*)`, "g");
+  return text.replace(opensWithQuote, (_, start: string, quoted: string, rest: string) => {
+    const cell = quoted + rest;
+    const isPlain = /[^"\s]\s*$/.test(rest) && !new RegExp(`[${ends}]`).test(quoted);
+    return start + (isPlain ? `"${cell.replace(/"/g, '""')}"` : cell);
+  });
 }
 
 /** Reads CSV, TSV and their kin. */
@@ -69,7 +75,7 @@ export async function readDelimited(bytes: Uint8Array, pace: Pace): Promise<File
         take(slice).then(() => parser.resume(), fail);
       },
     };
-    Papa.parse(withoutSpaceBeforeQuotes(text, delimiter), {
+    Papa.parse(withStandardQuotes(text, delimiter), {
       delimiter,
       newline: "\n",
       complete,
