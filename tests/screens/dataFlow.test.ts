@@ -235,3 +235,15 @@ test("the on-screen keyboard's Search key is no scan, and puts the keyboard away
   await fireEvent(field("Search"), "submitEditing", { nativeEvent: { text: "ham" } });
   expect(dismiss).toHaveBeenCalledTimes(1);
 });
+
+test("words added after the on-screen keyboard's Search key narrow the same search", async () => {
+  await stockTools({ name: "Claw hammer" }, { name: "Sledge hammer" });
+  await launch();
+  await fill({ Search: "claw" });
+  jest.spyOn(Keyboard, "isVisible").mockReturnValueOnce(true);
+  jest.spyOn(Keyboard, "metrics").mockReturnValueOnce({ height: 300 });
+  await fireEvent(field("Search"), "submitEditing", { nativeEvent: { text: "claw" } });
+  await fill({ Search: "claw ham" });
+  await wait();
+  expect(list().props.data.map(({ name }) => name)).toEqual(["Claw hammer"]);
+});

@@ -8,7 +8,7 @@ import {
   type ReactElement,
   type Ref,
 } from "react";
-import { Keyboard, TextInput, View } from "react-native";
+import { Keyboard, TextInput, View, type TextInputSubmitEditingEvent } from "react-native";
 
 import { GlyphButton } from "@/src/components/ui/buttons/GlyphButton";
 import { Problem } from "@/src/components/ui/feedback/Problem";
@@ -66,10 +66,16 @@ export function SearchField({
   }
 
   const scanning = useScans(change, (code, length) => {
-    if (!onScan) return isTypedOnScreen() ? Keyboard.dismiss() : setLastScan({ length });
+    if (!onScan) return setLastScan({ length });
     clear();
     onScan(code);
   });
+
+  /** The on-screen Search key ends no code: what is typed next adds to the same search. */
+  function submit(event: TextInputSubmitEditingEvent): void {
+    if (!onScan && isTypedOnScreen()) Keyboard.dismiss();
+    else scanning.onSubmitEditing?.(event);
+  }
 
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }));
   // A phone ignores a `clear()` that was sent before its latest key had been drawn.
@@ -104,6 +110,7 @@ export function SearchField({
             // Enter keeps the focus: a phone follows the first of these, and a browser the second.
             submitBehavior="submit"
             blurOnSubmit={false}
+            onSubmitEditing={submit}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
             className="min-h-[50px] min-w-0 flex-1 px-2 font-regular text-[0.9375rem] text-ink web:text-ellipsis web:outline-none"
