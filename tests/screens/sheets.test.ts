@@ -81,6 +81,14 @@ test("a bad line is named, and a tap on it leads to its field", async () => {
   expect(["Cola", "Tonic"].map(stockOf)).toEqual([15, 0]);
 });
 
+test("a product that was added elsewhere does not come to the top of a sheet", async () => {
+  await launch();
+  await tap(/^Drinks/, "Add product");
+  await fill({ Name: "Yeast", Quantity: "3", "Unit price": "1" });
+  await tap(/^Category/, /^Pantry/, "Save", "Back", "Count", "Category", "Drinks");
+  expect(listed()).toEqual(["Cider", "Cola", "Tea", "Tonic"]);
+});
+
 test("a sheet survives Back and a restart, and ends with Discard", async () => {
   await launch();
   await tap("Count", "Category", "Drinks");

@@ -31,7 +31,7 @@ function ReviewRow({ review, line }: { review: SheetReview; line: ReviewLine }):
   const currency = useCurrency();
 
   function reach(): void {
-    markSaved("products", { id });
+    markSaved("sheetRows", { id });
     router.dismissTo(`/sheet/${review.id}`);
   }
 

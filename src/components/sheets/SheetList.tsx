@@ -32,7 +32,7 @@ export function SheetList({ draft, search, onClearSearch, onEnd }: SheetListProp
   const [fields] = useState<Fields>(() => new Map());
 
   // A product that was just added, or tapped in Review, comes to the top and takes the focus.
-  const wanted = useJustSaved((records) => records.products);
+  const wanted = useJustSaved((records) => records.sheetRows);
   const bringUp = useEffectEvent((id: string) => {
     draft.lift([id]);
     onClearSearch();
@@ -41,7 +41,7 @@ export function SheetList({ draft, search, onClearSearch, onEnd }: SheetListProp
   useEffect(() => {
     if (!wanted || !isCurrent) return;
     fields.get(wanted.id)?.focus();
-    markSaved("products", undefined);
+    markSaved("sheetRows", undefined);
   }, [wanted, isCurrent, fields]);
 
   function type(product: SheetProduct, text: string): void {

@@ -72,7 +72,7 @@ export function useProductCount(categoryId: string | null): UseQueryResult<numbe
 
 export function useDeliveredProductSave(): Write<ProductSave> {
   return useWrite(sheets.addDelivered, (product, { fields }) => {
-    markSaved("products", product);
+    markSaved("sheetRows", product);
     if (fields.quantity) setArrival({ product, units: fields.quantity });
   });
 }
