@@ -1,4 +1,4 @@
-import { confirmSheet, stockGrocer } from "../tests/support/sheets";
+import { confirmSheet, fillSheet, stockGrocer } from "../tests/support/sheets";
 import { contactInput, productInput } from "../tests/support/shop";
 
 import { expect, test, tools } from "./app";
@@ -54,6 +54,19 @@ test("typing replaces a suggestion, and double taps place one order", async ({ a
   await expect(app.button(/^Acme 36 units/)).toBeVisible();
   const select = await app.inspect();
   expect(select("SELECT ordered FROM order_lines")).toEqual([{ ordered: 24 }, { ordered: 12 }]);
+});
+
+test("a digit typed over itself counts the line anew", async ({ app }) => {
+  await app.start(async (repository) => {
+    const { cider } = await stockGrocer(repository);
+    await fillSheet(repository, "count", [[cider, 8]]);
+    await repository.products.adjustStock(cider.id, -1);
+  });
+  await app.tap("Count");
+  await app.field("Quantity of Cider").click();
+  await app.page.keyboard.type("8");
+  await app.tap("Review");
+  await expect(app.text("9 → 8")).toBeVisible();
 });
 
 async function awkwardGrocer(repository) {

@@ -61,6 +61,11 @@ export function QuantityRow({
     if (input) selectAll(input, typed.length);
   }
 
+  // A browser reports no change when a digit is typed over itself, but a count starts anew then.
+  function retype(key: string): void {
+    if (key === draft.line(id)?.typed) onType(product, key);
+  }
+
   return (
     <>
       <RowCard
@@ -85,6 +90,7 @@ export function QuantityRow({
             submitBehavior="submit"
             blurOnSubmit={false}
             onChangeText={(text) => onType(product, text)}
+            onKeyPress={({ nativeEvent }) => retype(nativeEvent.key)}
             onSubmitEditing={() => onNext(nextId)}
             onFocus={select}
             onBlur={() => setFocused(false)}
