@@ -142,7 +142,9 @@ test("what is on order agrees with a plain replay of orders, deliveries, undos a
         } else if (verb === "receive") {
           const queue = [
             ...new Set([chosen, ...orders.filter((order) => contact && order.contact === contact)]),
-          ].filter((order) => order && due(order) > 0);
+          ]
+            .filter((order) => order && due(order) > 0)
+            .filter((order) => !contact || !order.contact || order.contact === contact);
           const id = await confirmSheet(shop, "receive", [[shop.tea, units]], {
             contact,
             orderId: chosen?.id ?? null,

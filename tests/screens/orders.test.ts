@@ -101,6 +101,14 @@ test("a delivery that names no order and no supplier says that it leaves the ord
   expect(isShown(/is on order/)).toBe(false);
 });
 
+test("an order stays open when its goods come from another supplier", async () => {
+  await confirmSheet(repository, shop.acme.id);
+  await launch("/sheet/receive");
+  await tap(/^Acme/, "Supplier", "Brine", "Review", "Confirm");
+  expect(stored("SELECT quantity FROM products WHERE name = 'Cola'")).toEqual([{ quantity: 50 }]);
+  expect(due()).toBe(70);
+});
+
 test("Receive lists five open orders until it is asked for all", async () => {
   for (let units = 1; units <= 6; units++)
     await confirmSheet(repository, shop.acme.id, [[shop.tea, units]]);

@@ -59,7 +59,8 @@ export async function placeOrder(sql: Sql, head: SheetHead, lines: ReviewLine[])
 
 /**
  * Sets a delivery against the order that it was filled from, then against its supplier's others,
- * oldest first. The last of them takes any surplus, which counts if an earlier delivery is undone.
+ * oldest first, and never against another supplier's. The last of them takes any surplus, which
+ * counts if an earlier delivery is undone.
  */
 export async function bookDelivery(
   sql: Sql,
@@ -75,10 +76,10 @@ export async function bookDelivery(
        FROM json_each(?) arrived
        CROSS JOIN order_lines l ON l.product_id = arrived.key AND l.due > 0
        CROSS JOIN orders o ON o.id = l.order_id
-       WHERE o.id = ? OR o.supplier_id = ?
+       WHERE coalesce(o.supplier_id = ?, o.id = ?)
        WINDOW queue AS (PARTITION BY l.product_id ORDER BY o.id IS NOT ?, o.seq)
      ) WHERE unbooked > 0`,
-    [entryId, unitsByProduct(lines), orderId, contact?.id ?? null, orderId],
+    [entryId, unitsByProduct(lines), contact?.id ?? null, orderId, orderId],
   );
 }
 
