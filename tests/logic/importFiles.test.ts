@@ -131,6 +131,38 @@ test("a priced row called Total is a total only if its quantity is a sum", async
   expect(listed(plan)[0]).toMatch(/^Row 3, Total: is named like a total/);
 });
 
+const GROUPED = [
+  ["Name", "Sales Price", "Quantity On Hand"],
+  ["Goods (3)", 16.6, 7.5],
+  ["    All / Food (1)", 3.1, 6],
+  ["Eggs (2)", 3.1, 6],
+  ["    All / Office (2)", 13.5, 1.5],
+  ["Desk pad", 12.3, 4.5],
+  ["Pen", 1.2, -3],
+  ["Services (1)", 30, 0],
+  ["Repair", 30, 0],
+];
+
+test.each([
+  ["a workbook", () => workbookOf({ Sheet1: GROUPED })],
+  ["decimal commas", () => GROUPED.map((row) => row.join(";").replaceAll(".", ",")).join("\n")],
+])("the headings of Odoo's groups are totals, in %s", async (_, file) => {
+  const plan = await planOf(file());
+  const names = plan.changes.added.map(({ name }) => name);
+  expect(names).toEqual(["Eggs (2)", "Desk pad", "Pen", "Repair"]);
+  expect(plan.tally).toMatchObject({ units: 10, skipped: 4 });
+  expect(listed(plan)[0]).toMatch(/^Row 2: “Goods \(3\), .*” is a total and is skipped$/);
+});
+
+test.each([
+  "Eggs (1),3,5\nMilk,3,4",
+  "Eggs (1),0,0\nMilk,0,0",
+  "Eggs (2),3,5\nMilk,3,5",
+  "Bow (1),2,2\nRibbon (1),1,3\nRibbon (2),1,3",
+])("a number in brackets alone makes no heading: %j", async (rows) => {
+  expect(await addedBy(`Name,Price,Qty\n${rows}`)).toHaveLength(rows.split("\n").length);
+});
+
 test.each(["\t", ",", ";"])("a cell may open with a quotation, between %j", async (separator) => {
   const cells = ['"Best Dad" mug', '"A" and "B" cups', '"Rule, 12"" long"', '"Two\n""big"" lines"'];
   const file = ["Name", ...cells].map((name, row) => name + separator + (row || "Qty")).join("\n");

@@ -18,6 +18,7 @@ import { fitOf } from "../columns/roles";
 import { withWooBreaks } from "../text";
 
 import { readAmount, type Reading } from "./amounts";
+import { findGroupHeadings } from "./groupHeadings";
 import type { KnownProduct, KnownShop } from "./knownShop";
 import { createLocationAdder } from "./locations";
 import { createRowJudge, isOnlyDoubt } from "./otherRows";
@@ -67,6 +68,7 @@ export async function readDrafts(reader: Reader, pace: Pace): Promise<Draft[]> {
   const skuSamples = table.columns.find(({ index }) => index === columns.sku)?.samples ?? [];
   const readSku = createSkuReader(skuSamples, shop);
   const judgeRow = createRowJudge(columns, table.width);
+  const headings = findGroupHeadings(table.rows, columns, mark);
   const addToFirstLocation = createLocationAdder(layout);
   const isWooCommerce = table.columns.some(({ title }) => fitOf(title)?.role === "parent");
 
@@ -93,6 +95,7 @@ export async function readDrafts(reader: Reader, pace: Pace): Promise<Draft[]> {
   }
 
   function readRow(row: FileRow): Draft {
+    if (headings.has(row)) return skipped(row, "total");
     const draft: Draft = { row: row.number, fields: {}, notes: [] };
     putAmounts(draft, row);
     const problem = variants.isGroup(row) ? "group" : judgeRow(row, draft.fields);
