@@ -20,9 +20,28 @@ function countsOf({ productCount, units }: Category): string {
   return dotted(t("counts.products", { count: productCount }), t("counts.units", { count: units }));
 }
 
+interface CategoryRowProps extends Omit<ReturnType<typeof useCategoryActions>, "dialog"> {
+  category: Category;
+  onOpen(id: string): void;
+}
+
+/** A component of its own, so that a sale redraws only its category's row. */
+function CategoryRow({ category, onOpen, showMenu, actionsFor }: CategoryRowProps): ReactElement {
+  return (
+    <RowCard
+      title={category.name}
+      detail={countsOf(category)}
+      onPress={() => onOpen(category.id)}
+      onLongPress={() => showMenu(category)}
+      {...screenReaderActions(actionsFor(category))}
+    />
+  );
+}
+
 export function CategoryList({ onCreate }: { onCreate(): void }): ReactElement {
   const list = useCategoryList();
   const open = useOpen();
+  const openCategory = (id: string): void => open(...toCategory(id));
   const { dialog, showMenu, actionsFor } = useCategoryActions();
   return (
     <>
@@ -31,12 +50,11 @@ export function CategoryList({ onCreate }: { onCreate(): void }): ReactElement {
         list={list}
         header={<BackupReminder />}
         renderItem={({ item }) => (
-          <RowCard
-            title={item.name}
-            detail={countsOf(item)}
-            onPress={() => open(...toCategory(item.id))}
-            onLongPress={() => showMenu(item)}
-            {...screenReaderActions(actionsFor(item))}
+          <CategoryRow
+            category={item}
+            onOpen={openCategory}
+            showMenu={showMenu}
+            actionsFor={actionsFor}
           />
         )}
         empty={
